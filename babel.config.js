@@ -1,0 +1,11 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  // zod uses `export * as`, which the React Native preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  overrides: [
+    {
+      test: './index.js',
+      plugins: [['module:react-native-dotenv', {quiet: true}]],
+    },
+  ],
+};

@@ -1,0 +1,27 @@
+// Name prefixes of the packages that resolve to ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@reduxjs',
+  '@sentry',
+  'immer',
+  'nativewind',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/App.test.tsx', '<rootDir>/src/**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // The first render of a test file transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
+};
