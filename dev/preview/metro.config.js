@@ -1,0 +1,39 @@
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {readFileSync} = require('node:fs');
+const path = require('node:path');
+
+const projectRoot = path.resolve(__dirname, '../..');
+const BABEL_PLUGIN_PACKAGES = ['nativewind', 'react-native-worklets'];
+
+module.exports = mergeConfig(getDefaultConfig(projectRoot), {
+  // Metro's cache key covers file contents and the React Native preset, but not these inputs.
+  cacheVersion: [
+    readFileSync(path.join(projectRoot, 'babel.config.js'), 'utf8'),
+    ...BABEL_PLUGIN_PACKAGES.map(name => require(`${name}/package.json`).version),
+  ].join(),
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    // Most of a warm build is the file crawl, so skip directories that hold no browser code.
+    blockList: [
+      /\/node_modules\/.+\/(android|ios|apple|windows|cpp|ReactAndroid|ReactCommon)$/,
+      /\/node_modules\/(@sentry|@types|@typescript-eslint|eslint[^/]*|es-abstract)$/,
+    ],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        {...context, preferNativePlatform: false},
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    // The default is an absolute path, which would give each checkout its own cache key.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
+  serializer: {
+    getModulesRunBeforeMainModule: () => [],
+    getPolyfills: () => [],
+  },
+});
