@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import {idSchema, timestampSchema} from './primitives';
+
+export const offerKindSchema = z.enum(['percent', 'flat']);
+export type OfferKind = z.infer<typeof offerKindSchema>;
+
+export const offerSchema = z.object({
+  id: idSchema,
+  storeId: idSchema,
+  kind: offerKindSchema,
+  /** A percentage from 1 to 100, or paise for a flat offer. */
+  value: z.int(),
+  minOrderMinor: z.int(),
+  expiresAt: timestampSchema,
+  active: z.boolean(),
+});
+export type Offer = z.infer<typeof offerSchema>;
+export type OfferTerms = Pick<Offer, 'id' | 'kind' | 'value' | 'minOrderMinor'>;
+
+export function calculateDiscount(offer: OfferTerms, subtotalMinor: number): number {
+  if (subtotalMinor < offer.minOrderMinor) {
+    return 0;
+  }
+  return offer.kind === 'percent'
+    ? Math.floor((subtotalMinor * offer.value) / 100)
+    : Math.min(offer.value, subtotalMinor);
+}
+
+export interface AppliedOffer {
+  offerId: string | null;
+  discountMinor: number;
+}
+
+/** Selects the offer with the largest discount; the first one wins a tie. */
+export function selectBestOffer(offers: OfferTerms[], subtotalMinor: number): AppliedOffer {
+  let best: AppliedOffer = {offerId: null, discountMinor: 0};
+  for (const offer of offers) {
+    const discountMinor = calculateDiscount(offer, subtotalMinor);
+    if (discountMinor > best.discountMinor) {
+      best = {offerId: offer.id, discountMinor};
+    }
+  }
+  return best;
+}

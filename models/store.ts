@@ -1,0 +1,56 @@
+import {z} from 'zod';
+import {storeCategorySchema} from './categories';
+import {latitudeSchema, longitudeSchema} from './geo';
+import {mediaUrlSchema} from './media';
+import {offerSchema} from './offer';
+import {openingHoursSchema} from './openingHours';
+import {idSchema, timestampSchema} from './primitives';
+import {buildTextSchema} from './text';
+import {withMessage} from './validation';
+
+export const storeParamsSchema = z.object({storeId: idSchema});
+
+export const upiIdSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9._-]{2,100}@[a-z][a-z0-9.]{1,49}$/, withMessage('invalidUpiId'));
+
+export const createStoreSchema = z.object({
+  name: buildTextSchema(3, 60),
+  category: storeCategorySchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  deliveryRadiusKm: z.number().min(0).max(20),
+  hours: openingHoursSchema,
+  creditAllowed: z.boolean(),
+  upiId: upiIdSchema.nullish(),
+  photoUrl: mediaUrlSchema.nullish(),
+  shipsByCourier: z.boolean().optional(),
+});
+export type CreateStoreInput = z.infer<typeof createStoreSchema>;
+
+export const storeSchema = z.object({
+  id: idSchema,
+  ownerId: idSchema,
+  name: z.string(),
+  category: storeCategorySchema,
+  photoUrl: mediaUrlSchema.nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  deliveryRadiusKm: z.number(),
+  /** Only the owner receives it. */
+  upiId: z.string().nullish(),
+  hours: openingHoursSchema,
+  creditAllowed: z.boolean(),
+  shipsByCourier: z.boolean(),
+  isOpen: z.boolean(),
+  isOpenNow: z.boolean(),
+  /** The start of the next opening period, while the store is outside its hours. */
+  nextOpensAt: timestampSchema.nullable(),
+  /** The offers that are valid now. */
+  offers: z.array(offerSchema),
+  shareUrl: z.string(),
+  createdAt: timestampSchema,
+});
+export type Store = z.infer<typeof storeSchema>;
