@@ -1,0 +1,79 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import {MAX_JSON_BODY_BYTES} from '@gallihaat/models/limits';
+import Fastify, {LogController, type FastifyReply} from 'fastify';
+import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import {randomUUID} from 'node:crypto';
+import type {z} from 'zod';
+import type {AppDependencies, ServiceContext} from './context';
+import {InvalidInputError} from './http/apiError';
+import {reportError} from './http/errorResponse';
+import type {HttpApp} from './http/httpApp';
+import {negotiateLanguage} from './http/language';
+import {registerOpenApi} from './http/openApi';
+import {createRateLimiters} from './http/rateLimits';
+import {registerRequestHooks} from './http/requestHooks';
+import {createAccessTokenCodec} from './modules/auth/accessToken';
+import {createEventPublisher} from './realtime/eventPublisher';
+import {registerSocketAuthentication} from './realtime/socketAuthentication';
+import {createSocketServer} from './realtime/socketServer';
+import {registerRoutes} from './routes';
+import type {Settings} from './settings';
+
+// Long enough for a 5 MB import over a 2G connection.
+const REQUEST_TIMEOUT_MS = 600_000;
+
+function createHttpApp(settings: Settings): HttpApp {
+  const app = Fastify({
+    logger: {level: settings.LOG_LEVEL},
+    logController: new LogController({disableRequestLogging: true}),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: (error, request, reply: FastifyReply) => {
+      const language = negotiateLanguage(request.headers['accept-language']);
+      const {statusCode, body} = reportError(error, language, request.log);
+      reply.code(statusCode).send(body);
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({schema}) => input => {
+    const result = schema.safeParse(input);
+    return result.success
+      ? {value: result.data}
+      : {error: new InvalidInputError(result.error.issues)};
+  });
+  // Parsing drops every property that the response schema does not declare.
+  app.setSerializerCompiler<z.ZodType>(
+    ({schema}) =>
+      output =>
+        JSON.stringify(schema.parse(output)),
+  );
+  return app;
+}
+
+export async function buildApp(
+  dependencies: AppDependencies,
+): Promise<{app: HttpApp; context: ServiceContext}> {
+  const {settings, database, clock} = dependencies;
+  const app = createHttpApp(settings);
+  const socketServer = createSocketServer(app, settings.DATABASE_URL);
+  const context: ServiceContext = {
+    ...dependencies,
+    accessTokens: createAccessTokenCodec(settings.JWT_SECRET, clock),
+    events: createEventPublisher(socketServer),
+    logger: app.log,
+    rateLimiters: createRateLimiters(database, settings),
+  };
+
+  await app.register(helmet);
+  await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
+  await app.register(multipart);
+  registerRequestHooks(app, context);
+  await registerOpenApi(app);
+  registerSocketAuthentication(socketServer, context);
+  registerRoutes(app, socketServer, context);
+  return {app, context};
+}

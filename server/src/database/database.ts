@@ -1,0 +1,47 @@
+import {CamelCasePlugin, Kysely, PostgresDialect, type Selectable} from 'kysely';
+import pg from 'pg';
+import type {DB} from './tables.generated';
+
+export type Tables = DB;
+export type Row<TableName extends keyof Tables> = Selectable<Tables[TableName]>;
+
+/** The pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 3000;
+
+// Rows use the API's representations: amounts (far below 2^53) and quantities are numbers,
+// instants are ISO 8601 strings, and dates are YYYY-MM-DD.
+const TYPE_PARSERS = new pg.TypeOverrides();
+TYPE_PARSERS.setTypeParser(pg.types.builtins.INT8, Number);
+TYPE_PARSERS.setTypeParser(pg.types.builtins.NUMERIC, Number);
+TYPE_PARSERS.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
+TYPE_PARSERS.setTypeParser(pg.types.builtins.DATE, text => text);
+
+export function createPool(databaseUrl: string, maxConnectionCount: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: TYPE_PARSERS,
+  });
+  // A lost connection rejects its query and also emits "error", which is fatal without a listener.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+export function createDatabase(databaseUrl: string, maxConnectionCount: number): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({pool: createPool(databaseUrl, maxConnectionCount)}),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === '23505' &&
+    error.constraint === constraintName
+  );
+}

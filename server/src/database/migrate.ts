@@ -1,0 +1,45 @@
+import {Migrator, sql, type Migration} from 'kysely';
+import type {Database} from './database';
+import {ACCOUNTS_SQL} from './migrations/001_accounts';
+import {INFRASTRUCTURE_SQL} from './migrations/002_infrastructure';
+import {LOCALITIES_SQL} from './migrations/003_localities';
+import {STORES_SQL} from './migrations/004_stores';
+import {PRODUCTS_SQL} from './migrations/005_products';
+import {ITEMS_SQL} from './migrations/006_items';
+import {CUSTOMERS_SQL} from './migrations/007_customers';
+import {COMMUNITY_SQL} from './migrations/008_community';
+import {ORDERS_SQL} from './migrations/009_orders';
+import {LEDGER_SQL} from './migrations/010_ledger';
+import {CHAT_SQL} from './migrations/011_chat';
+
+function createMigration(statements: string): Migration {
+  return {
+    up: async database => {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+// Append only: a released migration is never edited.
+const MIGRATIONS: Record<string, Migration> = {
+  '001_accounts': createMigration(ACCOUNTS_SQL),
+  '002_infrastructure': createMigration(INFRASTRUCTURE_SQL),
+  '003_localities': createMigration(LOCALITIES_SQL),
+  '004_stores': createMigration(STORES_SQL),
+  '005_products': createMigration(PRODUCTS_SQL),
+  '006_items': createMigration(ITEMS_SQL),
+  '007_customers': createMigration(CUSTOMERS_SQL),
+  '008_community': createMigration(COMMUNITY_SQL),
+  '009_orders': createMigration(ORDERS_SQL),
+  '010_ledger': createMigration(LEDGER_SQL),
+  '011_chat': createMigration(CHAT_SQL),
+};
+
+/** Kysely's migrator holds an advisory lock, so several processes can start at once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({db: database, provider: {getMigrations: async () => MIGRATIONS}});
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,21 @@
+export const ITEMS_SQL = `
+CREATE TABLE store_items (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  store_id uuid NOT NULL REFERENCES stores,
+  global_product_id uuid REFERENCES global_products,
+  name text NOT NULL,
+  -- Copied from a default product; null when the seller chose the name.
+  name_hi text,
+  name_mr text,
+  search_key text COLLATE "C" NOT NULL,
+  search_terms text COLLATE "C" NOT NULL,
+  category item_category NOT NULL,
+  price_minor bigint NOT NULL CHECK (price_minor > 0),
+  unit unit NOT NULL,
+  photo_id uuid REFERENCES media ON DELETE SET NULL,
+  in_stock boolean NOT NULL DEFAULT true,
+  auto_added boolean NOT NULL DEFAULT false
+);
+CREATE INDEX store_items_in_catalog_order ON store_items (store_id, category, search_key, id);
+CREATE INDEX store_items_by_photo ON store_items (photo_id) WHERE photo_id IS NOT NULL;
+`;

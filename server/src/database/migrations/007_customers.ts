@@ -1,0 +1,29 @@
+export const CUSTOMERS_SQL = `
+CREATE TABLE customers (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  store_id uuid NOT NULL REFERENCES stores,
+  -- Null for an unregistered customer.
+  buyer_id uuid REFERENCES users ON DELETE SET NULL,
+  name text NOT NULL,
+  search_key text COLLATE "C" NOT NULL,
+  -- Only a phone that the store may see: typed by the seller, or shared by an order.
+  phone text,
+  -- Null follows the store's credit_allowed.
+  credit_allowed boolean,
+  credit_limit_minor bigint CHECK (credit_limit_minor > 0),
+  balance_minor bigint NOT NULL DEFAULT 0,
+  due_since timestamptz(3),
+  last_activity_at timestamptz(3) NOT NULL,
+  archived_at timestamptz(3),
+  UNIQUE (buyer_id, store_id)
+);
+CREATE INDEX customers_by_store ON customers (store_id);
+
+CREATE TABLE custom_prices (
+  customer_id uuid NOT NULL REFERENCES customers ON DELETE CASCADE,
+  store_item_id uuid NOT NULL REFERENCES store_items ON DELETE CASCADE,
+  price_minor bigint NOT NULL CHECK (price_minor > 0),
+  PRIMARY KEY (customer_id, store_item_id)
+);
+CREATE INDEX custom_prices_by_item ON custom_prices (store_item_id);
+`;

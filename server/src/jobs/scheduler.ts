@@ -1,0 +1,24 @@
+import PgBoss from 'pg-boss';
+import type {ServiceContext} from '../context';
+
+interface ScheduledJob {
+  name: string;
+  cron: string;
+  run: (context: ServiceContext) => Promise<void>;
+}
+
+const SCHEDULED_JOBS: ScheduledJob[] = [];
+
+/** Runs each job on its schedule. With several processes, pg-boss gives each run to one of them. */
+export async function startJobs(context: ServiceContext): Promise<{stop: () => Promise<void>}> {
+  const boss = new PgBoss({connectionString: context.settings.DATABASE_URL, max: 2});
+  boss.on('error', error => context.logger.error({stack: error.stack}, 'pg-boss failed'));
+  await boss.start();
+
+  for (const {name, cron, run} of SCHEDULED_JOBS) {
+    await boss.createQueue(name);
+    await boss.schedule(name, cron);
+    await boss.work(name, () => run(context));
+  }
+  return {stop: () => boss.stop()};
+}

@@ -1,0 +1,9 @@
+import type {ServiceContext} from '../../context';
+import type {HttpApp} from '../../http/httpApp';
+import type {SocketServer} from '../../realtime/socketServer';
+
+export function registerChatRoutes(
+  _app: HttpApp,
+  _socketServer: SocketServer,
+  _context: ServiceContext,
+): void {}

@@ -1,0 +1,1 @@
+export const CHECKOUT_ERROR_STATUSES = {};

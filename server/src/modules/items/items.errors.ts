@@ -1,0 +1,1 @@
+export const ITEM_ERROR_STATUSES = {};

@@ -1,0 +1,1 @@
+export const PRICE_LIST_ERROR_STATUSES = {};

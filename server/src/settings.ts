@@ -1,0 +1,57 @@
+import {z} from 'zod';
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const appSettingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, '')),
+  TRUST_PROXY: z.string().optional(),
+  JWT_SECRET: z.string().min(32),
+  SMS_RECIPIENT_TEMPLATE: z.string().includes('{phone}'),
+  SMS_SUBJECT: z.string().default('GalliHaat'),
+  SMS_CODE_TEMPLATE: z.string().includes('{code}').optional(),
+  SMS_ORDER_ALERT_TEMPLATE: z.string().includes('{orderNumber}').optional(),
+  SMS_DAILY_LIMIT: positiveIntegerSchema.default(10_000),
+  SUPPORT_EMAIL: z.email(),
+  RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+export type Settings = z.infer<typeof appSettingsSchema>;
+
+const productionSettingsSchema = appSettingsSchema.extend({
+  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  SMS_SENDER: z.email(),
+  MEDIA_DIRECTORY: z.string().min(1),
+});
+export type ProductionSettings = z.infer<typeof productionSettingsSchema>;
+
+export class SettingsError extends Error {}
+
+function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.ProcessEnv,
+): Output {
+  // An environment file commonly leaves an optional variable as "NAME=".
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (!result.success) {
+    const lines = result.error.issues.map(({path, message}) => {
+      const name = path.join('.');
+      return name in variables ? `${name} is invalid: ${message}` : `${name} is not set`;
+    });
+    throw new SettingsError(lines.join('\n'));
+  }
+  return result.data;
+}
+
+/** The settings that `buildApp` needs, without those of the production gateways. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  return parseEnvironment(appSettingsSchema, environment);
+}
+
+export function readProductionSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
+  return parseEnvironment(productionSettingsSchema, environment);
+}

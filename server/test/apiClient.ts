@@ -1,0 +1,38 @@
+/**
+ * Calls `app` without a network. Each method resolves to `{status, body, headers, rawBody}`.
+ * `getHeaders` is called for each request.
+ */
+export function createApiClient(app, getHeaders = () => ({})) {
+  async function sendRequest(method, url, options = {}) {
+    const response = await app.inject({
+      method,
+      url,
+      ...options,
+      headers: {...getHeaders(), ...options.headers},
+    });
+    const isJson = response.headers['content-type']?.startsWith('application/json');
+    return {
+      status: response.statusCode,
+      body: isJson ? response.json() : response.body,
+      headers: response.headers,
+      rawBody: response.rawPayload,
+    };
+  }
+
+  return {
+    sendRequest,
+    get: (url, query) => sendRequest('GET', url, {query}),
+    post: (url, payload) => sendRequest('POST', url, {payload}),
+    put: (url, payload) => sendRequest('PUT', url, {payload}),
+    patch: (url, payload) => sendRequest('PATCH', url, {payload}),
+    delete: url => sendRequest('DELETE', url),
+    uploadFile: (url, content, fileName = 'upload', fields = {}) => {
+      const form = new FormData();
+      Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+      form.append('file', new Blob([content]), fileName);
+      return sendRequest('POST', url, {payload: form});
+    },
+    withLanguage: language =>
+      createApiClient(app, () => ({...getHeaders(), 'accept-language': language})),
+  };
+}

@@ -1,0 +1,27 @@
+import {defineConfig} from 'vitest/config';
+
+// Guards against hangs only; no test measures speed.
+const TIMEOUT_MS = 120_000;
+
+export default defineConfig({
+  test: {
+    env: {TZ: 'UTC'},
+    restoreMocks: true,
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+    projects: [
+      {extends: true, test: {name: 'models', include: ['models/**/*.test.ts']}},
+      {extends: true, test: {name: 'repository', include: ['scripts/**/*.test.ts']}},
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['server/**/*.test.ts'],
+          globalSetup: 'server/test/globalSetup.ts',
+          // Each file builds its own app and database, so the loaded modules can be shared.
+          isolate: false,
+        },
+      },
+    ],
+  },
+});
