@@ -1,6 +1,8 @@
 import {z} from 'zod';
-import {itemCategorySchema} from './categories';
+import {itemCategorySchema, storeCategorySchema} from './categories';
+import {pageQuerySchema} from './pagination';
 import {idSchema} from './primitives';
+import {searchQuerySchema} from './text';
 import {unitSchema} from './units';
 
 export const globalProductSchema = z.object({
@@ -12,3 +14,10 @@ export const globalProductSchema = z.object({
   useCount: z.int(),
 });
 export type GlobalProduct = z.infer<typeof globalProductSchema>;
+
+export const productQuerySchema = pageQuerySchema.extend({
+  query: searchQuerySchema.optional(),
+  /** Without `query`, lists what such a store usually sells. With it, breaks ties in their favour. */
+  storeCategory: storeCategorySchema.optional(),
+});
+export type ProductQuery = z.infer<typeof productQuerySchema>;

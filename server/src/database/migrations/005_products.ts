@@ -20,8 +20,26 @@ CREATE TABLE global_products (
   default_unit unit NOT NULL,
   is_default boolean NOT NULL DEFAULT false,
   created_by uuid REFERENCES users ON DELETE SET NULL,
-  use_count integer NOT NULL DEFAULT 0
+  use_count integer NOT NULL DEFAULT 0,
+  -- The row number in the data file, which lists everyday products first. Others sort last.
+  position integer NOT NULL DEFAULT 1000000
 );
 CREATE INDEX global_products_by_creator ON global_products (created_by)
   WHERE created_by IS NOT NULL;
+CREATE INDEX global_products_by_category ON global_products (category) WHERE is_default;
+CREATE INDEX global_products_by_text ON global_products USING gin (search_terms gin_trgm_ops)
+  WITH (fastupdate = off) WHERE is_default OR use_count >= 3;
+
+-- The key of each name, translation and alias of a default product.
+CREATE TABLE product_aliases (
+  search_key text COLLATE "C" PRIMARY KEY,
+  product_id uuid NOT NULL REFERENCES global_products
+);
+
+-- The pairs that use_count has counted. A store can carry one product as several items.
+CREATE TABLE store_products (
+  store_id uuid NOT NULL REFERENCES stores,
+  product_id uuid NOT NULL REFERENCES global_products,
+  PRIMARY KEY (store_id, product_id)
+);
 `;

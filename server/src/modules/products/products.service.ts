@@ -1,0 +1,125 @@
+import type {ItemCategory} from '@gallihaat/models/categories';
+import type {Unit} from '@gallihaat/models/units';
+import {sql} from 'kysely';
+import type {Database, Row} from '../../database/database';
+import {buildSearchKey, buildSearchTerms} from '../../search/searchKey';
+
+export type ProductRow = Row<'globalProducts'>;
+
+export interface ProductDraft {
+  name: string;
+  unit: Unit;
+  category?: ItemCategory;
+}
+
+/** Maps each known id of `productIds` to its product. */
+export async function findProductsByIds(
+  database: Database,
+  productIds: string[],
+): Promise<Map<string, ProductRow>> {
+  if (productIds.length === 0) {
+    return new Map();
+  }
+  const products = await database
+    .selectFrom('globalProducts')
+    .selectAll()
+    .where('id', '=', sql<string>`ANY (${productIds})`)
+    .execute();
+  return new Map(products.map(product => [product.id, product]));
+}
+
+/** Maps each of `names` that is a product's name, translation or alias to that product. */
+export async function findProductsByNames(
+  database: Database,
+  names: string[],
+): Promise<Map<string, ProductRow>> {
+  if (names.length === 0) {
+    return new Map();
+  }
+  // An alias takes precedence over a product that a user created before the alias existed.
+  const {rows} = await sql<ProductRow & {inputName: string}>`
+    SELECT input.name AS input_name, global_products.*
+    FROM unnest(${names}::text[], ${names.map(buildSearchKey)}::text[]) AS input (name, search_key)
+    JOIN global_products ON global_products.id = coalesce(
+      (SELECT product_id FROM product_aliases WHERE search_key = input.search_key),
+      (SELECT id FROM global_products WHERE search_key = input.search_key)
+    )
+  `.execute(database);
+  return new Map(rows.map(({inputName, ...product}) => [inputName, product]));
+}
+
+/**
+ * Maps the name of each of `drafts` to its product, creating those that do not exist.
+ * Call it once per transaction: one batch inserts in key order, so two batches cannot deadlock.
+ */
+export async function findOrCreateProducts(
+  transaction: Database,
+  createdBy: string,
+  drafts: ProductDraft[],
+): Promise<Map<string, ProductRow>> {
+  const existingProducts = await findProductsByNames(
+    transaction,
+    drafts.map(draft => draft.name),
+  );
+  const newDrafts = drafts.filter(draft => !existingProducts.has(draft.name));
+  if (newDrafts.length === 0) {
+    return existingProducts;
+  }
+  const newNames = newDrafts.map(draft => draft.name);
+  await sql`
+    INSERT INTO global_products (name, search_key, search_terms, category, default_unit, created_by)
+    SELECT name, search_key, search_terms, category, unit, ${createdBy}
+    FROM unnest(
+      ${newNames}::text[],
+      ${newNames.map(buildSearchKey)}::text[],
+      ${newNames.map(name => buildSearchTerms([name]))}::text[],
+      ${newDrafts.map(draft => draft.category ?? 'other')}::item_category[],
+      ${newDrafts.map(draft => draft.unit)}::unit[]
+    ) WITH ORDINALITY AS draft (name, search_key, search_terms, category, unit, position)
+    ORDER BY search_key COLLATE "C", position
+    ON CONFLICT (search_key) DO NOTHING
+  `.execute(transaction);
+  return new Map([...existingProducts, ...(await findProductsByNames(transaction, newNames))]);
+}
+
+/**
+ * Updates `useCount` after items of `storeId` were created, relinked or deleted. `productIds` are
+ * the old and new products of those items. Call it once, as the last write of the transaction.
+ */
+export async function syncProductUseCounts(
+  transaction: Database,
+  storeId: string,
+  productIds: (string | null)[],
+): Promise<void> {
+  if (productIds.every(productId => productId === null)) {
+    return;
+  }
+  // Serializes calls for one storeId, so the later one sees the items that the earlier committed.
+  await sql`SELECT pg_advisory_xact_lock(hashtext('store_products'), hashtext(${storeId}))`.execute(
+    transaction,
+  );
+  // Products are locked in id order, in a mode that does not block foreign key checks.
+  await sql`
+    WITH carried AS (
+      SELECT DISTINCT global_product_id AS product_id FROM store_items
+      WHERE store_id = ${storeId} AND global_product_id = ANY (${productIds})
+    ), added AS (
+      INSERT INTO store_products (store_id, product_id)
+      SELECT ${storeId}, product_id FROM carried
+      ON CONFLICT DO NOTHING
+      RETURNING product_id, 1 AS delta
+    ), removed AS (
+      DELETE FROM store_products
+      WHERE store_id = ${storeId}
+        AND product_id = ANY (ARRAY(SELECT unnest(${productIds}::uuid[]) EXCEPT TABLE carried))
+      RETURNING product_id, -1 AS delta
+    ), locked AS (
+      SELECT id, delta FROM global_products
+      JOIN (TABLE added UNION ALL TABLE removed) AS changes ON product_id = id
+      ORDER BY id
+      FOR NO KEY UPDATE OF global_products
+    )
+    UPDATE global_products SET use_count = use_count + delta
+    FROM locked WHERE locked.id = global_products.id
+  `.execute(transaction);
+}

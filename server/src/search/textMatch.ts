@@ -1,0 +1,62 @@
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {z} from 'zod';
+import {buildKeyVariants, buildSearchKey, TERM_SEPARATOR} from './searchKey';
+import {applyReplacements, type Replacement} from './transliteration';
+
+/** Bounds the value of `buildTextRank` in a cursor. */
+export const textRankSchema = z.int().min(0).max(3);
+
+// Endings whose key changes with the next letter: "to" must find "toor", whose key is "tur".
+const ENDING_COMPLETIONS: Replacement[] = [
+  [/(?<!o)o$/i, 'oo'],
+  [/(?<!e)e$/i, 'ee'],
+  [/p$/i, 'ph'],
+  [/aa$/i, 'a'],
+  [/\bx+$/i, '$&l'],
+  [/\u0902$/, 'म'],
+];
+
+/** For each word of `query`, the key prefixes that satisfy it. */
+function listWordPrefixes(query: string): string[][] {
+  const keys = [
+    ...buildKeyVariants(query),
+    buildSearchKey(applyReplacements(query, ENDING_COMPLETIONS)),
+  ];
+  const wordLists = keys.map(key => key.split(' '));
+  return buildSearchKey(query)
+    .split(' ')
+    .map((word, index) => [...new Set(wordLists.map(words => words[index] ?? word))]);
+}
+
+/**
+ * True when each word of `query` starts a word of `column`, in any order. A blank `query` matches
+ * every row. `column` names a search key or search terms column; `gin_trgm_ops` can index it.
+ */
+export function buildTextFilter(column: string, query: string): RawBuilder<SqlBool> {
+  const conditions = listWordPrefixes(query).map(prefixes => {
+    const patterns = prefixes.flatMap(prefix => [`${prefix}%`, `% ${prefix}%`]);
+    return sql`${sql.ref(column)} LIKE ANY (${patterns})`;
+  });
+  return sql`(${sql.join(conditions, sql` AND `)})`;
+}
+
+/** True when `query` is a whole name or alias in `column`. */
+export function buildExactTextFilter(column: string, query: string): RawBuilder<SqlBool> {
+  const terms = sql`string_to_array(${sql.ref(column)}, ${sql.lit(TERM_SEPARATOR)})`;
+  return sql`(${terms} && ${buildKeyVariants(query)})`;
+}
+
+/**
+ * Ranks a row that passed `buildTextFilter`; sort ascending. 0: `query` is a name or alias.
+ * 1: it is whole words of one. 2: it is the start of one. 3: any other match.
+ */
+export function buildTextRank(column: string, query: string): RawBuilder<number> {
+  const keys = buildKeyVariants(query);
+  const paddedTerms = sql`(${sql.lit(TERM_SEPARATOR)} || ${sql.ref(column)} || ' ')`;
+  return sql`(CASE
+    WHEN ${buildExactTextFilter(column, query)} THEN 0
+    WHEN ${paddedTerms} LIKE ANY (${keys.map(key => `% ${key} %`)}) THEN 1
+    WHEN ${paddedTerms} LIKE ANY (${keys.map(key => `%${TERM_SEPARATOR}${key}%`)}) THEN 2
+    ELSE 3
+  END)`;
+}
