@@ -3,6 +3,7 @@ const {readFileSync} = require('node:fs');
 const path = require('node:path');
 
 const projectRoot = path.resolve(__dirname, '../..');
+const metroDirectory = path.dirname(require.resolve('metro'));
 const BABEL_PLUGIN_PACKAGES = ['nativewind', 'react-native-worklets'];
 
 module.exports = mergeConfig(getDefaultConfig(projectRoot), {
@@ -29,8 +30,16 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
   },
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
-    // The default is an absolute path, which would give each checkout its own cache key.
+    // Absolute paths here would give each checkout its own cache key.
+    assetPlugins: [path.relative(metroDirectory, require.resolve('./removeAssetSize'))],
     asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
+  reporter: {
+    update(event) {
+      if (event.type === 'bundling_error') {
+        console.error(event.error.message);
+      }
+    },
   },
   serializer: {
     getModulesRunBeforeMainModule: () => [],

@@ -1,7 +1,7 @@
 import type {NextHandleFunction} from 'connect';
-import {createConnectMiddleware, loadConfig, runBuild} from 'metro';
+import {createConnectMiddleware, loadConfig} from 'metro';
 import {execFile, spawn} from 'node:child_process';
-import {cp, mkdir, writeFile} from 'node:fs/promises';
+import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
@@ -17,21 +17,8 @@ export interface PreviewWatcher {
   close(): Promise<void>;
 }
 
-async function loadMetroConfig(): ReturnType<typeof loadConfig> {
-  const config = await loadConfig({
-    cwd: PROJECT_ROOT,
-    config: path.join(__dirname, 'metro.config.js'),
-  });
-  return {
-    ...config,
-    reporter: {
-      update(event) {
-        if (event.type === 'bundling_error') {
-          console.error(event.error.message);
-        }
-      },
-    },
-  };
+async function runNode(nodeArguments: string[]): Promise<void> {
+  await promisify(execFile)(process.execPath, nodeArguments, {cwd: PROJECT_ROOT});
 }
 
 function getTailwindArguments(outputDirectory: string): string[] {
@@ -39,39 +26,24 @@ function getTailwindArguments(outputDirectory: string): string[] {
   return [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css', '--output', outputPath];
 }
 
-async function buildStyles(outputDirectory: string): Promise<void> {
-  await promisify(execFile)(process.execPath, getTailwindArguments(outputDirectory), {
-    cwd: PROJECT_ROOT,
-  });
-}
-
-async function buildScript(outputDirectory: string, isMinified: boolean): Promise<void> {
-  const {code, assets = []} = await runBuild(await loadMetroConfig(), {
-    entry: 'dev/preview/index.tsx',
-    platform: 'web',
-    minify: isMinified,
-    assets: true,
-  });
-  await writeFile(path.join(outputDirectory, 'app.js'), code);
-  for (const {files, httpServerLocation} of assets) {
-    for (const file of files) {
-      await cp(file, path.join(outputDirectory, httpServerLocation, path.basename(file)));
-    }
-  }
-}
-
 export async function buildPreview(
   outputDirectory: string,
   {isMinified = false}: PreviewBuildOptions = {},
 ): Promise<void> {
   await mkdir(outputDirectory, {recursive: true});
-  await Promise.all([buildStyles(outputDirectory), buildScript(outputDirectory, isMinified)]);
+  // Metro runs in its own process because its workers inherit the parent's Node options.
+  const scriptArguments = [path.join(__dirname, 'buildScript.js'), path.resolve(outputDirectory)];
+  await Promise.all([
+    runNode(getTailwindArguments(outputDirectory)),
+    runNode(isMinified ? [...scriptArguments, '--minify'] : scriptArguments),
+  ]);
 }
 
 /** Keeps app.css in `outputDirectory` up to date and bundles the script on request. */
 export async function watchPreview(outputDirectory: string): Promise<PreviewWatcher> {
-  await buildStyles(outputDirectory);
-  const metro = await createConnectMiddleware(await loadMetroConfig(), {watch: true});
+  await runNode(getTailwindArguments(outputDirectory));
+  const config = await loadConfig({config: path.join(__dirname, 'metro.config.js')});
+  const metro = await createConnectMiddleware(config, {watch: true});
   // Tailwind stops watching when its stdin closes, so it cannot outlive this process.
   const tailwind = spawn(process.execPath, [...getTailwindArguments(outputDirectory), '--watch'], {
     cwd: PROJECT_ROOT,
