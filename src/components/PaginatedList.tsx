@@ -1,0 +1,79 @@
+import type {Page} from '@gallihaat/models/pagination';
+import {useMemo, type ReactElement, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, FlatList, type FlatListProps} from 'react-native';
+import {usePalette} from '../context/colorSchemeContext';
+import {useIsOnline} from '../context/networkStatusContext';
+import {useRefreshControl} from '../hooks/useRefreshControl';
+import {ErrorBanner} from './ErrorBanner';
+import {getDisplayableData, QueryFallback, type QueryResult} from './QueryFallback';
+
+export interface PaginatedQuery<Item> extends QueryResult<{pages: Page<Item>[]}> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+export interface PaginatedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  query: PaginatedQuery<Item>;
+  emptyState: ReactElement;
+  /** Leaves room under the last row for a floating button or bar. */
+  hasFloatingControl?: boolean;
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** The items of all loaded pages, or undefined while the query has nothing to display. */
+export function usePageItems<Item>(query: QueryResult<{pages: Page<Item>[]}>): Item[] | undefined {
+  const pages = getDisplayableData(query)?.pages;
+  return useMemo(() => pages?.flatMap(page => page.items), [pages]);
+}
+
+/** A virtualized list of an infinite query, with its loading, empty, error and refresh states. */
+export function PaginatedList<Item>({
+  query,
+  emptyState,
+  hasFloatingControl = false,
+  ...listProps
+}: PaginatedListProps<Item>): React.JSX.Element {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const isOnline = useIsOnline();
+  const items = usePageItems(query);
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetching && query.hasNextPage) {
+      return <ActivityIndicator aria-label={t('loading')} color={palette.accent} />;
+    }
+    if (items && query.error && !query.isFetching && isOnline) {
+      return (
+        <ErrorBanner
+          error={query.error}
+          onRetry={query.hasNextPage ? loadNextPage : query.refetch}
+        />
+      );
+    }
+    return null;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      contentContainerClassName={`grow gap-3 px-4 pt-3 ${hasFloatingControl ? 'pb-28' : 'pb-4'}`}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
+      ListFooterComponent={renderFooter()}
+      {...listProps}
+    />
+  );
+}

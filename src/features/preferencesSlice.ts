@@ -1,0 +1,42 @@
+import type {Language} from '@gallihaat/models/language';
+import type {Role} from '@gallihaat/models/primitives';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {sessionEnded} from './sessionSlice';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+
+export interface Preferences {
+  language: Language;
+  theme: (typeof THEMES)[number];
+  mode: Role;
+  radiusKm: number;
+  isOrderAlertEnabled: boolean;
+  isMessageAlertEnabled: boolean;
+  isVibrationEnabled: boolean;
+}
+
+const initialState: Preferences = {
+  language: 'en',
+  theme: 'system',
+  mode: 'buyer',
+  radiusKm: 3,
+  isOrderAlertEnabled: true,
+  isMessageAlertEnabled: true,
+  isVibrationEnabled: true,
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, action: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+  extraReducers: builder => {
+    builder.addCase(sessionEnded, state => ({...state, mode: initialState.mode}));
+  },
+});
+
+export const {preferencesChanged} = preferencesSlice.actions;

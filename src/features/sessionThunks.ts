@@ -1,0 +1,29 @@
+import type {SignInResult} from '@gallihaat/models/auth';
+import {api} from '../services/api';
+import {usersApi} from '../services/usersApi';
+import {preferencesChanged} from './preferencesSlice';
+import type {AppThunk} from './reduxStore';
+import {sessionEnded, sessionStarted} from './sessionSlice';
+
+export function startSession({user, ...tokens}: SignInResult): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {httpClient, flushPersistedState}) => {
+    await httpClient.saveTokens(tokens);
+    await dispatch(usersApi.util.upsertQueryData('getCurrentUser', undefined, user));
+    dispatch(preferencesChanged({mode: user.storeId ? 'seller' : 'buyer'}));
+    dispatch(sessionStarted({userId: user.id}));
+    await flushPersistedState();
+  };
+}
+
+/** Ends the session and removes the user's data from the device. It also works offline. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {httpClient, platformServices, flushPersistedState}) => {
+    dispatch(sessionEnded());
+    dispatch(api.util.resetApiState());
+    await Promise.all([
+      httpClient.endSession(),
+      flushPersistedState(),
+      platformServices.fileStorage.deleteAllPersistedFiles(),
+    ]);
+  };
+}

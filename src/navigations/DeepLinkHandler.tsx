@@ -1,0 +1,3 @@
+export function DeepLinkHandler(): null {
+  return null;
+}

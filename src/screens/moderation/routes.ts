@@ -1,0 +1,7 @@
+import type {ScreenLoaders} from '../../navigations/routeTypes';
+
+export type ModerationParamList = {
+  BlockedUsers: undefined;
+};
+
+export const MODERATION_SCREENS: ScreenLoaders<ModerationParamList> = {};

@@ -1,0 +1,46 @@
+import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {REHYDRATE} from 'redux-persist';
+import type {ThunkServices} from '../features/reduxStore';
+import type {HttpRequest} from './httpClient';
+import {convertToRequestFailure, type RequestFailure} from './requestFailure';
+
+const sendApiRequest: BaseQueryFn<HttpRequest, unknown, RequestFailure> = async (
+  request,
+  {extra, signal},
+) => {
+  try {
+    return {data: await (extra as ThunkServices).httpClient.sendRequest({...request, signal})};
+  } catch (error) {
+    return {error: convertToRequestFailure(error)};
+  }
+};
+
+/** Each area adds its endpoints with `injectEndpoints`. Cached data shows while it is refetched. */
+export const api = createApi({
+  baseQuery: sendApiRequest,
+  tagTypes: [
+    'Badge',
+    'Balance',
+    'Block',
+    'Comment',
+    'CurrentUser',
+    'Customer',
+    'CustomPrice',
+    'Dashboard',
+    'Group',
+    'Item',
+    'LedgerEntry',
+    'Message',
+    'Order',
+    'Post',
+    'Quote',
+    'Store',
+    'Thread',
+  ],
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: (action, {reducerPath}) =>
+    action.type === REHYDRATE && action.key === reducerPath ? (action.payload as never) : undefined,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,88 @@
+import {createMemoryStorage} from '../../dev/fakes/fakePlatformServices';
+import {buildErrorResponse, installFakeApi, NETWORK_FAILURE} from '../../dev/testing/fakeApi';
+import {HttpClient} from './httpClient';
+
+const UNAUTHENTICATED = buildErrorResponse(401, 'UNAUTHENTICATED');
+
+async function createClientWithExpiredToken(routes = {}) {
+  const api = installFakeApi({
+    'GET /me': ({headers}) =>
+      headers.Authorization === 'Bearer access-2' ? {name: 'Test'} : UNAUTHENTICATED,
+    'POST /auth/refresh': {accessToken: 'access-2', refreshToken: 'refresh-2'},
+    ...routes,
+  });
+  const onSessionExpired = jest.fn();
+  const secureStorage = createMemoryStorage();
+  const client = new HttpClient({
+    apiUrl: 'https://api.invalid',
+    secureStorage,
+    getLanguage: () => 'mr',
+    onSessionExpired,
+  });
+  await client.saveTokens({accessToken: 'access-1', refreshToken: 'refresh-1'});
+  return {api, client, onSessionExpired, getProfile: () => client.sendRequest({url: '/me'})};
+}
+
+test('retries a request with the refreshed token', async () => {
+  const {getProfile} = await createClientWithExpiredToken();
+
+  expect(await getProfile()).toEqual({name: 'Test'});
+});
+
+test('five requests that fail together cause one refresh', async () => {
+  const {api, getProfile} = await createClientWithExpiredToken();
+
+  await Promise.all(Array.from({length: 5}, getProfile));
+
+  expect(api.getRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+test.each([
+  ['a network failure', NETWORK_FAILURE],
+  ['a 503', buildErrorResponse(503, 'DATABASE_UNAVAILABLE')],
+])('%s during refresh keeps the session', async (_description, refreshResponse) => {
+  const {getProfile, onSessionExpired} = await createClientWithExpiredToken({
+    'POST /auth/refresh': refreshResponse,
+  });
+
+  await expect(getProfile()).rejects.toThrow();
+
+  expect(onSessionExpired).not.toHaveBeenCalled();
+});
+
+test('a 401 during refresh ends the session', async () => {
+  const {getProfile, onSessionExpired} = await createClientWithExpiredToken({
+    'POST /auth/refresh': UNAUTHENTICATED,
+  });
+
+  await expect(getProfile()).rejects.toThrow();
+
+  expect(onSessionExpired).toHaveBeenCalledTimes(1);
+});
+
+test('sends the current language as Accept-Language', async () => {
+  const {api, getProfile} = await createClientWithExpiredToken();
+
+  await getProfile();
+
+  expect(api.getRequests('GET /me')[0].headers['Accept-Language']).toBe('mr');
+});
+
+test('endSession aborts a request in flight', async () => {
+  const {api, client, getProfile} = await createClientWithExpiredToken();
+  api.routes['GET /me'] = () => client.endSession();
+
+  await expect(getProfile()).rejects.toMatchObject({code: 'ERR_CANCELED'});
+});
+
+test('a session that ended offline is revoked on the next attempt', async () => {
+  const {api, client} = await createClientWithExpiredToken();
+  await client.endSession();
+  api.routes['POST /auth/logout'] = jest.fn();
+
+  await client.revokeEndedSession();
+
+  expect(api.routes['POST /auth/logout']).toHaveBeenCalledWith(
+    expect.objectContaining({body: {refreshToken: 'refresh-1'}}),
+  );
+});

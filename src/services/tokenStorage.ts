@@ -1,0 +1,48 @@
+import type {SessionTokens} from '@gallihaat/models/auth';
+import type {SecureStorage} from '../platform/platformServices';
+
+const TOKENS_KEY = 'sessionTokens';
+const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
+
+/** Keeps the session's tokens in the keychain, and in memory after the first read. */
+export class TokenStorage {
+  private tokens: Promise<SessionTokens | null> | undefined;
+
+  constructor(private readonly secureStorage: SecureStorage) {}
+
+  readTokens(): Promise<SessionTokens | null> {
+    this.tokens ??= this.secureStorage.getItem(TOKENS_KEY).then(
+      json => JSON.parse(json ?? 'null'),
+      error => {
+        // The keychain can be unreadable while the device is locked, so the next call tries again.
+        this.tokens = undefined;
+        throw error;
+      },
+    );
+    return this.tokens;
+  }
+
+  async saveTokens(tokens: SessionTokens): Promise<void> {
+    this.tokens = Promise.resolve(tokens);
+    await this.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
+  }
+
+  /** Removes the tokens, keeping the refresh token aside until the server has revoked it. */
+  async removeTokens(): Promise<void> {
+    const previousTokens = this.readTokens();
+    this.tokens = Promise.resolve(null);
+    const refreshToken = (await previousTokens)?.refreshToken;
+    if (refreshToken) {
+      await this.secureStorage.setItem(UNREVOKED_TOKEN_KEY, refreshToken);
+    }
+    await this.secureStorage.removeItem(TOKENS_KEY);
+  }
+
+  readUnrevokedToken(): Promise<string | null> {
+    return this.secureStorage.getItem(UNREVOKED_TOKEN_KEY);
+  }
+
+  removeUnrevokedToken(): Promise<void> {
+    return this.secureStorage.removeItem(UNREVOKED_TOKEN_KEY);
+  }
+}

@@ -1,0 +1,3 @@
+export function RealtimeSync(): null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import type {ItemCategory, StoreCategory} from '@gallihaat/models/categories';
+import type {IconName} from '../components/Icon';
+
+export const STORE_CATEGORY_ICONS: Record<StoreCategory, IconName> = {
+  grocery: 'basket-outline',
+  vegetables_fruits: 'carrot',
+  home_chef: 'pot-steam-outline',
+  restaurant: 'silverware-fork-knife',
+  sweets_juice: 'candy-outline',
+  clothes_footwear: 'tshirt-crew-outline',
+  cosmetics: 'lipstick',
+  furniture: 'sofa-outline',
+  studio: 'camera-outline',
+  other: 'storefront-outline',
+};
+
+export const ITEM_CATEGORY_ICONS: Record<ItemCategory, IconName> = {
+  vegetables: 'carrot',
+  fruits: 'food-apple-outline',
+  grains: 'barley',
+  pulses: 'seed-outline',
+  oils: 'bottle-tonic-outline',
+  spices: 'chili-mild-outline',
+  staples: 'shaker-outline',
+  dairy: 'cow',
+  eggs_meat: 'egg-outline',
+  bakery: 'bread-slice-outline',
+  snacks: 'cookie-outline',
+  packaged_food: 'noodles',
+  dry_fruits: 'peanut-outline',
+  meals: 'pot-steam-outline',
+  sweets: 'candy-outline',
+  beverages: 'cup-outline',
+  personal_care: 'lotion-outline',
+  cosmetics: 'lipstick',
+  household: 'broom',
+  pooja: 'candle',
+  stationery: 'book-open-page-variant-outline',
+  sarees: 'hanger',
+  clothing: 'tshirt-crew-outline',
+  footwear: 'shoe-formal',
+  furniture: 'sofa-outline',
+  electricals: 'lightbulb-outline',
+  services: 'hand-heart-outline',
+  other: 'package-variant-closed',
+};
