@@ -54,8 +54,10 @@ function createHttpApp(settings: Settings): HttpApp {
   return app;
 }
 
+/** `registerPlugins` lets an entry point add plugins whose hooks run before authentication. */
 export async function buildApp(
   dependencies: AppDependencies,
+  registerPlugins?: (app: HttpApp) => Promise<void>,
 ): Promise<{app: HttpApp; context: ServiceContext}> {
   const {settings, database, clock} = dependencies;
   const app = createHttpApp(settings);
@@ -68,6 +70,7 @@ export async function buildApp(
     rateLimiters: createRateLimiters(database, settings),
   };
 
+  await registerPlugins?.(app);
   await app.register(helmet);
   await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
   await app.register(multipart);

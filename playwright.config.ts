@@ -1,0 +1,46 @@
+import {defineConfig} from '@playwright/test';
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory => CHROMIUM_NAMES.map(name => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
+
+const TOUR_OPTIONS = {testDir: 'e2e/tours', testMatch: '*.tour.ts'};
+
+export default defineConfig<{language: string}>({
+  globalSetup: './e2e/support/globalSetup.ts',
+  outputDir: 'build/playwright',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 2,
+  // Guards against hangs only; no test measures speed.
+  timeout: 240_000,
+  expect: {timeout: 30_000},
+  use: {
+    actionTimeout: 30_000,
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
+    screenshot: 'only-on-failure',
+    viewport: {width: 360, height: 640},
+    // Not India's, so that a date formatted in the device's time zone shows up as wrong.
+    timezoneId: 'America/Los_Angeles',
+  },
+  projects: [
+    {name: 'acceptance', testDir: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'accessibility', ...TOUR_OPTIONS},
+    ...['en', 'hi', 'mr'].map(language => ({
+      name: `screenshots-${language}`,
+      ...TOUR_OPTIONS,
+      use: {language},
+    })),
+  ],
+});
