@@ -6,6 +6,7 @@ import {Icon, type IconName} from './Icon';
 
 interface PickerFieldProps extends FieldFrameProps {
   valueLabel: string | undefined;
+  placeholder?: string;
   icon?: IconName;
   onPress: () => void;
 }
@@ -13,12 +14,13 @@ interface PickerFieldProps extends FieldFrameProps {
 /** A field that shows a value and opens its picker when pressed. */
 export function PickerField({
   valueLabel,
+  placeholder,
   icon,
   onPress,
   ...frameProps
 }: PickerFieldProps): React.JSX.Element {
   const {t} = useTranslation();
-  const displayedText = valueLabel ?? t('choose');
+  const displayedText = valueLabel ?? placeholder ?? t('choose');
 
   function openPicker(): void {
     Keyboard.dismiss();

@@ -1,3 +1,4 @@
+import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Storage} from 'redux-persist';
 import type {RootState} from '../features/reduxStore';
 import type {KeyValueStorage} from '../platform/platformServices';
@@ -15,10 +16,11 @@ export const MAX_ENTRY_COUNT = 200;
 // Android fails to read a value over 2 MB, and a character takes up to 3 bytes.
 export const MAX_ENTRY_LENGTH = 500_000;
 const MAX_TOTAL_LENGTH = 2_000_000;
+const MAX_PAGE_COUNT = 20;
 
 function isPersistable({data, error, originalArgs}: QueryEntry): boolean {
   const isSearch = Boolean((originalArgs as {query?: string} | undefined)?.query);
-  return data !== undefined && !isSearch && !isRefusal(error);
+  return Boolean(data) && !isSearch && !isRefusal(error);
 }
 
 function getPriority(entry: QueryEntry): number {
@@ -35,8 +37,13 @@ export function selectPersistableEntries(queries: Queries): Map<string, QueryEnt
 }
 
 function serializeEntry(entry: QueryEntry): string {
+  const {pages, pageParams} = entry.data as Partial<InfiniteData<unknown, unknown>>;
+  const data =
+    pages && pageParams
+      ? {pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT)}
+      : entry.data;
   // A restored entry that is pending would stay pending for ever.
-  return JSON.stringify({...entry, status: 'fulfilled', error: undefined});
+  return JSON.stringify({...entry, data, status: 'fulfilled', error: undefined});
 }
 
 /** A redux-persist storage with one key per query, so that a change writes only that query. */

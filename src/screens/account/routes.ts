@@ -1,4 +1,7 @@
 import type {ScreenLoaders} from '../../navigations/routeTypes';
+import {AppSettingsScreen} from './appSettings.screen';
+import {EditProfileScreen} from './editProfile.screen';
+import {LicencesScreen} from './licences.screen';
 
 export type AccountParamList = {
   Settings: undefined;
@@ -8,4 +11,8 @@ export type AccountParamList = {
   Licences: undefined;
 };
 
-export const ACCOUNT_SCREENS: ScreenLoaders<AccountParamList> = {};
+export const ACCOUNT_SCREENS: ScreenLoaders<AccountParamList> = {
+  Settings: () => AppSettingsScreen,
+  EditProfile: () => EditProfileScreen,
+  Licences: () => LicencesScreen,
+};

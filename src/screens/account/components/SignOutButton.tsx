@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppButton} from '../../../components/AppButton';
+import {AppButton, type AppButtonProps} from '../../../components/AppButton';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {signOut} from '../../../features/sessionThunks';
 import {useAppDispatch} from '../../../hooks/reduxHooks';
 
-export function SignOutButton(): React.JSX.Element {
+export function SignOutButton({
+  variant = 'danger',
+}: Pick<AppButtonProps, 'variant'>): React.JSX.Element {
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -13,7 +15,7 @@ export function SignOutButton(): React.JSX.Element {
   return (
     <>
       <AppButton
-        variant="danger"
+        variant={variant}
         icon="logout"
         label={t('signOut.action')}
         onPress={() => setIsConfirming(true)}
