@@ -4,9 +4,13 @@ import {latitudeSchema, longitudeSchema} from './geo';
 import {mediaUrlSchema} from './media';
 import {offerSchema} from './offer';
 import {openingHoursSchema} from './openingHours';
-import {idSchema, timestampSchema} from './primitives';
-import {buildTextSchema} from './text';
+import {pageQuerySchema} from './pagination';
+import {buildQueryNumberSchema, idSchema, timestampSchema} from './primitives';
+import {buildTextSchema, searchQuerySchema} from './text';
 import {withMessage} from './validation';
+
+export const SEARCH_RADII_KM = [1, 3, 5, 10] as const;
+export const MAX_RADIUS_KM = 20;
 
 export const storeParamsSchema = z.object({storeId: idSchema});
 
@@ -21,7 +25,7 @@ export const createStoreSchema = z.object({
   category: storeCategorySchema,
   lat: latitudeSchema,
   lng: longitudeSchema,
-  deliveryRadiusKm: z.number().min(0).max(20),
+  deliveryRadiusKm: z.number().min(0).max(MAX_RADIUS_KM),
   hours: openingHoursSchema,
   creditAllowed: z.boolean(),
   upiId: upiIdSchema.nullish(),
@@ -29,6 +33,9 @@ export const createStoreSchema = z.object({
   shipsByCourier: z.boolean().optional(),
 });
 export type CreateStoreInput = z.infer<typeof createStoreSchema>;
+
+export const updateStoreSchema = createStoreSchema.extend({isOpen: z.boolean()}).partial();
+export type UpdateStoreInput = z.infer<typeof updateStoreSchema>;
 
 export const storeSchema = z.object({
   id: idSchema,
@@ -46,7 +53,7 @@ export const storeSchema = z.object({
   shipsByCourier: z.boolean(),
   isOpen: z.boolean(),
   isOpenNow: z.boolean(),
-  /** The start of the next opening period, while the store is outside its hours. */
+  /** The start of the next opening period, while the store is outside its hours and `isOpen`. */
   nextOpensAt: timestampSchema.nullable(),
   /** The offers that are valid now. */
   offers: z.array(offerSchema),
@@ -54,3 +61,26 @@ export const storeSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Store = z.infer<typeof storeSchema>;
+
+/** The query of a list of things around a point. */
+export const searchAreaSchema = z.object({
+  lat: buildQueryNumberSchema(latitudeSchema),
+  lng: buildQueryNumberSchema(longitudeSchema),
+  radiusKm: buildQueryNumberSchema(z.number().min(0).max(MAX_RADIUS_KM)),
+});
+export type SearchArea = z.infer<typeof searchAreaSchema>;
+
+const nearbyStoreFilterSchema = searchAreaSchema.extend({
+  category: storeCategorySchema.optional(),
+  query: searchQuerySchema.optional(),
+});
+export type NearbyStoreFilter = z.infer<typeof nearbyStoreFilterSchema>;
+
+export const nearbyStoreQuerySchema = nearbyStoreFilterSchema.extend(pageQuerySchema.shape);
+export type NearbyStoreQuery = z.infer<typeof nearbyStoreQuerySchema>;
+
+export const nearbyStoreSchema = storeSchema.extend({
+  distanceKm: z.number(),
+  isDeliveryAvailable: z.boolean(),
+});
+export type NearbyStore = z.infer<typeof nearbyStoreSchema>;
