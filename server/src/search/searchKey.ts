@@ -27,7 +27,9 @@ const SPELLING_FOLDS: Replacement[] = [
   [/ck|q/g, 'k'],
   [/ph/g, 'f'],
   [/chch/g, 'ch'],
-  [/([bdgjkst])h+/g, '$1'],
+  [/([jst])h+/g, '$1'],
+  // People rarely omit these aspirates at the start of a word: bhindi is not bindi.
+  [/(?<=.)([bdgk])h+/g, '$1'],
   [/([a-z])\1+/g, '$1'],
 ];
 

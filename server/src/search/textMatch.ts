@@ -35,7 +35,8 @@ function listWordPrefixes(query: string): string[][] {
 export function buildTextFilter(column: string, query: string): RawBuilder<SqlBool> {
   const conditions = listWordPrefixes(query).map(prefixes => {
     const patterns = prefixes.flatMap(prefix => [`${prefix}%`, `% ${prefix}%`]);
-    return sql`${sql.ref(column)} LIKE ANY (${patterns})`;
+    const matches = patterns.map(pattern => sql`${sql.ref(column)} LIKE ${pattern}`);
+    return sql`(${sql.join(matches, sql` OR `)})`;
   });
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }

@@ -1,4 +1,18 @@
+import {buildPageSchema} from '@gallihaat/models/pagination';
+import {globalProductSchema, productQuerySchema} from '@gallihaat/models/product';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
+import {searchProducts} from './productSearch.service';
 
-export function registerProductRoutes(_app: HttpApp, _context: ServiceContext): void {}
+export function registerProductRoutes(app: HttpApp, {database}: ServiceContext): void {
+  app.get(
+    '/products',
+    {
+      schema: {
+        querystring: productQuerySchema,
+        response: {200: buildPageSchema(globalProductSchema)},
+      },
+    },
+    request => searchProducts(database, request, request.query),
+  );
+}
