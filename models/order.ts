@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {storeCategorySchema} from './categories';
 import {mediaUrlSchema} from './media';
+import {pageQuerySchema} from './pagination';
 import {idSchema, roleSchema, timestampSchema} from './primitives';
 import {unitSchema} from './units';
 
@@ -26,6 +27,32 @@ export const OPEN_ORDER_STATES: readonly OrderState[] = [
   'out_for_delivery',
 ];
 
+/** The final states in which the buyer received nothing, and therefore owes nothing. */
+export const VOID_ORDER_STATES: readonly OrderState[] = ['cancelled', 'rejected', 'returned'];
+
+export const TRANSITION_ACTIONS = [
+  'accept',
+  'set_prices',
+  'confirm_prices',
+  'mark_ready',
+  'dispatch',
+  'complete',
+  'mark_returned',
+  'reject',
+  'cancel',
+] as const;
+export type TransitionAction = (typeof TRANSITION_ACTIONS)[number];
+
+export const PAYMENT_ACTIONS = [
+  'claim',
+  'confirm',
+  'dispute',
+  'refund',
+  'change_method',
+  'charge_to_ledger',
+] as const;
+export type PaymentAction = (typeof PAYMENT_ACTIONS)[number];
+
 export const fulfilmentSchema = z.enum(['delivery', 'pickup']);
 export type Fulfilment = z.infer<typeof fulfilmentSchema>;
 
@@ -48,12 +75,14 @@ export const orderLineSchema = z.object({
   unitPriceMinor: z.int().nullable(),
   lineTotalMinor: z.int().nullable(),
   note: z.string(),
+  /** True when the buyer asked for something that the catalog did not list. */
+  isRequest: z.boolean(),
   isUnavailable: z.boolean(),
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 export const orderEventSchema = z.object({
-  action: z.string(),
+  action: z.enum(['place', ...TRANSITION_ACTIONS, ...PAYMENT_ACTIONS]),
   role: roleSchema,
   state: orderStateSchema,
   amountMinor: z.int().nullable(),
@@ -96,7 +125,41 @@ export type Order = z.infer<typeof orderSchema>;
 
 export const orderDetailSchema = orderSchema.extend({
   events: z.array(orderEventSchema),
-  /** The store's UPI ID, on UPI orders only. */
+  /** The caller's role in this order. */
+  role: roleSchema,
+  /** Only the seller receives it. */
+  buyerPhone: z.string().nullable(),
+  /** The store's UPI ID. A buyer receives it on UPI orders only. */
   upiId: z.string().nullable(),
+  /** The store's name in ASCII. Set together with `upiId`. */
+  upiPayeeName: z.string().nullable(),
+  hasLedgerCredit: z.boolean(),
+  /** True once the store is deleted or removed. No action applies to such an order. */
+  isReadOnly: z.boolean(),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+export const orderFilterSchema = z.object({
+  role: roleSchema,
+  /** One state, or several separated by commas. */
+  state: z
+    .string()
+    .transform((text): readonly string[] => text.split(','))
+    .pipe(z.array(orderStateSchema).max(ORDER_STATES.length).readonly())
+    .optional(),
+  storeId: idSchema.optional(),
+  /** Selects the orders whose payment awaits the seller. */
+  payment: z.enum(['claimed', 'refund_due']).optional(),
+});
+export type OrderFilter = z.infer<typeof orderFilterSchema>;
+
+export const orderListQuerySchema = orderFilterSchema.extend(pageQuerySchema.shape);
+export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
+
+export function isCourierOrder(order: Pick<Order, 'pincode'>): boolean {
+  return order.pincode !== null;
+}
+
+export function isLineUnpriced(line: Pick<OrderLine, 'unitPriceMinor' | 'isUnavailable'>): boolean {
+  return line.unitPriceMinor === null && !line.isUnavailable;
+}

@@ -30,6 +30,10 @@ CREATE TABLE orders (
   payment_method payment_method NOT NULL,
   payment_status payment_status NOT NULL DEFAULT 'unpaid',
   paid_minor bigint NOT NULL DEFAULT 0 CHECK (paid_minor >= 0),
+  is_refund_due boolean NOT NULL GENERATED ALWAYS AS (
+    payment_status = 'confirmed' AND paid_minor >
+      CASE WHEN state IN ('cancelled', 'rejected', 'returned') THEN 0 ELSE total_minor END
+  ) STORED,
   courier_name text,
   tracking_ref text,
   created_at timestamptz(3) NOT NULL,
@@ -43,6 +47,7 @@ CREATE INDEX completed_orders_by_store ON orders (store_id, completed_at) INCLUD
   WHERE completed_at IS NOT NULL;
 CREATE INDEX claimed_orders_by_store ON orders (store_id, number)
   WHERE payment_status = 'claimed';
+CREATE INDEX refund_due_orders_by_store ON orders (store_id, number) WHERE is_refund_due;
 
 -- A line is a snapshot: it has no foreign key to the item, which can be edited or deleted.
 CREATE TABLE order_lines (

@@ -1,0 +1,67 @@
+import type {OrderDetail, OrderEvent} from '@gallihaat/models/order';
+import {jsonArrayFrom} from 'kysely/helpers/postgres';
+import type {ServiceContext} from '../../context';
+import {ApiError} from '../../http/apiError';
+import type {Caller} from '../../http/httpApp';
+import {mapOrder, selectOrderRecords} from './orderRecord';
+import {buildUpiPayeeName} from './upiPayeeName';
+
+/** Reads an order as `caller` may see it, in one statement. Only its buyer and seller find it. */
+export async function getOrderDetail(
+  {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
+  caller: Caller,
+  orderId: string,
+): Promise<OrderDetail> {
+  const record = await selectOrderRecords(database)
+    .select(builder => [
+      'stores.upiId',
+      'stores.hiddenAt as storeHiddenAt',
+      'users.phone as buyerPhone',
+      builder
+        .selectFrom('ledgerEntries')
+        .select('ledgerEntries.id')
+        .whereRef('ledgerEntries.orderId', '=', 'orders.id')
+        .where('ledgerEntries.type', '=', 'credit')
+        .as('ledgerCreditId'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('orderEvents as event')
+          .select([
+            'event.action',
+            'event.role',
+            'event.state',
+            'event.amountMinor',
+            'event.createdAt',
+          ])
+          .$narrowType<Pick<OrderEvent, 'action'>>()
+          .whereRef('event.orderId', '=', 'orders.id')
+          .orderBy('event.id'),
+      ).as('events'),
+    ])
+    .where('orders.id', '=', orderId)
+    .where(builder =>
+      builder('orders.buyerId', '=', caller.userId).or('stores.ownerId', '=', caller.userId),
+    )
+    .executeTakeFirst();
+  if (!record) {
+    throw new ApiError('NOT_FOUND', `Order ${orderId} does not exist for user ${caller.userId}`);
+  }
+
+  const isSeller = record.buyerId !== caller.userId;
+  const isReadOnly = record.storeHiddenAt !== null;
+  const upiId = !isReadOnly && (isSeller || record.paymentMethod === 'upi') ? record.upiId : null;
+  return {
+    ...mapOrder(settings, record, caller.language),
+    // Inside JSON, PostgreSQL writes a timestamp in the session's time zone.
+    events: record.events.map(event => ({
+      ...event,
+      createdAt: new Date(event.createdAt).toISOString(),
+    })),
+    role: isSeller ? 'seller' : 'buyer',
+    buyerPhone: isSeller ? record.buyerPhone : null,
+    upiId,
+    upiPayeeName: upiId && buildUpiPayeeName(record.storeName, upiId),
+    hasLedgerCredit: record.ledgerCreditId !== null,
+    isReadOnly,
+  };
+}
