@@ -1,6 +1,8 @@
 export const CUSTOMERS_SQL = `
 CREATE TABLE customers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Set when the seller created the record.
+  request_hash text,
   store_id uuid NOT NULL REFERENCES stores,
   -- Null for an unregistered customer.
   buyer_id uuid REFERENCES users ON DELETE SET NULL,
@@ -11,13 +13,20 @@ CREATE TABLE customers (
   -- Null follows the store's credit_allowed.
   credit_allowed boolean,
   credit_limit_minor bigint CHECK (credit_limit_minor > 0),
+  -- These three summarize ledger_entries and are written in the transaction of each entry.
   balance_minor bigint NOT NULL DEFAULT 0,
+  entry_count integer NOT NULL DEFAULT 0,
   due_since timestamptz(3),
   last_activity_at timestamptz(3) NOT NULL,
   archived_at timestamptz(3),
   UNIQUE (buyer_id, store_id)
 );
-CREATE INDEX customers_by_store ON customers (store_id);
+CREATE INDEX customers_by_store ON customers (store_id, id);
+CREATE INDEX customers_by_balance ON customers (store_id, balance_minor, id)
+  WHERE archived_at IS NULL;
+CREATE INDEX customers_by_activity ON customers (store_id, last_activity_at, id)
+  WHERE archived_at IS NULL;
+CREATE INDEX customers_by_phone ON customers (store_id, phone) WHERE archived_at IS NULL;
 
 CREATE TABLE custom_prices (
   customer_id uuid NOT NULL REFERENCES customers ON DELETE CASCADE,

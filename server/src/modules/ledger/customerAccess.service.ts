@@ -1,0 +1,48 @@
+import type {CustomerParams} from '@gallihaat/models/customer';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Database, Row, Tables} from '../../database/database';
+import {ApiError} from '../../http/apiError';
+
+export type CustomerRow = Row<'customers'>;
+
+function selectCustomer(
+  database: Database,
+  {storeId, customerId}: CustomerParams,
+): SelectQueryBuilder<Tables, 'customers', CustomerRow> {
+  return database
+    .selectFrom('customers')
+    .selectAll()
+    .where('id', '=', customerId)
+    .where('storeId', '=', storeId);
+}
+
+export function buildCustomerNotFoundError({storeId, customerId}: CustomerParams): ApiError {
+  return new ApiError('NOT_FOUND', `Store ${storeId} has no active customer ${customerId}`);
+}
+
+export function assertNotArchived(customer: CustomerRow): void {
+  if (customer.archivedAt) {
+    throw buildCustomerNotFoundError({storeId: customer.storeId, customerId: customer.id});
+  }
+}
+
+export async function requireCustomer(
+  database: Database,
+  params: CustomerParams,
+): Promise<CustomerRow> {
+  const customer = await selectCustomer(database, params).executeTakeFirstOrThrow(() =>
+    buildCustomerNotFoundError(params),
+  );
+  assertNotArchived(customer);
+  return customer;
+}
+
+/**
+ * Serializes the writes to one ledger. It also returns an archived customer, so that a request
+ * replayed after a merge still finds its result.
+ */
+export function lockCustomer(transaction: Database, params: CustomerParams): Promise<CustomerRow> {
+  return selectCustomer(transaction, params)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => buildCustomerNotFoundError(params));
+}
