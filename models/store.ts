@@ -84,3 +84,11 @@ export const nearbyStoreSchema = storeSchema.extend({
   isDeliveryAvailable: z.boolean(),
 });
 export type NearbyStore = z.infer<typeof nearbyStoreSchema>;
+
+/** A radius of 0 means pickup only, even for a buyer who chose the same locality as the store. */
+export function isWithinDeliveryRadius(
+  {deliveryRadiusKm}: Pick<Store, 'deliveryRadiusKm'>,
+  distanceKm: number,
+): boolean {
+  return deliveryRadiusKm > 0 && distanceKm <= deliveryRadiusKm;
+}

@@ -25,7 +25,9 @@ CREATE TABLE stores (
   hidden_at timestamptz(3),
   CHECK (owner_id IS NOT NULL OR hidden_at IS NOT NULL)
 );
-CREATE INDEX stores_by_location ON stores (lat, lng) INCLUDE (id, category, search_key)
-  WHERE hidden_at IS NULL;
+CREATE INDEX stores_by_location ON stores (lat, lng) INCLUDE (id) WHERE hidden_at IS NULL;
+-- Serves nearby search, which scans a ring band by band; 500 is BANDS_PER_DEGREE.
+CREATE INDEX stores_by_latitude_band ON stores (floor(lat * 500), lng)
+  INCLUDE (lat, id, owner_id, category, search_key) WHERE hidden_at IS NULL;
 CREATE INDEX stores_by_photo ON stores (photo_id) WHERE photo_id IS NOT NULL;
 `;

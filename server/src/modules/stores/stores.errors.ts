@@ -1,1 +1,3 @@
-export const STORE_ERROR_STATUSES = {};
+export const STORE_ERROR_STATUSES = {
+  STORE_ALREADY_EXISTS: 409,
+};

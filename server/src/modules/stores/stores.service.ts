@@ -1,0 +1,78 @@
+import type {CreateStoreInput, Store, UpdateStoreInput} from '@gallihaat/models/store';
+import type {ServiceContext} from '../../context';
+import {ApiError} from '../../http/apiError';
+import {buildSearchTerms} from '../../search/searchKey';
+import {resolvePhotoId} from '../media/media.service';
+import {listValidOffers} from '../offers/offers.service';
+import {requireOwnedStore, requireStore, type VisibleStore} from './storeAccess.service';
+import {buildPublicStore} from './storeResponse';
+
+async function buildStoreForViewer(
+  {clock, database, settings}: ServiceContext,
+  store: VisibleStore,
+  viewerId: string | null,
+): Promise<Store> {
+  const timestamp = clock.getTimestamp();
+  const offers = await listValidOffers(database, [store.id], timestamp);
+  const publicStore = buildPublicStore(settings, store, offers, timestamp);
+  return viewerId === store.ownerId ? {...publicStore, upiId: store.upiId} : publicStore;
+}
+
+/** `viewerId` is null for a visitor who is not signed in. */
+export async function getStore(
+  context: ServiceContext,
+  storeId: string,
+  viewerId: string | null,
+): Promise<Store> {
+  return buildStoreForViewer(context, await requireStore(context.database, storeId), viewerId);
+}
+
+export async function createStore(
+  context: ServiceContext,
+  ownerId: string,
+  {photoUrl, hours, ...fields}: CreateStoreInput,
+): Promise<Store> {
+  const store = await context.database
+    .insertInto('stores')
+    .values({
+      ...fields,
+      ownerId,
+      searchKey: buildSearchTerms([fields.name]),
+      photoId: await resolvePhotoId(context, ownerId, photoUrl),
+      hours: JSON.stringify(hours),
+      createdAt: context.clock.getTimestamp(),
+    })
+    .onConflict(conflict => conflict.column('ownerId').doNothing())
+    .returningAll()
+    .$narrowType<{ownerId: string}>()
+    .executeTakeFirst();
+  if (!store) {
+    throw new ApiError('STORE_ALREADY_EXISTS', `User ${ownerId} already owns a store`);
+  }
+  return buildStoreForViewer(context, store, ownerId);
+}
+
+export async function updateStore(
+  context: ServiceContext,
+  storeId: string,
+  userId: string,
+  input: UpdateStoreInput,
+): Promise<Store> {
+  await requireOwnedStore(context.database, storeId, userId);
+  if (Object.keys(input).length > 0) {
+    const {photoUrl, hours, ...fields} = input;
+    await context.database
+      .updateTable('stores')
+      .set({
+        ...fields,
+        searchKey: fields.name && buildSearchTerms([fields.name]),
+        photoId: await resolvePhotoId(context, userId, photoUrl),
+        hours: hours && JSON.stringify(hours),
+      })
+      .where('id', '=', storeId)
+      // A concurrent deletion erases personal data, which this update must not write back.
+      .where('hiddenAt', 'is', null)
+      .execute();
+  }
+  return getStore(context, storeId, userId);
+}
