@@ -3,9 +3,16 @@ import {itemCategorySchema} from './categories';
 import {MAX_ITEM_NAME_LENGTH} from './limits';
 import {mediaUrlSchema} from './media';
 import {amountMinorSchema} from './money';
+import {pageQuerySchema} from './pagination';
 import {idSchema, timestampSchema} from './primitives';
-import {buildTextSchema} from './text';
+import {buildTextSchema, searchQuerySchema} from './text';
 import {unitSchema} from './units';
+
+// Both keep a request inside the JSON body limit.
+export const MAX_ITEM_BATCH_SIZE = 100;
+export const MAX_PRICE_UPDATE_COUNT = 1000;
+
+export const itemParamsSchema = z.object({storeId: idSchema, itemId: idSchema});
 
 export const itemNameSchema = buildTextSchema(1, MAX_ITEM_NAME_LENGTH);
 
@@ -22,6 +29,47 @@ export const createItemSchema = z.object({
   globalProductId: idSchema.nullish(),
 });
 export type CreateItemInput = z.infer<typeof createItemSchema>;
+
+export const createItemBatchSchema = z.object({
+  items: z
+    .array(createItemSchema.omit({photoUrl: true}))
+    .min(1)
+    .max(MAX_ITEM_BATCH_SIZE),
+});
+export type CreateItemBatchInput = z.infer<typeof createItemBatchSchema>;
+
+export const updateItemSchema = createItemSchema.partial();
+export type UpdateItemInput = z.infer<typeof updateItemSchema>;
+
+const priceUpdateSchema = updateItemSchema
+  .pick({priceMinor: true, inStock: true})
+  .extend({id: idSchema});
+export type PriceUpdate = z.infer<typeof priceUpdateSchema>;
+
+export const bulkPriceUpdateSchema = z.object({
+  items: z
+    .array(priceUpdateSchema)
+    .min(1)
+    .max(MAX_PRICE_UPDATE_COUNT)
+    .refine(updates => new Set(updates.map(update => update.id)).size === updates.length),
+});
+export type BulkPriceUpdateInput = z.infer<typeof bulkPriceUpdateSchema>;
+
+/** The `details` of an ITEMS_DELETED error. */
+export const deletedItemsSchema = z.object({itemIds: z.array(idSchema)});
+
+const itemFiltersSchema = z
+  .object({
+    query: searchQuerySchema,
+    category: itemCategorySchema,
+    inStock: z.stringbool(),
+    autoAdded: z.stringbool(),
+  })
+  .partial();
+export type ItemFilters = z.infer<typeof itemFiltersSchema>;
+
+export const itemQuerySchema = pageQuerySchema.extend(itemFiltersSchema.shape);
+export type ItemQuery = z.infer<typeof itemQuerySchema>;
 
 export const storeItemSchema = z.object({
   id: idSchema,
@@ -42,3 +90,14 @@ export const storeItemSchema = z.object({
   priceExpiresAt: timestampSchema.nullable(),
 });
 export type StoreItem = z.infer<typeof storeItemSchema>;
+
+export const itemBatchSchema = z.object({items: z.array(storeItemSchema)});
+export type ItemBatch = z.infer<typeof itemBatchSchema>;
+
+export const categoryCountSchema = z.object({
+  category: itemCategorySchema,
+  itemCount: z.int(),
+  outOfStockCount: z.int(),
+  autoAddedCount: z.int(),
+});
+export type CategoryCount = z.infer<typeof categoryCountSchema>;

@@ -7,6 +7,7 @@ CREATE TABLE store_items (
   -- Copied from a default product; null when the seller chose the name.
   name_hi text,
   name_mr text,
+  -- With unit, identifies the item in its store. Translations of one product share a key.
   search_key text COLLATE "C" NOT NULL,
   search_terms text COLLATE "C" NOT NULL,
   category item_category NOT NULL,
@@ -17,5 +18,7 @@ CREATE TABLE store_items (
   auto_added boolean NOT NULL DEFAULT false
 );
 CREATE INDEX store_items_in_catalog_order ON store_items (store_id, category, search_key, id);
+CREATE INDEX store_items_by_key ON store_items (store_id, search_key);
+CREATE INDEX store_items_by_product ON store_items (global_product_id, store_id);
 CREATE INDEX store_items_by_photo ON store_items (photo_id) WHERE photo_id IS NOT NULL;
 `;

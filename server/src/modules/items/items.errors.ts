@@ -1,1 +1,5 @@
-export const ITEM_ERROR_STATUSES = {};
+export const ITEM_ERROR_STATUSES = {
+  ITEMS_DELETED: 404,
+  ITEM_EXISTS: 409,
+  ITEM_LIMIT: 409,
+};

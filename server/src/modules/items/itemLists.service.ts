@@ -1,0 +1,108 @@
+import {itemCategorySchema} from '@gallihaat/models/categories';
+import type {Page} from '@gallihaat/models/pagination';
+import {idSchema} from '@gallihaat/models/primitives';
+import type {CategoryCount, ItemQuery, StoreItem} from '@gallihaat/models/storeItem';
+import {sql} from 'kysely';
+import {z} from 'zod';
+import type {ServiceContext} from '../../context';
+import type {Database} from '../../database/database';
+import {ApiError} from '../../http/apiError';
+import type {Caller} from '../../http/httpApp';
+import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
+import {buildTextFilter, buildTextRank, textRankSchema} from '../../search/textMatch';
+import {requireStore} from '../stores/storeAccess.service';
+import {buildItemResponse, loadPricedItems, selectPricedItems} from './itemPrices.service';
+
+const searchKeySchema = z.string().regex(/^[ -~]*$/);
+const categoryCursorSchema = z.tuple([itemCategorySchema, searchKeySchema, idSchema]);
+const rankCursorSchema = z.tuple([textRankSchema, searchKeySchema, idSchema]);
+
+/** Lists by category and name, or by relevance with `query`. A non-empty page is one statement. */
+export async function listItems(
+  {database, clock, settings}: ServiceContext,
+  caller: Caller,
+  storeId: string,
+  {query, cursor, limit, ...columnFilters}: ItemQuery,
+): Promise<Page<StoreItem>> {
+  const cursorKey = decodeCursor<CursorKey>(
+    cursor,
+    query ? rankCursorSchema : categoryCursorSchema,
+  );
+  const sortGroup = query
+    ? buildTextRank('storeItems.searchTerms', query)
+    : sql<string>`store_items.category`;
+  const sortKey = sql`${sortGroup}, store_items.search_key, store_items.id`;
+
+  let itemQuery = selectPricedItems(database, caller.userId, clock.getTimestamp())
+    .select(sql<string | number>`${sortGroup}`.as('sortGroup'))
+    .where(sql<boolean>`EXISTS (SELECT FROM stores WHERE id = ${storeId} AND hidden_at IS NULL)`)
+    .where('storeItems.storeId', '=', storeId)
+    .where(eb => eb.and(columnFilters));
+  if (query) {
+    itemQuery = itemQuery.where(buildTextFilter('storeItems.searchTerms', query));
+  }
+  if (cursorKey) {
+    itemQuery = itemQuery.where(sql<boolean>`(${sortKey}) > (${sql.join(cursorKey)})`);
+  }
+  const items = await itemQuery
+    .orderBy(sortKey)
+    .limit(limit + 1)
+    .execute();
+
+  if (items.length === 0) {
+    await requireStore(database, storeId);
+  }
+  return buildPage(
+    items,
+    limit,
+    item => [item.sortGroup, item.searchKey, item.id],
+    item => buildItemResponse(settings, item, caller.language),
+  );
+}
+
+/** Those of `itemIds` that `storeId` has, in that order, as `caller` sees them. */
+export async function findItems(
+  {database, clock, settings}: ServiceContext,
+  caller: Caller,
+  storeId: string,
+  itemIds: string[],
+): Promise<StoreItem[]> {
+  const itemsById = await loadPricedItems(database, {
+    storeId,
+    buyerId: caller.userId,
+    itemIds,
+    timestamp: clock.getTimestamp(),
+  });
+  return itemIds
+    .flatMap(itemId => itemsById.get(itemId) ?? [])
+    .map(item => buildItemResponse(settings, item, caller.language));
+}
+
+export async function getItem(
+  context: ServiceContext,
+  caller: Caller,
+  storeId: string,
+  itemId: string,
+): Promise<StoreItem> {
+  const [item] = await findItems(context, caller, storeId, [itemId]);
+  if (!item) {
+    throw new ApiError('NOT_FOUND', `Item ${itemId} does not exist in store ${storeId}`);
+  }
+  return item;
+}
+
+/** The categories in which `storeId` has items, in catalog order. */
+export function listCategoryCounts(database: Database, storeId: string): Promise<CategoryCount[]> {
+  return database
+    .selectFrom('storeItems')
+    .select(({fn}) => [
+      'category',
+      fn.countAll<number>().as('itemCount'),
+      fn.countAll<number>().filterWhere('inStock', '=', false).as('outOfStockCount'),
+      fn.countAll<number>().filterWhere('autoAdded', '=', true).as('autoAddedCount'),
+    ])
+    .where('storeId', '=', storeId)
+    .groupBy('category')
+    .orderBy('category')
+    .execute();
+}

@@ -1,0 +1,99 @@
+import type {Language} from '@gallihaat/models/language';
+import type {Timestamp} from '@gallihaat/models/primitives';
+import type {PriceSource, StoreItem} from '@gallihaat/models/storeItem';
+import {sql, type SelectQueryBuilder} from 'kysely';
+import type {Database, Row, Tables} from '../../database/database';
+import {getLocalizedName} from '../../locales/localizedName';
+import type {Settings} from '../../settings';
+import {getMediaUrl} from '../media/media.service';
+
+/** An item with the price that one buyer pays. */
+export type PricedItem = Row<'storeItems'> &
+  Pick<StoreItem, 'resolvedPriceMinor' | 'priceSource' | 'priceExpiresAt'>;
+
+export type PricedItemQuery = SelectQueryBuilder<Tables, 'storeItems', PricedItem>;
+
+interface PricedItemsRequest {
+  storeId: string;
+  buyerId: string;
+  itemIds: string[];
+  timestamp: Timestamp;
+}
+
+/**
+ * Selects items with the price for `buyerId` at `timestamp`: an accepted proposal that has not
+ * expired, else the customer's custom price, else the list price.
+ */
+export function selectPricedItems(
+  database: Database,
+  buyerId: string,
+  timestamp: Timestamp,
+): PricedItemQuery {
+  return database
+    .selectFrom('storeItems')
+    .leftJoin('proposalPrices', join =>
+      join
+        .onRef('proposalPrices.storeItemId', '=', 'storeItems.id')
+        .on('proposalPrices.buyerId', '=', buyerId)
+        .on('proposalPrices.expiresAt', '>', timestamp),
+    )
+    .leftJoin('customers', join =>
+      join
+        .onRef('customers.storeId', '=', 'storeItems.storeId')
+        .on('customers.buyerId', '=', buyerId),
+    )
+    .leftJoin('customPrices', join =>
+      join
+        .onRef('customPrices.customerId', '=', 'customers.id')
+        .onRef('customPrices.storeItemId', '=', 'storeItems.id'),
+    )
+    .selectAll('storeItems')
+    .select([
+      sql<number>`coalesce(
+        proposal_prices.price_minor, custom_prices.price_minor, store_items.price_minor
+      )`.as('resolvedPriceMinor'),
+      sql<PriceSource>`CASE
+        WHEN proposal_prices.price_minor IS NOT NULL THEN 'proposal'
+        WHEN custom_prices.price_minor IS NOT NULL THEN 'custom'
+        ELSE 'list'
+      END`.as('priceSource'),
+      'proposalPrices.expiresAt as priceExpiresAt',
+    ]) as PricedItemQuery;
+}
+
+/** Maps each of `itemIds` that `storeId` has to the item, priced for `buyerId`. */
+export async function loadPricedItems(
+  database: Database,
+  {storeId, buyerId, itemIds, timestamp}: PricedItemsRequest,
+): Promise<Map<string, PricedItem>> {
+  if (itemIds.length === 0) {
+    return new Map();
+  }
+  const items = await selectPricedItems(database, buyerId, timestamp)
+    .where('storeItems.storeId', '=', storeId)
+    .where('storeItems.id', '=', sql<string>`ANY (${itemIds})`)
+    .execute();
+  return new Map(items.map(item => [item.id, item]));
+}
+
+export function buildItemResponse(
+  settings: Settings,
+  item: PricedItem,
+  language: Language,
+): StoreItem {
+  return {
+    id: item.id,
+    storeId: item.storeId,
+    globalProductId: item.globalProductId,
+    name: getLocalizedName(item, language),
+    category: item.category,
+    priceMinor: item.priceMinor,
+    unit: item.unit,
+    photoUrl: getMediaUrl(settings, item.photoId),
+    inStock: item.inStock,
+    autoAdded: item.autoAdded,
+    resolvedPriceMinor: item.resolvedPriceMinor,
+    priceSource: item.priceSource,
+    priceExpiresAt: item.priceExpiresAt,
+  };
+}

@@ -1,0 +1,156 @@
+import type {Language} from '@gallihaat/models/language';
+import {LANGUAGES} from '@gallihaat/models/language';
+import {MAX_STORE_ITEM_COUNT} from '@gallihaat/models/limits';
+import type {CreateItemInput, PriceUpdate} from '@gallihaat/models/storeItem';
+import {sql} from 'kysely';
+import {setImmediate} from 'node:timers/promises';
+import type {Database, Row} from '../../database/database';
+import {ApiError} from '../../http/apiError';
+import {findOrCreateProducts, findProductsByIds} from '../products/products.service';
+import type {VisibleStore} from '../stores/storeAccess.service';
+import {buildItemIdentity, getDuplicateKey} from './itemIdentity';
+
+// Bounds the parameters of one INSERT, and the time for which an import holds the event loop.
+const BATCH_SIZE = 500;
+
+export type ItemRow = Row<'storeItems'>;
+export type NewItem = Omit<ItemRow, 'id'>;
+export type CatalogStore = Pick<VisibleStore, 'id' | 'ownerId'>;
+export type ItemDraft = Omit<CreateItemInput, 'photoUrl'> & {photoId?: string | null};
+
+/**
+ * Serializes writes to the items of `storeId` until `transaction` ends, which makes the duplicate
+ * and limit checks safe. The store's row is not locked, because checkouts would wait for it.
+ */
+export async function lockCatalog(transaction: Database, storeId: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('store_items'), hashtext(${storeId}))`.execute(
+    transaction,
+  );
+}
+
+/** Builds a row for each of `drafts`, creating missing products. Call it once per transaction. */
+export async function buildNewItems(
+  transaction: Database,
+  store: CatalogStore,
+  drafts: ItemDraft[],
+  languages: readonly Language[],
+): Promise<NewItem[]> {
+  const productsById = await findProductsByIds(
+    transaction,
+    drafts.flatMap(draft => draft.globalProductId ?? []),
+  );
+  const productsByName = await findOrCreateProducts(
+    transaction,
+    store.ownerId,
+    drafts.filter(draft => !draft.globalProductId),
+  );
+  const newItems: NewItem[] = [];
+  for (const {name, globalProductId, ...draft} of drafts) {
+    const product = globalProductId ? productsById.get(globalProductId) : productsByName.get(name);
+    if (!product) {
+      throw new ApiError('NOT_FOUND', `Product ${globalProductId} does not exist`);
+    }
+    newItems.push({
+      ...buildItemIdentity(name, product, globalProductId ? LANGUAGES : languages),
+      storeId: store.id,
+      category: draft.category ?? product.category,
+      priceMinor: draft.priceMinor,
+      unit: draft.unit,
+      photoId: draft.photoId ?? null,
+      inStock: draft.inStock ?? true,
+      autoAdded: false,
+    });
+    if (newItems.length % BATCH_SIZE === 0) {
+      await setImmediate();
+    }
+  }
+  return newItems;
+}
+
+/** The items of `storeId` that share a search key with one of `items`, by `getDuplicateKey`. */
+export async function findDuplicateItems(
+  transaction: Database,
+  storeId: string,
+  items: Pick<ItemRow, 'searchKey'>[],
+): Promise<Map<string, ItemRow>> {
+  const existingItems = await transaction
+    .selectFrom('storeItems')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .where('searchKey', '=', sql<string>`ANY (${items.map(item => item.searchKey)})`)
+    .execute();
+  return new Map(existingItems.map(item => [getDuplicateKey(item), item]));
+}
+
+/** How many more items `storeId` can hold. */
+export async function getRemainingCapacity(
+  transaction: Database,
+  storeId: string,
+): Promise<number> {
+  const {itemCount} = await transaction
+    .selectFrom('storeItems')
+    .select(transaction.fn.countAll<number>().as('itemCount'))
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow();
+  return MAX_STORE_ITEM_COUNT - itemCount;
+}
+
+/** Throws ITEM_LIMIT unless all of `newItems` fit in `storeId`. */
+export async function insertItems(
+  transaction: Database,
+  storeId: string,
+  newItems: NewItem[],
+): Promise<void> {
+  const remainingCapacity = await getRemainingCapacity(transaction, storeId);
+  if (newItems.length > remainingCapacity) {
+    throw new ApiError(
+      'ITEM_LIMIT',
+      `Store ${storeId} has capacity for ${remainingCapacity} more items, not ${newItems.length}`,
+      {values: {limit: MAX_STORE_ITEM_COUNT.toLocaleString('en-IN')}},
+    );
+  }
+  for (let startIndex = 0; startIndex < newItems.length; startIndex += BATCH_SIZE) {
+    await transaction
+      .insertInto('storeItems')
+      .values(newItems.slice(startIndex, startIndex + BATCH_SIZE))
+      .execute();
+  }
+}
+
+/** Custom and negotiated prices are per unit, so a change of `unit` removes them. */
+export async function applyItemChanges(
+  transaction: Database,
+  item: ItemRow,
+  changes: Partial<NewItem> & Pick<NewItem, 'unit'>,
+): Promise<void> {
+  if (changes.unit !== item.unit) {
+    // Unlike the UPDATE below, FOR UPDATE waits for a transaction that is inserting such a price.
+    await transaction
+      .selectFrom('storeItems')
+      .select('id')
+      .where('id', '=', item.id)
+      .forUpdate()
+      .execute();
+    await transaction.deleteFrom('customPrices').where('storeItemId', '=', item.id).execute();
+    await transaction.deleteFrom('proposalPrices').where('storeItemId', '=', item.id).execute();
+  }
+  await transaction.updateTable('storeItems').set(changes).where('id', '=', item.id).execute();
+}
+
+export async function applyPriceUpdates(
+  transaction: Database,
+  storeId: string,
+  updates: PriceUpdate[],
+): Promise<void> {
+  await sql`
+    UPDATE store_items SET
+      price_minor = coalesce(updates.price_minor, store_items.price_minor),
+      in_stock = coalesce(updates.in_stock, store_items.in_stock)
+    FROM unnest(
+      ${updates.map(update => update.id)}::uuid[],
+      ${updates.map(update => update.priceMinor ?? null)}::bigint[],
+      ${updates.map(update => update.inStock ?? null)}::boolean[]
+    ) AS updates (id, price_minor, in_stock)
+    WHERE store_items.id = updates.id AND store_items.store_id = ${storeId}
+  `.execute(transaction);
+}

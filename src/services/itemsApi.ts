@@ -1,0 +1,39 @@
+import type {Page} from '@gallihaat/models/pagination';
+import type {CategoryCount, ItemFilters, StoreItem} from '@gallihaat/models/storeItem';
+import {api} from './api';
+import {CURSOR_PAGINATION, type Cursor} from './pagination';
+
+const ITEM_PAGE_SIZE = 50;
+
+export interface ItemListArguments extends ItemFilters {
+  storeId: string;
+}
+
+export interface ItemArguments {
+  storeId: string;
+  itemId: string;
+}
+
+export const itemsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listItems: build.infiniteQuery<Page<StoreItem>, ItemListArguments, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({queryArg: {storeId, ...filters}, pageParam}) => ({
+        url: `/stores/${storeId}/items`,
+        params: {...filters, cursor: pageParam, limit: ITEM_PAGE_SIZE},
+      }),
+      providesTags: ['Item'],
+    }),
+    listItemCategories: build.query<CategoryCount[], string>({
+      query: storeId => ({url: `/stores/${storeId}/item-categories`}),
+      transformResponse: (page: Page<CategoryCount>) => page.items,
+      providesTags: [{type: 'Item', id: 'CATEGORIES'}],
+    }),
+    getItem: build.query<StoreItem, ItemArguments>({
+      query: ({storeId, itemId}) => ({url: `/stores/${storeId}/items/${itemId}`}),
+      providesTags: (_item, _error, {itemId}) => [{type: 'Item', id: itemId}],
+    }),
+  }),
+});
+
+export const {useListItemsInfiniteQuery, useListItemCategoriesQuery, useGetItemQuery} = itemsApi;

@@ -1,0 +1,20 @@
+import type {Page} from '@gallihaat/models/pagination';
+import type {GlobalProduct, ProductQuery} from '@gallihaat/models/product';
+import {api} from './api';
+import {CURSOR_PAGINATION, type Cursor} from './pagination';
+
+type ProductFilters = Pick<ProductQuery, 'query' | 'storeCategory'>;
+
+const productsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listProducts: build.infiniteQuery<Page<GlobalProduct>, ProductFilters, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({queryArg, pageParam}) => ({
+        url: '/products',
+        params: {...queryArg, cursor: pageParam},
+      }),
+    }),
+  }),
+});
+
+export const {useListProductsInfiniteQuery} = productsApi;
