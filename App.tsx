@@ -16,10 +16,13 @@ import {createReduxStore} from './src/features/reduxStore';
 import {RootNavigator} from './src/navigations/RootNavigator';
 import type {AppSettings, PlatformServices} from './src/platform/platformServices';
 import {subscribeToDeviceEvents} from './src/sync/refetchTriggers';
+import type {SocketFactory} from './src/sync/socketConnection';
 
 interface AppProps {
   platformServices: PlatformServices;
   settings: AppSettings;
+  /** Defaults to a WebSocket connection to `settings.apiUrl`. */
+  createSocket?: SocketFactory;
 }
 
 function UserInterface({
@@ -47,8 +50,10 @@ function UserInterface({
   );
 }
 
-export function App({platformServices, settings}: AppProps): React.JSX.Element {
-  const [{reduxStore, persistor}] = useState(() => createReduxStore(platformServices, settings));
+export function App({platformServices, settings, createSocket}: AppProps): React.JSX.Element {
+  const [{reduxStore, persistor}] = useState(() =>
+    createReduxStore(platformServices, settings, createSocket),
+  );
   useEffect(() => reduxStore.dispatch(subscribeToDeviceEvents()), [reduxStore]);
 
   return (

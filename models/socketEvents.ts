@@ -1,4 +1,6 @@
+import type {Message, SendMessageInput, ThreadKey} from './chat';
 import type {OrderState, PaymentStatus} from './order';
+import type {ErrorResponse} from './primitives';
 
 export interface OrderStateEvent {
   orderId: string;
@@ -10,9 +12,30 @@ export interface OrderStateEvent {
   actorId: string;
 }
 
+/** The thread of a chat event and the participant who caused it, which an alert needs. */
+export interface ChatEventOrigin extends ThreadKey {
+  actorId: string;
+  actorName: string;
+}
+
+export interface ThreadReadEvent extends ThreadKey {
+  /** The peer has read every message up to this one. */
+  sequenceNumber: number;
+}
+
+export type SendAcknowledgement = {message: Message} | {error: ErrorResponse};
+
 export interface ServerToClientEvents {
+  'message:new': (message: Message, origin: ChatEventOrigin) => void;
+  'proposal:update': (message: Message, origin: ChatEventOrigin) => void;
+  'thread:read': (event: ThreadReadEvent) => void;
   'order:state': (event: OrderStateEvent) => void;
   'dashboard:tick': (event: {storeId: string}) => void;
 }
 
-export type ClientToServerEvents = Record<never, never>;
+export interface ClientToServerEvents {
+  'message:send': (
+    input: SendMessageInput,
+    acknowledge: (acknowledgement: SendAcknowledgement) => void,
+  ) => void;
+}

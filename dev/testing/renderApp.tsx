@@ -6,6 +6,7 @@ import {startSession} from '../../src/features/sessionThunks';
 import {navigationRef, openScreen} from '../../src/navigations/navigationRef';
 import {createFakePlatformServices} from '../fakes/fakePlatformServices';
 import {installFakeApi} from './fakeApi';
+import {FakeSocketServer} from './fakeSocketServer';
 
 export const TEST_SETTINGS = {apiUrl: 'https://api.invalid', appVersion: '1.0.0'};
 export const STORE_ID = '00000000-0000-4000-8000-00000000aaaa';
@@ -64,12 +65,19 @@ export async function renderApp({
   platformServices = createFakePlatformServices(),
 } = {}) {
   const api = installFakeApi({'GET /me': user, ...routes});
+  const socketServer = new FakeSocketServer();
   if (user) {
     await storeSession(platformServices, user, preferences);
   }
 
   async function startApp() {
-    render(<App platformServices={platformServices} settings={TEST_SETTINGS} />);
+    render(
+      <App
+        platformServices={platformServices}
+        settings={TEST_SETTINGS}
+        createSocket={socketServer.createSocket}
+      />,
+    );
     await screen.findAllByRole('heading');
     if (screenName) {
       await waitFor(() => expect(navigationRef.isReady()).toBe(true));
@@ -90,6 +98,7 @@ export async function renderApp({
     device: platformServices.device,
     platformServices,
     restartApp,
+    socketServer,
     input: userEvent.setup({advanceTimers: jest.advanceTimersByTime}),
   };
 }

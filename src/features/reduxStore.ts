@@ -12,6 +12,7 @@ import type {AppSettings, PlatformServices} from '../platform/platformServices';
 import {api} from '../services/api';
 import {HttpClient} from '../services/httpClient';
 import {createCachePersistConfig, retainCachedQueries} from '../sync/cachePersistence';
+import {createWebSocket, type SocketFactory} from '../sync/socketConnection';
 import {cartsSlice} from './cartsSlice';
 import {draftsSlice} from './draftsSlice';
 import {outboxSlice} from './outboxSlice';
@@ -31,6 +32,7 @@ export interface RootState {
 /** The third argument of every thunk. */
 export interface ThunkServices {
   httpClient: HttpClient;
+  createSocket: SocketFactory;
   platformServices: PlatformServices;
   settings: AppSettings;
   /** Resolves once every state change so far is in storage. */
@@ -81,10 +83,12 @@ function createRootReducer({keyValueStorage, crashReporter}: PlatformServices): 
 export function createReduxStore(
   platformServices: PlatformServices,
   settings: AppSettings,
+  createSocket: SocketFactory = createWebSocket,
 ): {reduxStore: ReduxStore; persistor: Persistor} {
   const extraArgument: ThunkServices = {
     platformServices,
     settings,
+    createSocket,
     httpClient: new HttpClient({
       apiUrl: settings.apiUrl,
       secureStorage: platformServices.secureStorage,

@@ -1,5 +1,9 @@
+import {useMode} from '../context/currentUserContext';
+import {useGetBadgeCountsQuery} from '../services/badgesApi';
 import type {TabParamList} from './routeTypes';
 
 export function useTabBadgeCounts(): Partial<Record<keyof TabParamList, number>> {
-  return {};
+  const mode = useMode();
+  const counts = useGetBadgeCountsQuery().data?.[mode];
+  return {Orders: counts?.waitingOrderCount, Chats: counts?.unreadThreadCount};
 }

@@ -1,0 +1,71 @@
+import type {Message} from '@gallihaat/models/chat';
+import type {Page} from '@gallihaat/models/pagination';
+
+/** Keeps a thread's cache entry small enough to be persisted. */
+const MAX_RETAINED_MESSAGE_COUNT = 300;
+
+/** The loaded messages of a thread, newest first. `nextCursor` pages further back. */
+export interface MessageHistory extends Page<Message> {
+  /** No message is missing between the oldest loaded one and this one. */
+  syncedSequenceNumber: number;
+}
+
+function getNewestSequenceNumber({items}: Page<Message>): number {
+  return items[0]?.sequenceNumber ?? 0;
+}
+
+export function createHistory(newestPage: Page<Message>): MessageHistory {
+  return {...newestPage, syncedSequenceNumber: getNewestSequenceNumber(newestPage)};
+}
+
+export function hasSequenceGap(history: MessageHistory): boolean {
+  return getNewestSequenceNumber(history) > history.syncedSequenceNumber;
+}
+
+/** Adds a message from the socket, which can arrive twice or out of order. */
+export function insertMessage(history: MessageHistory, message: Message): MessageHistory {
+  const sequenceNumbers = new Set(history.items.map(item => item.sequenceNumber));
+  let {syncedSequenceNumber} = history;
+  if (
+    message.sequenceNumber <= syncedSequenceNumber ||
+    sequenceNumbers.has(message.sequenceNumber)
+  ) {
+    return history;
+  }
+  sequenceNumbers.add(message.sequenceNumber);
+  while (sequenceNumbers.has(syncedSequenceNumber + 1)) {
+    syncedSequenceNumber += 1;
+  }
+  const items = [message, ...history.items].sort(
+    (first, second) => second.sequenceNumber - first.sequenceNumber,
+  );
+  return {items, nextCursor: history.nextCursor, syncedSequenceNumber};
+}
+
+export function appendOlderPage(history: MessageHistory, page: Page<Message>): MessageHistory {
+  return {...history, items: [...history.items, ...page.items], nextCursor: page.nextCursor};
+}
+
+/**
+ * Combines the cache with a refetched newest page. Messages that arrived during the request stay.
+ * Older ones stay only if they adjoin the page and cannot have changed; otherwise paging back
+ * fetches them again.
+ */
+export function mergeHistories(cached: MessageHistory, fetched: MessageHistory): MessageHistory {
+  const merged = cached.items
+    .filter(message => message.sequenceNumber > fetched.syncedSequenceNumber)
+    .reduce(insertMessage, fetched);
+
+  const oldestFetchedNumber = fetched.items.at(-1)?.sequenceNumber ?? 0;
+  const olderItems = cached.items.filter(message => message.sequenceNumber < oldestFetchedNumber);
+  const canRetainOlderItems =
+    fetched.nextCursor !== null &&
+    cached.syncedSequenceNumber >= oldestFetchedNumber - 1 &&
+    olderItems.length > 0 &&
+    olderItems.length <= MAX_RETAINED_MESSAGE_COUNT &&
+    olderItems.every(message => message.expiresAt === null);
+
+  return canRetainOlderItems
+    ? appendOlderPage(merged, {items: olderItems, nextCursor: cached.nextCursor})
+    : merged;
+}

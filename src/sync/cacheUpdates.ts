@@ -1,0 +1,76 @@
+import type {Message} from '@gallihaat/models/chat';
+import type {ThreadReadEvent} from '@gallihaat/models/socketEvents';
+import type {AppDispatch, AppThunk} from '../features/reduxStore';
+import {api} from '../services/api';
+import {chatApi, THREAD_LIST_TAG} from '../services/chatApi';
+import {hasSequenceGap, insertMessage} from '../services/messageHistory';
+import type {RealtimeSocket} from './socketConnection';
+
+/** An order event can also write a ledger entry, a customer or an auto-added item. */
+const ORDER_EVENT_TAGS = [
+  'Order',
+  'Dashboard',
+  'Badge',
+  'Balance',
+  'Customer',
+  'LedgerEntry',
+  'Item',
+] as const;
+
+/** Adds `message` to its thread's history, and refetches the history if earlier ones are missing. */
+export function cacheMessage(message: Message): AppThunk {
+  return (dispatch, getState) => {
+    const {threadId} = message;
+    const cachedHistory = chatApi.endpoints.getMessageHistory.select(threadId)(getState()).data;
+    const history = cachedHistory && insertMessage(cachedHistory, message);
+    if (history) {
+      dispatch(chatApi.util.updateQueryData('getMessageHistory', threadId, () => history));
+    }
+    // Without a history, a first request may be in flight with a snapshot older than `message`.
+    if (!history || hasSequenceGap(history)) {
+      dispatch(api.util.invalidateTags([{type: 'Message', id: threadId}]));
+    }
+  };
+}
+
+function cachePeerReadMark({storeId, buyerId, sequenceNumber}: ThreadReadEvent): AppThunk {
+  return (dispatch, getState) => {
+    const threadKey = {storeId, buyerId};
+    dispatch(
+      chatApi.util.updateQueryData('openThread', threadKey, thread => {
+        thread.peerReadSequenceNumber = Math.max(thread.peerReadSequenceNumber, sequenceNumber);
+      }),
+    );
+    // A response in flight would overwrite the mark with an older one.
+    const {isLoading} = chatApi.endpoints.openThread.select(threadKey)(getState());
+    dispatch(api.util.invalidateTags([isLoading ? 'Thread' : THREAD_LIST_TAG]));
+  };
+}
+
+/** Applies the socket's events to the query cache. */
+export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispatch): void {
+  let hasConnectedBefore = false;
+
+  socket.on('connect', () => {
+    // Events are not replayed, so even data fetched just before the first connection can be stale.
+    dispatch(api.util.invalidateTags(['Order', 'Dashboard', 'Badge', 'Thread', 'Message']));
+    if (hasConnectedBefore) {
+      // Refetches every other query on screen.
+      dispatch(api.internalActions.onOnline());
+    }
+    hasConnectedBefore = true;
+  });
+
+  socket.on('order:state', () => dispatch(api.util.invalidateTags([...ORDER_EVENT_TAGS])));
+  socket.on('dashboard:tick', () => dispatch(api.util.invalidateTags(['Dashboard'])));
+
+  socket.on('message:new', message => {
+    dispatch(cacheMessage(message));
+    dispatch(api.util.invalidateTags([THREAD_LIST_TAG, 'Badge']));
+  });
+  // An accepted proposal also ends the price of an earlier one, so the history is refetched.
+  socket.on('proposal:update', ({threadId}) =>
+    dispatch(api.util.invalidateTags([{type: 'Message', id: threadId}, 'Item', 'Quote'])),
+  );
+  socket.on('thread:read', event => dispatch(cachePeerReadMark(event)));
+}
