@@ -163,3 +163,13 @@ export function isCourierOrder(order: Pick<Order, 'pincode'>): boolean {
 export function isLineUnpriced(line: Pick<OrderLine, 'unitPriceMinor' | 'isUnavailable'>): boolean {
   return line.unitPriceMinor === null && !line.isUnavailable;
 }
+
+/** True while the seller has yet to price a line or to set the courier fee. */
+export function isAwaitingPrices(order: Pick<Order, 'state' | 'pincode' | 'lines'>): boolean {
+  return order.state === 'placed' && (isCourierOrder(order) || order.lines.some(isLineUnpriced));
+}
+
+/** True once the buyer has seen and chosen to pay the order's current total. */
+export function isTotalAgreed(order: Pick<Order, 'state' | 'pincode' | 'lines'>): boolean {
+  return order.state !== 'priced' && !isAwaitingPrices(order);
+}

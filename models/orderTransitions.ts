@@ -46,7 +46,11 @@ export const ORDER_TRANSITIONS: Record<TransitionAction, OrderTransition> = {
     conditions: [IS_DELIVERY_ORDER],
   },
   complete: {fromStates: ['ready', 'out_for_delivery'], toState: 'completed', roles: ['seller']},
-  mark_returned: {fromStates: ['ready', 'out_for_delivery'], toState: 'returned', roles: ['seller']},
+  mark_returned: {
+    fromStates: ['ready', 'out_for_delivery'],
+    toState: 'returned',
+    roles: ['seller'],
+  },
   reject: {fromStates: ['placed'], toState: 'rejected', roles: ['seller']},
   cancel: {
     fromStates: ['placed', 'priced', 'accepted'],

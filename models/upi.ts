@@ -1,5 +1,5 @@
 import {formatDecimalAmount} from './money';
-import {isCourierOrder, type OrderDetail} from './order';
+import {isTotalAgreed, type OrderDetail} from './order';
 import {findPaymentRefusal, getAmountDueMinor} from './orderPayment';
 
 export interface UpiPayment {
@@ -21,10 +21,6 @@ export function buildUpiUrl({upiId, payeeName, orderNumber, amountMinor}: UpiPay
     `tn=${encodeURIComponent(`GalliHaat order ${orderNumber}`)}`,
   ];
   return `upi://pay?${parameters.join('&')}`;
-}
-
-function isTotalAgreed(order: OrderDetail): boolean {
-  return order.state !== 'priced' && !(order.state === 'placed' && isCourierOrder(order));
 }
 
 /** What the buyer can pay by link, or the seller can collect by QR code. Null when nothing is. */

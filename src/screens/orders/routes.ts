@@ -1,4 +1,5 @@
 import type {ScreenLoaders} from '../../navigations/routeTypes';
+import {StoreOrdersScreen} from './storeOrders.screen';
 
 export type OrderParamList = {
   /** `shouldStartPayment` opens the UPI app once, right after checkout. */
@@ -7,4 +8,6 @@ export type OrderParamList = {
   StoreOrders: {storeId: string; storeName: string};
 };
 
-export const ORDER_SCREENS: ScreenLoaders<OrderParamList> = {};
+export const ORDER_SCREENS: ScreenLoaders<OrderParamList> = {
+  StoreOrders: () => StoreOrdersScreen,
+};

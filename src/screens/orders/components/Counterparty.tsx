@@ -1,0 +1,51 @@
+import type {Order} from '@gallihaat/models/order';
+import type {Role} from '@gallihaat/models/primitives';
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Avatar} from '../../../components/Avatar';
+import {Thumbnail} from '../../../components/Thumbnail';
+import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
+
+interface CounterpartyProps extends PropsWithChildren {
+  order: Order;
+  viewerRole: Role;
+  subtitle?: string;
+}
+
+/** The store for a buyer, and the buyer for a seller. `children` go at the end of the row. */
+export function Counterparty({
+  order,
+  viewerRole,
+  subtitle,
+  children,
+}: CounterpartyProps): React.JSX.Element {
+  const {t} = useTranslation('terms');
+  const buyerName = order.buyerId ? order.buyerName : t('deletedUser');
+
+  return (
+    <View className="flex-row items-center gap-3">
+      {viewerRole === 'seller' ? (
+        <Avatar name={buyerName} />
+      ) : (
+        <Thumbnail
+          photoUrl={order.storePhotoUrl}
+          icon={STORE_CATEGORY_ICONS[order.storeCategory]}
+          className="h-11 w-11 rounded-tile"
+        />
+      )}
+      <View className="flex-1">
+        <AppText variant="heading" numberOfLines={2}>
+          {viewerRole === 'seller' ? buyerName : order.storeName}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" tone="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
