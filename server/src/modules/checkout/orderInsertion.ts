@@ -38,7 +38,7 @@ export async function insertOrder(
     .insertInto('orderEvents')
     .values(builder => ({
       // Reading insertedOrder runs it first, so a duplicate id always violates orders_pkey.
-      orderId: builder.selectFrom('insertedOrder').select('id'),
+      orderId: builder.selectFrom('insertedOrder').select('insertedOrder.id'),
       action: 'place',
       role: 'buyer',
       state: 'placed',
