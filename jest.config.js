@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@bam.tech',
-  '@dr.pogodin',
   '@reduxjs',
   '@sentry',
   'immer',

@@ -14,7 +14,7 @@ async function renderPage(): Promise<void> {
     // A phone has its fonts before the first layout.
     ...[...document.fonts].map(font => font.load()),
   ]);
-  const root = createRoot(document.getElementById('root')!);
+  const root = createRoot(document.getElementById('root') as HTMLElement);
 
   if (location.pathname === '/') {
     root.render(<PreviewPage apiUrl={settings.apiUrl} />);
