@@ -61,7 +61,7 @@ const PAYMENT_RULES: Record<PaymentAction, Required<OrderRule>> = {
       IS_NOT_KHATA,
       {isMet: order => order.paymentStatus !== 'claimed', refusal: 'CLAIM_UNANSWERED'},
       {isMet: order => getAmountDueMinor(order) > 0, refusal: 'NO_AMOUNT_DUE'},
-      {isMet: order => order.buyerId !== null, refusal: 'BUYER_DELETED'},
+      {isMet: order => order.buyerId !== null, refusal: 'CUSTOMER_ACCOUNT_DELETED'},
     ],
   },
 };

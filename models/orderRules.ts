@@ -15,7 +15,7 @@ export type OrderRefusal =
   | 'CLAIM_UNANSWERED'
   | 'NO_REFUND_DUE'
   | 'NO_AMOUNT_DUE'
-  | 'BUYER_DELETED';
+  | 'CUSTOMER_ACCOUNT_DELETED';
 
 export interface OrderCondition {
   isMet: (order: OrderDetail) => boolean;

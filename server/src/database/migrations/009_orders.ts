@@ -56,6 +56,8 @@ CREATE TABLE order_lines (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   store_item_id uuid,
   global_product_id uuid,
+  -- The item that pricing this line added to the catalog. Repricing the line corrects it.
+  created_item_id uuid,
   request_text text,
   is_request boolean NOT NULL,
   name text NOT NULL,
@@ -73,6 +75,8 @@ CREATE TABLE order_lines (
 CREATE TABLE order_events (
   order_id uuid NOT NULL REFERENCES orders,
   id bigint GENERATED ALWAYS AS IDENTITY,
+  -- Set when the request carried a requestId, so that its retry is recognized.
+  request_hash text,
   action text NOT NULL,
   role order_role NOT NULL,
   state order_state NOT NULL,

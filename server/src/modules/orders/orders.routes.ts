@@ -4,11 +4,14 @@ import {
   orderParamsSchema,
   orderSchema,
 } from '@gallihaat/models/order';
+import {paymentInputSchema, transitionInputSchema} from '@gallihaat/models/orderRequests';
 import {buildPageSchema} from '@gallihaat/models/pagination';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
 import {getOrderDetail} from './orderDetail.service';
 import {listOrders} from './orderList.service';
+import {updateOrderPayment} from './payments.service';
+import {transitionOrder} from './transitions.service';
 
 export function registerOrderRoutes(app: HttpApp, context: ServiceContext): void {
   app.get(
@@ -21,5 +24,29 @@ export function registerOrderRoutes(app: HttpApp, context: ServiceContext): void
     '/orders/:orderId',
     {schema: {params: orderParamsSchema, response: {200: orderDetailSchema}}},
     request => getOrderDetail(context, request, request.params.orderId),
+  );
+
+  app.post(
+    '/orders/:orderId/transitions',
+    {
+      schema: {
+        params: orderParamsSchema,
+        body: transitionInputSchema,
+        response: {200: orderDetailSchema},
+      },
+    },
+    request => transitionOrder(context, request, request.params.orderId, request.body),
+  );
+
+  app.post(
+    '/orders/:orderId/payment',
+    {
+      schema: {
+        params: orderParamsSchema,
+        body: paymentInputSchema,
+        response: {200: orderDetailSchema},
+      },
+    },
+    request => updateOrderPayment(context, request, request.params.orderId, request.body),
   );
 }
