@@ -12,6 +12,11 @@ export interface ProductDraft {
   category?: ItemCategory;
 }
 
+interface UseCountChange {
+  productId: string;
+  delta: 1 | -1;
+}
+
 /** Maps each known id of `productIds` to its product. */
 export async function findProductsByIds(
   database: Database,
@@ -98,8 +103,30 @@ export async function syncProductUseCounts(
   await sql`SELECT pg_advisory_xact_lock(hashtext('store_products'), hashtext(${storeId}))`.execute(
     transaction,
   );
-  // Products are locked in id order, in a mode that does not block foreign key checks.
+  const changes = await updateStoreProducts(transaction, storeId, productIds);
+  if (changes.length === 0) {
+    return;
+  }
+  const changedIds = changes.map(change => change.productId);
+  // Locking in id order prevents deadlocks, and this mode does not block foreign key checks.
   await sql`
+    SELECT FROM global_products WHERE id = ANY (${changedIds}) ORDER BY id FOR NO KEY UPDATE
+  `.execute(transaction);
+  await sql`
+    UPDATE global_products SET use_count = use_count + delta
+    FROM unnest(${changedIds}::uuid[], ${changes.map(change => change.delta)}::integer[])
+      AS change (product_id, delta)
+    WHERE id = product_id
+  `.execute(transaction);
+}
+
+/** Makes the store's rows in `store_products` agree with its items, and returns the differences. */
+async function updateStoreProducts(
+  transaction: Database,
+  storeId: string,
+  productIds: (string | null)[],
+): Promise<UseCountChange[]> {
+  const {rows} = await sql<UseCountChange>`
     WITH carried AS (
       SELECT DISTINCT global_product_id AS product_id FROM store_items
       WHERE store_id = ${storeId} AND global_product_id = ANY (${productIds})
@@ -113,13 +140,8 @@ export async function syncProductUseCounts(
       WHERE store_id = ${storeId}
         AND product_id = ANY (ARRAY(SELECT unnest(${productIds}::uuid[]) EXCEPT TABLE carried))
       RETURNING product_id, -1 AS delta
-    ), locked AS (
-      SELECT id, delta FROM global_products
-      JOIN (TABLE added UNION ALL TABLE removed) AS changes ON product_id = id
-      ORDER BY id
-      FOR NO KEY UPDATE OF global_products
     )
-    UPDATE global_products SET use_count = use_count + delta
-    FROM locked WHERE locked.id = global_products.id
+    TABLE added UNION ALL TABLE removed
   `.execute(transaction);
+  return rows;
 }
