@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import Papa from 'papaparse';
 import {z} from 'zod';
+import type {LocalizedNames} from '../locales/localizedName';
 import {DATA_DIRECTORY} from '../paths';
 
 const nameSchema = z.string().trim().normalize('NFC').min(1);
@@ -12,10 +13,11 @@ export const namedRowSchema = z.object({
   nameMr: nameSchema,
   aliases: z.string().transform(text => text.split('|').filter(alias => alias !== '')),
 });
-export type NamedRow = z.infer<typeof namedRowSchema>;
 
-export function listNames({name, nameHi, nameMr, aliases}: NamedRow): string[] {
-  return [name, nameHi, nameMr, ...aliases];
+export function listNames(names: LocalizedNames & {aliases?: string[]}): string[] {
+  return [names.name, names.nameHi, names.nameMr, ...(names.aliases ?? [])].filter(
+    name => name !== null,
+  );
 }
 
 export function readDataFile(fileName: string): Promise<string> {

@@ -16,7 +16,7 @@ const IGNORED_CHARACTERS = /[\u0300-\u036F]|['’]|\p{Default_Ignorable_Code_Poi
 const NUMBER_OR_WORD = /\p{N}+(?:\.\p{N}+)*|[\p{L}\p{M}]+/gu;
 
 // Collapsing repeated letters would make AA and AAA, or XL and XXL, one item.
-const SIZE_CODE = /^(a+|x+[sl])$/;
+const SIZE_CODE = /^(a+|x+[sl]?)$/;
 
 const SPELLING_FOLDS: Replacement[] = [
   [/oo/g, 'u'],
@@ -70,6 +70,6 @@ export function buildKeyVariants(text: string): string[] {
 
 /** The value of a `search_terms` column: the keys of a name, its translations and its aliases. */
 export function buildSearchTerms(names: string[]): string {
-  const keys = names.flatMap(buildKeyVariants).filter(key => key !== '');
+  const keys = [...new Set(names)].flatMap(buildKeyVariants).filter(key => key !== '');
   return [...new Set(keys)].join(TERM_SEPARATOR);
 }

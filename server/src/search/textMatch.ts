@@ -1,7 +1,7 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {z} from 'zod';
 import {buildKeyVariants, buildSearchKey, TERM_SEPARATOR} from './searchKey';
-import {applyReplacements, type Replacement} from './transliteration';
+import type {Replacement} from './transliteration';
 
 /** Bounds the value of `buildTextRank` in a cursor. */
 export const textRankSchema = z.int().min(0).max(3);
@@ -11,17 +11,19 @@ const ENDING_COMPLETIONS: Replacement[] = [
   [/(?<!o)o$/i, 'oo'],
   [/(?<!e)e$/i, 'ee'],
   [/p$/i, 'ph'],
+  [/\Bc$/i, 'ck'],
+  [/chc$/i, 'ch'],
   [/aa$/i, 'a'],
-  [/\bx+$/i, '$&l'],
+  [/x$/i, 'ks'],
   [/\u0902$/, 'म'],
 ];
 
 /** For each word of `query`, the key prefixes that satisfy it. */
 function listWordPrefixes(query: string): string[][] {
-  const keys = [
-    ...buildKeyVariants(query),
-    buildSearchKey(applyReplacements(query, ENDING_COMPLETIONS)),
-  ];
+  const completions = ENDING_COMPLETIONS.filter(([ending]) => ending.test(query)).map(
+    ([ending, completion]) => query.replace(ending, completion),
+  );
+  const keys = [...buildKeyVariants(query), ...completions.map(buildSearchKey)];
   const wordLists = keys.map(key => key.split(' '));
   return buildSearchKey(query)
     .split(' ')
