@@ -8,6 +8,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@sentry/react-native',
+  'react-native-file-access',
   'react-native-geolocation-service',
   'react-native-image-picker',
   'react-native-keychain',

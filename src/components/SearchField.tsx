@@ -14,6 +14,7 @@ interface SearchFieldProps {
   label: string;
   /** Receives the trimmed text when typing pauses. Pass it to an endpoint as the `query` argument. */
   onQueryChange: (query: string) => void;
+  initialQuery?: string;
   autoFocus?: boolean;
 }
 
@@ -21,12 +22,13 @@ interface SearchFieldProps {
 export function SearchField({
   label,
   onQueryChange,
+  initialQuery = '',
   autoFocus,
 }: SearchFieldProps): React.JSX.Element {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const [text, setText] = useState('');
-  const submittedQuery = useRef('');
+  const [text, setText] = useState(initialQuery);
+  const submittedQuery = useRef(initialQuery);
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(debounceTimer.current), []);
 

@@ -24,6 +24,8 @@ export function createPool(databaseUrl: string, maxConnectionCount: number): pg.
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: TYPE_PARSERS,
+    // Index probes on large tables get high cost estimates, and compiling takes longer than running.
+    options: '-c jit=off',
   });
   // A lost connection rejects its query and also emits "error", which is fatal without a listener.
   pool.on('error', () => {});

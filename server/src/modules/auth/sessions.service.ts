@@ -2,6 +2,7 @@ import type {SessionTokens} from '@gallihaat/models/auth';
 import {addHours} from 'date-fns/addHours';
 import {createHash, createHmac, randomBytes} from 'node:crypto';
 import type {ServiceContext} from '../../context';
+import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import {updateUser} from '../users/users.service';
 import type {SessionIdentity} from './accessToken';
@@ -87,19 +88,23 @@ export async function revokeSession(context: ServiceContext, refreshToken: strin
   }
 }
 
+export async function assertSessionActive(database: Database, sessionId: string): Promise<void> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (!session) {
+    throw new ApiError('UNAUTHENTICATED', `Session ${sessionId} is revoked`);
+  }
+}
+
 /** Reads the session on every call, so that revoking it takes effect at once in every process. */
 export async function authenticateAccessToken(
   context: ServiceContext,
   accessToken: string = '',
 ): Promise<SessionIdentity> {
   const identity = context.accessTokens.verifyToken(accessToken);
-  const session = await context.database
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', identity.sessionId)
-    .executeTakeFirst();
-  if (!session) {
-    throw new ApiError('UNAUTHENTICATED', `Session ${identity.sessionId} is revoked`);
-  }
+  await assertSessionActive(context.database, identity.sessionId);
   return identity;
 }

@@ -1,15 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AlertBanner} from '../../../components/AlertBanner';
 import {AppButton, type AppButtonProps} from '../../../components/AppButton';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {selectUnsentMessageCount} from '../../../features/outboxSlice';
 import {signOut} from '../../../features/sessionThunks';
-import {useAppDispatch} from '../../../hooks/reduxHooks';
+import {useAppDispatch, useAppSelector} from '../../../hooks/reduxHooks';
 
 export function SignOutButton({
   variant = 'danger',
 }: Pick<AppButtonProps, 'variant'>): React.JSX.Element {
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
+  const unsentMessageCount = useAppSelector(selectUnsentMessageCount);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -25,8 +28,14 @@ export function SignOutButton({
           title={t('signOut.title')}
           message={t('signOut.message')}
           action={{label: t('signOut.action'), onPress: () => dispatch(signOut())}}
-          onClose={() => setIsConfirming(false)}
-        />
+          onClose={() => setIsConfirming(false)}>
+          {unsentMessageCount > 0 && (
+            <AlertBanner
+              tone="warning"
+              message={t('signOut.unsentMessages', {count: unsentMessageCount})}
+            />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );
