@@ -3,6 +3,7 @@ import type {LineChange} from '@gallihaat/models/orderRequests';
 import {calculateLineTotal, isQuantityValidForUnit} from '@gallihaat/models/quantity';
 import type {Row} from '../../database/database';
 import {ApiError} from '../../http/apiError';
+import {listNames} from '../items/itemIdentity';
 
 export type LineRow = Row<'orderLines'>;
 
@@ -14,7 +15,7 @@ export interface RepricedLine {
 
 function applyLineChange(line: LineRow, change: LineChange): LineRow {
   const {name = line.name, qty = line.qty, unit = line.unit} = change;
-  const isRenamed = ![line.name, line.nameHi, line.nameMr].includes(name);
+  const isRenamed = !listNames(line).some(current => current.normalize() === name.normalize());
   if (!line.isRequest && (isRenamed || unit !== line.unit)) {
     throw new ApiError('NOT_A_REQUEST_LINE', `Line ${line.id}: name and unit are read-only`);
   }

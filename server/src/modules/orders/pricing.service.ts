@@ -1,5 +1,3 @@
-import {MAX_AMOUNT_MINOR} from '@gallihaat/models/limits';
-import {formatMoney} from '@gallihaat/models/money';
 import {isCourierOrder, type Order} from '@gallihaat/models/order';
 import type {SetPricesInput} from '@gallihaat/models/orderRequests';
 import {calculateOrderTotals, type OrderTotals} from '@gallihaat/models/orderTotals';
@@ -9,16 +7,7 @@ import {saveAutoAddedItems} from '../items/autoAddedItems.service';
 import {listValidOffers} from '../offers/offers.service';
 import {requireStore} from '../stores/storeAccess.service';
 import {applyLineChanges, assertLinesPriced, type RepricedLine} from './lineChanges';
-
-export function assertTotalWithinLimit({subtotalMinor, totalMinor}: OrderTotals): void {
-  if (Math.max(subtotalMinor, totalMinor) > MAX_AMOUNT_MINOR) {
-    throw new ApiError(
-      'CART_TOTAL_TOO_LARGE',
-      `subtotalMinor ${subtotalMinor} or totalMinor ${totalMinor} exceeds ${MAX_AMOUNT_MINOR}`,
-      {values: {limit: formatMoney(MAX_AMOUNT_MINOR)}},
-    );
-  }
-}
+import {assertTotalWithinLimit} from './totalLimit';
 
 async function saveLines(
   transaction: Database,
