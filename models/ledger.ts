@@ -110,10 +110,12 @@ export const storeBalanceSchema = z.object({
 });
 export type StoreBalance = z.infer<typeof storeBalanceSchema>;
 
-export const dateRangeSchema = z
-  .object({startDate: calendarDateSchema, endDate: calendarDateSchema})
-  .refine(range => range.startDate <= range.endDate, {
-    ...withMessage('invalidDateRange'),
-    path: ['startDate'],
-  });
-export type DateRange = z.infer<typeof dateRangeSchema>;
+export const statementQuerySchema = z
+  .object({
+    startDate: calendarDateSchema,
+    endDate: calendarDateSchema,
+    /** A statement goes to the customer, so the seller's notes are left out by default. */
+    includeNotes: z.stringbool().default(false),
+  })
+  .refine(query => query.startDate <= query.endDate, withMessage('invalidDateRange'));
+export type StatementQuery = z.infer<typeof statementQuerySchema>;

@@ -26,7 +26,8 @@ CREATE INDEX customers_by_balance ON customers (store_id, balance_minor, id)
   WHERE archived_at IS NULL;
 CREATE INDEX customers_by_activity ON customers (store_id, last_activity_at, id)
   WHERE archived_at IS NULL;
-CREATE INDEX customers_by_phone ON customers (store_id, phone) WHERE archived_at IS NULL;
+CREATE INDEX customers_by_phone ON customers (store_id, phone, buyer_id)
+  WHERE archived_at IS NULL;
 
 CREATE TABLE custom_prices (
   customer_id uuid NOT NULL REFERENCES customers ON DELETE CASCADE,

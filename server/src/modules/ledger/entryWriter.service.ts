@@ -4,7 +4,7 @@ import {sql, type Insertable, type RawBuilder} from 'kysely';
 import type {Database, Tables} from '../../database/database';
 import type {CustomerRow} from './customerAccess.service';
 
-type NewLedgerEntry = Omit<
+export type NewLedgerEntry = Omit<
   Insertable<Tables['ledgerEntries']>,
   'customerId' | 'sequenceNumber' | 'runningBalanceMinor'
 >;

@@ -1,0 +1,68 @@
+import {fileURLToPath} from 'node:url';
+import {DATA_DIRECTORY} from '../../paths';
+
+const FONT_NAMES = ['Mukta-Regular', 'Mukta-SemiBold'] as const;
+
+export interface TextStyle {
+  fontName: (typeof FONT_NAMES)[number];
+  fontSize: number;
+  color: string;
+}
+
+export interface TextColumn {
+  x: number;
+  width: number;
+  align?: 'left' | 'right';
+}
+
+// Mukta has no glyphs for emoji, their modifiers or control characters.
+const UNPRINTABLE_CHARACTERS =
+  /(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\uFE0F)\u200D?|\p{Cc}/gu;
+const LATIN_TO_DEVANAGARI_BOUNDARY =
+  /(?<=\p{Script=Latin}[^ \p{Script=Devanagari}]*)(?=\p{Script=Devanagari})/u;
+
+/**
+ * pdfkit shapes each word by the script of its first letter, which leaves the Devanagari of
+ * "2kgमिरची" unshaped. Each returned run must be drawn by its own call.
+ */
+export function splitScriptRuns(text: string): string[] {
+  return text
+    .replace(UNPRINTABLE_CHARACTERS, ' ')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .split(LATIN_TO_DEVANAGARI_BOUNDARY);
+}
+
+export function registerFonts(document: PDFKit.PDFDocument): void {
+  for (const name of FONT_NAMES) {
+    document.registerFont(name, fileURLToPath(new URL(`fonts/${name}.ttf`, DATA_DIRECTORY)));
+  }
+}
+
+export function measureTextHeight(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+  {width}: TextColumn,
+): number {
+  document.font(style.fontName).fontSize(style.fontSize);
+  return document.heightOfString(splitScriptRuns(text).join(' '), {width});
+}
+
+/** Draws wrapped text from `y` down, and returns the y coordinate below it. */
+export function drawText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+  {x, width, align}: TextColumn,
+  y: number,
+): number {
+  const runs = splitScriptRuns(text);
+  document.font(style.fontName).fontSize(style.fontSize).fillColor(style.color);
+  document.x = x;
+  document.y = y;
+  runs.forEach((run, index) => {
+    document.text(run, {width, align, continued: index < runs.length - 1});
+  });
+  return document.y;
+}
