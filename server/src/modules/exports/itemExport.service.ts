@@ -6,7 +6,11 @@ import {createCsvStream, EXPORT_BATCH_SIZE} from './csvStream';
 
 type ItemRow = Row<'storeItems'>;
 
-function readItemBatch(database: Database, storeId: string, lastItem?: ItemRow): Promise<ItemRow[]> {
+function readItemBatch(
+  database: Database,
+  storeId: string,
+  lastItem?: ItemRow,
+): Promise<ItemRow[]> {
   let query = database
     .selectFrom('storeItems')
     .selectAll()

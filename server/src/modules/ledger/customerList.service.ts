@@ -52,7 +52,9 @@ export function getCustomer(database: Database, params: CustomerParams): Promise
 function buildNameOrPhoneFilter(query: string): RawBuilder<SqlBool> {
   const nameFilter = buildTextFilter('customers.searchKey', query);
   const digits = convertToLatinDigits(query).replace(/^0|[\s+-]/g, '');
-  return /^\d{3,}$/.test(digits) ? sql`(${nameFilter} OR strpos(phone, ${digits}) > 0)` : nameFilter;
+  return /^\d{3,}$/.test(digits)
+    ? sql`(${nameFilter} OR strpos(phone, ${digits}) > 0)`
+    : nameFilter;
 }
 
 export async function listCustomers(

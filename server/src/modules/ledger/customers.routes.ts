@@ -38,7 +38,13 @@ export function registerCustomerRoutes(app: HttpApp, context: ServiceContext): v
 
   app.post(
     '/stores/:storeId/customers',
-    {schema: {params: storeParamsSchema, body: createCustomerSchema, response: {201: customerSchema}}},
+    {
+      schema: {
+        params: storeParamsSchema,
+        body: createCustomerSchema,
+        response: {201: customerSchema},
+      },
+    },
     async ({body, params, userId}, reply) => {
       const store = await requireOwnedStore(database, params.storeId, userId);
       return reply.code(201).send(await createUnregisteredCustomer(context, store, body));
@@ -56,7 +62,13 @@ export function registerCustomerRoutes(app: HttpApp, context: ServiceContext): v
 
   app.patch(
     '/stores/:storeId/customers/:customerId',
-    {schema: {params: customerParamsSchema, body: updateCustomerSchema, response: {200: customerSchema}}},
+    {
+      schema: {
+        params: customerParamsSchema,
+        body: updateCustomerSchema,
+        response: {200: customerSchema},
+      },
+    },
     async ({body, params, userId}) => {
       await requireOwnedStore(database, params.storeId, userId);
       return updateCustomer(database, params, body);
@@ -65,7 +77,13 @@ export function registerCustomerRoutes(app: HttpApp, context: ServiceContext): v
 
   app.post(
     '/stores/:storeId/customers/:customerId/merge',
-    {schema: {params: customerParamsSchema, body: mergeCustomersSchema, response: {200: customerSchema}}},
+    {
+      schema: {
+        params: customerParamsSchema,
+        body: mergeCustomersSchema,
+        response: {200: customerSchema},
+      },
+    },
     async ({body, params, userId}) => {
       await requireOwnedStore(database, params.storeId, userId);
       return mergeCustomers(context, params, body.sourceCustomerId);

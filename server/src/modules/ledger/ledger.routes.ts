@@ -13,7 +13,11 @@ import {storeParamsSchema} from '@gallihaat/models/store';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
 import {requireOwnedStore} from '../stores/storeAccess.service';
-import {getBuyerBalanceSummary, getStoreBalanceSummary, listBuyerBalances} from './balances.service';
+import {
+  getBuyerBalanceSummary,
+  getStoreBalanceSummary,
+  listBuyerBalances,
+} from './balances.service';
 import {registerCustomerRoutes} from './customers.routes';
 import {createLedgerEntry, listLedgerEntries, reverseLedgerEntry} from './entries.service';
 import {getStatement} from './statement.service';

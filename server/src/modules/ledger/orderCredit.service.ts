@@ -45,7 +45,10 @@ async function lockOrderCustomer(
   return customer;
 }
 
-async function sumOtherPendingCredit(transaction: Database, order: OrderReference): Promise<number> {
+async function sumOtherPendingCredit(
+  transaction: Database,
+  order: OrderReference,
+): Promise<number> {
   const {pendingMinor} = await transaction
     .selectFrom('orders')
     .select(sql<number>`coalesce(sum(total_minor), 0)`.as('pendingMinor'))
