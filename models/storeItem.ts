@@ -5,6 +5,7 @@ import {mediaUrlSchema} from './media';
 import {amountMinorSchema} from './money';
 import {pageQuerySchema} from './pagination';
 import {idSchema, timestampSchema} from './primitives';
+import {globalProductSchema} from './product';
 import {buildTextSchema, searchQuerySchema} from './text';
 import {unitSchema} from './units';
 
@@ -93,6 +94,12 @@ export type StoreItem = z.infer<typeof storeItemSchema>;
 
 export const itemBatchSchema = z.object({items: z.array(storeItemSchema)});
 export type ItemBatch = z.infer<typeof itemBatchSchema>;
+
+export const storeProductSchema = globalProductSchema.extend({
+  /** True when the store has an item of this product. */
+  isCarried: z.boolean(),
+});
+export type StoreProduct = z.infer<typeof storeProductSchema>;
 
 export const categoryCountSchema = z.object({
   category: itemCategorySchema,

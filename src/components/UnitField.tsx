@@ -1,5 +1,6 @@
 import {UNITS, type Unit} from '@gallihaat/models/units';
 import {useTranslation} from 'react-i18next';
+import type {ChoiceOption} from './choice';
 import type {FieldFrameProps} from './FieldFrame';
 import {SelectField} from './SelectField';
 
@@ -8,13 +9,13 @@ interface UnitFieldProps extends Partial<FieldFrameProps> {
   onChange: (unit: Unit) => void;
 }
 
+export function useUnitOptions(): ChoiceOption<Unit>[] {
+  const {t} = useTranslation('terms');
+  return UNITS.map(unit => ({value: unit, label: t(`units.${unit}`)}));
+}
+
 export function UnitField({label, ...fieldProps}: UnitFieldProps): React.JSX.Element {
-  const {t} = useTranslation(['catalog', 'terms']);
-  return (
-    <SelectField
-      label={label ?? t('fields.unit')}
-      options={UNITS.map(unit => ({value: unit, label: t(`terms:units.${unit}`)}))}
-      {...fieldProps}
-    />
-  );
+  const {t} = useTranslation('catalog');
+  const options = useUnitOptions();
+  return <SelectField label={label ?? t('fields.unit')} options={options} {...fieldProps} />;
 }

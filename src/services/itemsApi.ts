@@ -5,6 +5,9 @@ import {CURSOR_PAGINATION, type Cursor} from './pagination';
 
 const ITEM_PAGE_SIZE = 50;
 
+/** Invalidates category counts and single items, but no paged list. */
+export const ITEM_SUMMARY_TAG = {type: 'Item', id: 'SUMMARY'} as const;
+
 export interface ItemListArguments extends ItemFilters {
   storeId: string;
 }
@@ -27,11 +30,11 @@ export const itemsApi = api.injectEndpoints({
     listItemCategories: build.query<CategoryCount[], string>({
       query: storeId => ({url: `/stores/${storeId}/item-categories`}),
       transformResponse: (page: Page<CategoryCount>) => page.items,
-      providesTags: [{type: 'Item', id: 'CATEGORIES'}],
+      providesTags: [ITEM_SUMMARY_TAG],
     }),
     getItem: build.query<StoreItem, ItemArguments>({
       query: ({storeId, itemId}) => ({url: `/stores/${storeId}/items/${itemId}`}),
-      providesTags: (_item, _error, {itemId}) => [{type: 'Item', id: itemId}],
+      providesTags: [ITEM_SUMMARY_TAG],
     }),
   }),
 });

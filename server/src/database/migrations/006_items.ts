@@ -21,4 +21,17 @@ CREATE INDEX store_items_in_catalog_order ON store_items (store_id, category, se
 CREATE INDEX store_items_by_key ON store_items (store_id, search_key);
 CREATE INDEX store_items_by_product ON store_items (global_product_id, store_id);
 CREATE INDEX store_items_by_photo ON store_items (photo_id) WHERE photo_id IS NOT NULL;
+
+-- Each word of search_terms, prefixed with store_id, so that a word prefix in one store is one
+-- range of the index. PL/pgSQL is not inlined, so COST makes the planner prefer that index.
+CREATE FUNCTION build_item_words(store_id uuid, search_terms text) RETURNS tsvector
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+BEGIN
+  RETURN array_to_tsvector(string_to_array(
+    store_id || replace(replace(search_terms, ' | ', ' '), ' ', ' ' || store_id), ' '
+  ));
+END
+$$;
+CREATE INDEX store_items_by_word ON store_items
+  USING gin (build_item_words(store_id, search_terms)) WITH (fastupdate = off);
 `;

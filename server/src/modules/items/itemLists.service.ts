@@ -9,11 +9,11 @@ import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
-import {buildTextFilter, buildTextRank, textRankSchema} from '../../search/textMatch';
+import {buildTextRank, textRankSchema} from '../../search/textMatch';
 import {requireStore} from '../stores/storeAccess.service';
 import {buildItemResponse, loadPricedItems, selectPricedItems} from './itemPrices.service';
+import {buildItemTextFilter, searchKeySchema} from './itemTextFilter';
 
-const searchKeySchema = z.string().regex(/^[ -~]*$/);
 const categoryCursorSchema = z.tuple([itemCategorySchema, searchKeySchema, idSchema]);
 const rankCursorSchema = z.tuple([textRankSchema, searchKeySchema, idSchema]);
 
@@ -36,11 +36,10 @@ export async function listItems(
   let itemQuery = selectPricedItems(database, caller.userId, clock.getTimestamp())
     .select(sql<string | number>`${sortGroup}`.as('sortGroup'))
     .where(sql<boolean>`EXISTS (SELECT FROM stores WHERE id = ${storeId} AND hidden_at IS NULL)`)
-    .where('storeItems.storeId', '=', storeId)
+    .where(eb =>
+      query ? buildItemTextFilter(storeId, query) : eb('storeItems.storeId', '=', storeId),
+    )
     .where(eb => eb.and(columnFilters));
-  if (query) {
-    itemQuery = itemQuery.where(buildTextFilter('storeItems.searchTerms', query));
-  }
   if (cursorKey) {
     itemQuery = itemQuery.where(sql<boolean>`(${sortKey}) > (${sql.join(cursorKey)})`);
   }

@@ -1,5 +1,11 @@
 import type {Language} from '@gallihaat/models/language';
-import type {PriceUpdate, StoreItem, UpdateItemInput} from '@gallihaat/models/storeItem';
+import type {
+  CreateItemInput,
+  PriceUpdate,
+  StoreItem,
+  UpdateItemInput,
+} from '@gallihaat/models/storeItem';
+import assert from 'node:assert';
 import {randomUUID} from 'node:crypto';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
@@ -90,6 +96,18 @@ export function createItems(
     );
     return findItems({...context, database: transaction}, caller, store.id, itemIds);
   });
+}
+
+export async function createItem(
+  context: ServiceContext,
+  caller: Caller,
+  store: CatalogStore,
+  {photoUrl, ...fields}: CreateItemInput,
+): Promise<StoreItem> {
+  const photoId = await resolvePhotoId(context, caller.userId, photoUrl);
+  const [item] = await createItems(context, caller, store, [{...fields, photoId}]);
+  assert(item, 'createItems returned no item for one draft');
+  return item;
 }
 
 export async function updateItem(

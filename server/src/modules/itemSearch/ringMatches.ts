@@ -1,0 +1,75 @@
+import type {Timestamp} from '@gallihaat/models/primitives';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import type {Database, Row} from '../../database/database';
+import {buildDistanceKm, buildRadiusFilter} from '../../geo/distance';
+import type {Ring} from '../../geo/ringSegments';
+import type {CursorKey} from '../../http/pagination';
+import {buildTextRank} from '../../search/textMatch';
+import {selectPricedItems, type PricedItem} from '../items/itemPrices.service';
+
+interface Match {
+  id: string;
+  distanceKm: number;
+  textRank: number;
+}
+
+export type MatchedItem = PricedItem &
+  Match &
+  Pick<Row<'stores'>, 'isOpen' | 'hours'> & {storeName: string};
+
+interface RingSearch {
+  ring: Ring;
+  buyerId: string;
+  timestamp: Timestamp;
+  query: string;
+  /** Selects rows of `store_items` in the store `nearby.id`. */
+  itemFilter: RawBuilder<SqlBool>;
+  /** Distance, store id, text rank, search key and item id of the last row of the previous page. */
+  cursorKey: CursorKey | undefined;
+  rowCount: number;
+}
+
+/** The stores are sorted before their items are read, so the scan ends at `rowCount` matches. */
+function buildMatchQuery({
+  ring,
+  buyerId,
+  query,
+  itemFilter,
+  cursorKey,
+  rowCount,
+}: RingSearch): RawBuilder<Match> {
+  const distanceKm = buildDistanceKm('stores', ring.origin);
+  const textRank = buildTextRank('storeItems.searchTerms', query);
+  const sortKey = sql`nearby.distance_km, nearby.id, ${textRank}, search_key, store_items.id`;
+  const cursorFilter = cursorKey ? sql`(${sortKey}) > (${sql.join(cursorKey)})` : sql`true`;
+  return sql`(
+    SELECT items.id, nearby.distance_km, items.text_rank
+    FROM (
+      SELECT id, ${distanceKm} AS distance_km FROM stores
+      WHERE hidden_at IS NULL
+        AND ${buildRadiusFilter('stores', ring.origin, ring.outerKm)}
+        AND ${distanceKm} > ${ring.innerKm}
+        AND owner_id NOT IN (SELECT blocked_id FROM user_blocks WHERE blocker_id = ${buyerId})
+      ORDER BY distance_km, id
+    ) AS nearby
+    CROSS JOIN LATERAL (
+      SELECT id, search_key, ${textRank} AS text_rank FROM store_items
+      WHERE ${itemFilter} AND in_stock AND ${cursorFilter}
+      ORDER BY text_rank, search_key, id
+      LIMIT ${rowCount}
+    ) AS items
+    ORDER BY nearby.distance_km, nearby.id, items.text_rank, items.search_key, items.id
+    LIMIT ${rowCount}
+  )`;
+}
+
+/** The nearest in-stock matches in a ring, priced for the buyer. */
+export function listRingMatches(database: Database, search: RingSearch): Promise<MatchedItem[]> {
+  return selectPricedItems(database, search.buyerId, search.timestamp)
+    .innerJoin(buildMatchQuery(search).as('matches'), 'matches.id', 'storeItems.id')
+    .innerJoin('stores', 'stores.id', 'storeItems.storeId')
+    .select(['matches.distanceKm', 'matches.textRank'])
+    .select(['stores.name as storeName', 'stores.isOpen', 'stores.hours'])
+    .orderBy(sql`distance_km, stores.id, text_rank, store_items.search_key, store_items.id`)
+    .execute();
+}

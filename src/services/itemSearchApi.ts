@@ -1,0 +1,16 @@
+import type {NearbyItem, NearbyItemFilter} from '@gallihaat/models/itemSearch';
+import type {Page} from '@gallihaat/models/pagination';
+import {api} from './api';
+import {CURSOR_PAGINATION, type Cursor} from './pagination';
+
+const itemSearchApi = api.injectEndpoints({
+  endpoints: build => ({
+    searchNearbyItems: build.infiniteQuery<Page<NearbyItem>, NearbyItemFilter, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({queryArg, pageParam}) => ({url: '/items', params: {...queryArg, cursor: pageParam}}),
+      providesTags: ['Item'],
+    }),
+  }),
+});
+
+export const {useSearchNearbyItemsInfiniteQuery} = itemSearchApi;
