@@ -133,6 +133,8 @@ export const orderDetailSchema = orderSchema.extend({
   upiId: z.string().nullable(),
   /** The store's name in ASCII. Set together with `upiId`. */
   upiPayeeName: z.string().nullable(),
+  /** Whether the store has a UPI ID. */
+  isUpiAccepted: z.boolean(),
   hasLedgerCredit: z.boolean(),
   /** True once the store is deleted or removed. No action applies to such an order. */
   isReadOnly: z.boolean(),

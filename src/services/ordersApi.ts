@@ -1,7 +1,11 @@
 import type {Order, OrderDetail, OrderFilter} from '@gallihaat/models/order';
+import type {PaymentInput, TransitionInput} from '@gallihaat/models/orderRequests';
+import {ORDER_TRANSITIONS} from '@gallihaat/models/orderTransitions';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
 import {CURSOR_PAGINATION, type Cursor} from './pagination';
+
+export type OrderActionInput = TransitionInput | PaymentInput;
 
 export const ordersApi = api.injectEndpoints({
   endpoints: build => ({
@@ -17,7 +21,32 @@ export const ordersApi = api.injectEndpoints({
       query: orderId => ({url: `/orders/${orderId}`}),
       providesTags: ['Order'],
     }),
+    performOrderAction: build.mutation<OrderDetail, {orderId: string; input: OrderActionInput}>({
+      query: ({orderId, input}) => ({
+        method: 'POST',
+        url: `/orders/${orderId}/${input.action in ORDER_TRANSITIONS ? 'transitions' : 'payment'}`,
+        data: input,
+      }),
+      onQueryStarted: async ({orderId}, {dispatch, queryFulfilled}) => {
+        // The caller shows a failure.
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(ordersApi.util.updateQueryData('getOrder', orderId, () => result.data));
+        }
+      },
+      // A failure invalidates too: the action may have committed, or the order may have changed.
+      invalidatesTags: [
+        'Order',
+        'Dashboard',
+        'Badge',
+        'Balance',
+        'Customer',
+        'LedgerEntry',
+        'Item',
+      ],
+    }),
   }),
 });
 
-export const {useListOrdersInfiniteQuery, useGetOrderQuery} = ordersApi;
+export const {useListOrdersInfiniteQuery, useGetOrderQuery, usePerformOrderActionMutation} =
+  ordersApi;

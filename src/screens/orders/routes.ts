@@ -1,4 +1,5 @@
 import type {ScreenLoaders} from '../../navigations/routeTypes';
+import {OrderDetailScreen} from './orderDetail.screen';
 import {StoreOrdersScreen} from './storeOrders.screen';
 
 export type OrderParamList = {
@@ -9,5 +10,6 @@ export type OrderParamList = {
 };
 
 export const ORDER_SCREENS: ScreenLoaders<OrderParamList> = {
+  OrderDetail: () => OrderDetailScreen,
   StoreOrders: () => StoreOrdersScreen,
 };

@@ -61,6 +61,7 @@ export async function getOrderDetail(
     buyerPhone: isSeller ? record.buyerPhone : null,
     upiId,
     upiPayeeName: upiId && buildUpiPayeeName(record.storeName, upiId),
+    isUpiAccepted: record.upiId !== null,
     hasLedgerCredit: record.ledgerCreditId !== null,
     isReadOnly,
   };

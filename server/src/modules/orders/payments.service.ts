@@ -6,11 +6,9 @@ import {
 } from '@gallihaat/models/orderPayment';
 import type {PaymentInput} from '@gallihaat/models/orderRequests';
 import type {ServiceContext} from '../../context';
-import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {recordOrderCredit} from '../ledger/orderCredit.service';
-import {requireStore} from '../stores/storeAccess.service';
 import {
   buildRefusalError,
   performOrderAction,
@@ -23,13 +21,6 @@ import {
 function getClaimedMinor(order: OrderDetail): number | null {
   const event = order.events.findLast(({action}) => action === 'claim' || action === 'dispute');
   return event?.action === 'claim' ? event.amountMinor : null;
-}
-
-async function assertStoreAcceptsUpi(transaction: Database, storeId: string): Promise<void> {
-  const store = await requireStore(transaction, storeId);
-  if (store.upiId === null) {
-    throw new ApiError('UPI_NOT_OFFERED', `Store ${storeId} has no upiId`);
-  }
 }
 
 async function applyPaymentEffect(
@@ -51,8 +42,8 @@ async function applyPaymentEffect(
     case 'refund':
       return {changes: {paidMinor: getPayableMinor(order)}, amountMinor: -getAmountDueMinor(order)};
     case 'change_method':
-      if (input.paymentMethod === 'upi') {
-        await assertStoreAcceptsUpi(transaction, order.storeId);
+      if (input.paymentMethod === 'upi' && !order.isUpiAccepted) {
+        throw new ApiError('UPI_NOT_OFFERED', `Store ${order.storeId} has no upiId`);
       }
       return {changes: {paymentMethod: input.paymentMethod}};
     case 'charge_to_ledger': {

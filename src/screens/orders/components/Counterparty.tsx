@@ -14,6 +14,14 @@ interface CounterpartyProps extends PropsWithChildren {
   subtitle?: string;
 }
 
+/** Null for a buyer who has deleted their account. */
+export function getCounterpartyName(order: Order, viewerRole: Role): string | null {
+  if (viewerRole === 'buyer') {
+    return order.storeName;
+  }
+  return order.buyerId ? order.buyerName : null;
+}
+
 /** The store for a buyer, and the buyer for a seller. `children` go at the end of the row. */
 export function Counterparty({
   order,
@@ -22,12 +30,12 @@ export function Counterparty({
   children,
 }: CounterpartyProps): React.JSX.Element {
   const {t} = useTranslation('terms');
-  const buyerName = order.buyerId ? order.buyerName : t('deletedUser');
+  const name = getCounterpartyName(order, viewerRole) ?? t('deletedUser');
 
   return (
     <View className="flex-row items-center gap-3">
       {viewerRole === 'seller' ? (
-        <Avatar name={buyerName} />
+        <Avatar name={name} />
       ) : (
         <Thumbnail
           photoUrl={order.storePhotoUrl}
@@ -37,7 +45,7 @@ export function Counterparty({
       )}
       <View className="flex-1">
         <AppText variant="heading" numberOfLines={2}>
-          {viewerRole === 'seller' ? buyerName : order.storeName}
+          {name}
         </AppText>
         {subtitle ? (
           <AppText variant="secondary" tone="muted">

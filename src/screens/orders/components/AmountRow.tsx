@@ -1,0 +1,29 @@
+import {formatMoney} from '@gallihaat/models/money';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import type {Tone} from '../../../utils/theme';
+
+interface AmountRowProps {
+  label: string;
+  amountMinor: number;
+  tone?: Tone;
+  isEmphasized?: boolean;
+}
+
+export function AmountRow({
+  label,
+  amountMinor,
+  tone,
+  isEmphasized = false,
+}: AmountRowProps): React.JSX.Element {
+  return (
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText variant={isEmphasized ? 'heading' : 'body'} tone={tone}>
+        {label}
+      </AppText>
+      <AppText variant={isEmphasized ? 'title' : 'strong'} tone={tone}>
+        {formatMoney(amountMinor)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import {formatMoney} from '@gallihaat/models/money';
+import {isLineUnpriced, type OrderLine} from '@gallihaat/models/order';
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {StatusBadge} from '../../../components/StatusBadge';
+import {useFormatters} from '../../../hooks/useFormatters';
+
+export function LineNote({note}: {note: string}): React.JSX.Element | null {
+  const {t} = useTranslation('orders');
+  return note ? (
+    <AppText variant="secondary" tone="warning">
+      {t('lines.note', {note})}
+    </AppText>
+  ) : null;
+}
+
+/** `children` go at the end of the row. */
+export function LineRow({line, children}: PropsWithChildren<{line: OrderLine}>): React.JSX.Element {
+  const {t} = useTranslation('orders');
+  const {formatQuantity, formatUnitPrice} = useFormatters();
+  const quantity = formatQuantity(line.qty, line.unit);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="min-w-[40%] flex-1">
+        <AppText
+          variant="strong"
+          tone={line.isUnavailable ? 'muted' : 'foreground'}
+          className={line.isUnavailable ? 'line-through' : ''}>
+          {line.name}
+        </AppText>
+        <AppText variant="secondary" tone="muted">
+          {line.unitPriceMinor === null || line.isUnavailable
+            ? quantity
+            : `${quantity} × ${formatUnitPrice(line.unitPriceMinor, line.unit)}`}
+        </AppText>
+        <LineNote note={line.note} />
+      </View>
+      {line.isUnavailable && <StatusBadge label={t('lines.unavailable')} tone="danger" />}
+      {isLineUnpriced(line) && <StatusBadge label={t('lines.unpriced')} tone="warning" />}
+      {line.lineTotalMinor !== null && (
+        <AppText variant="heading">{formatMoney(line.lineTotalMinor)}</AppText>
+      )}
+      {children}
+    </View>
+  );
+}

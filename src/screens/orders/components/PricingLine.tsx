@@ -1,0 +1,139 @@
+import {formatMoney} from '@gallihaat/models/money';
+import {isLineUnpriced, type OrderLine} from '@gallihaat/models/order';
+import {SUBUNITS, UNITS, type Subunit, type Unit} from '@gallihaat/models/units';
+import {memo, useState} from 'react';
+import {useController, useWatch, type Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {FormAmountField, FormTextField} from '../../../components/FormTextField';
+import {IconButton} from '../../../components/IconButton';
+import {SelectField} from '../../../components/SelectField';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {
+  getStoredUnit,
+  previewLineTotal,
+  type PricingFields,
+  type PricingOutput,
+} from '../pricingForm';
+import {LineNote, LineRow} from './LineRow';
+
+export type PricingControl = Control<PricingFields, unknown, PricingOutput>;
+
+interface PricingLineProps {
+  control: PricingControl;
+  line: OrderLine;
+  lineIndex: number;
+}
+
+/** A catalog line keeps its unit, but its weight can still be typed in grams or millilitres. */
+function listUnitChoices(line: OrderLine): (Unit | Subunit)[] {
+  return (line.isRequest ? UNITS : [line.unit]).flatMap(unit => {
+    const subunit = SUBUNITS[unit];
+    return subunit ? [unit, subunit] : [unit];
+  });
+}
+
+function AvailableLineFields({control, line, lineIndex}: PricingLineProps): React.JSX.Element {
+  const {t} = useTranslation(['orders', 'terms']);
+  const path = `lines.${lineIndex}` as const;
+  const unitField = useController({control, name: `${path}.unit`}).field;
+  const catalogField = useController({control, name: `${path}.addToCatalog`}).field;
+  const unitChoices = listUnitChoices(line);
+  const storedUnitLabel = t(`terms:units.${getStoredUnit(unitField.value)}`);
+
+  return (
+    <>
+      <FormAmountField
+        control={control}
+        name={`${path}.unitPriceMinor`}
+        label={t('pricing.price', {unit: storedUnitLabel})}
+      />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name={`${path}.qty`}
+          label={t('pricing.quantity')}
+          keyboardType="decimal-pad"
+          className="flex-1"
+        />
+        {unitChoices.length > 1 && (
+          <SelectField
+            label={t('pricing.unit')}
+            options={unitChoices.map(unit => ({value: unit, label: t(`terms:units.${unit}`)}))}
+            value={unitField.value}
+            onChange={unitField.onChange}
+            className="flex-1"
+          />
+        )}
+      </View>
+      {line.isRequest && (
+        <FormTextField control={control} name={`${path}.name`} label={t('pricing.name')} />
+      )}
+      {line.requestText !== null && line.storeItemId === null && (
+        <SwitchRow
+          label={t('pricing.addToCatalog')}
+          value={catalogField.value}
+          onChange={catalogField.onChange}
+        />
+      )}
+    </>
+  );
+}
+
+function LineEditor(props: PricingLineProps): React.JSX.Element {
+  const {control, line, lineIndex} = props;
+  const {t} = useTranslation('orders');
+  const {formatQuantity} = useFormatters();
+  const lineTotalMinor = useWatch({control, name: `lines.${lineIndex}`, compute: previewLineTotal});
+  const unavailableField = useController({control, name: `lines.${lineIndex}.isUnavailable`}).field;
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <AppText variant="heading">{line.name}</AppText>
+          <AppText variant="secondary" tone="muted">
+            {t('pricing.requested', {quantity: formatQuantity(line.qty, line.unit)})}
+          </AppText>
+          <LineNote note={line.note} />
+        </View>
+        {lineTotalMinor !== null && (
+          <AppText variant="title">{formatMoney(lineTotalMinor)}</AppText>
+        )}
+      </View>
+      {!unavailableField.value && <AvailableLineFields {...props} />}
+      <SwitchRow
+        label={t('lines.unavailable')}
+        value={unavailableField.value}
+        onChange={unavailableField.onChange}
+      />
+    </View>
+  );
+}
+
+/** A line that already has a price starts collapsed, so a long order mounts few text inputs. */
+export const PricingLine = memo(function PricingLineContent(
+  props: PricingLineProps,
+): React.JSX.Element {
+  const {t} = useTranslation('orders');
+  const {line} = props;
+  const [isExpanded, setIsExpanded] = useState(isLineUnpriced(line));
+
+  return (
+    <View role="group" aria-label={line.name} className="rounded-card border border-border p-3">
+      {isExpanded ? (
+        <LineEditor {...props} />
+      ) : (
+        <LineRow line={line}>
+          <IconButton
+            icon="pencil-outline"
+            label={t('pricing.edit', {name: line.name})}
+            onPress={() => setIsExpanded(true)}
+          />
+        </LineRow>
+      )}
+    </View>
+  );
+});
