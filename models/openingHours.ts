@@ -72,6 +72,16 @@ export function listTimeRanges(hours: OpeningHours, weekday: Weekday): TimeRange
     .sort((first, second) => getMinuteOfDay(first.opensAt) - getMinuteOfDay(second.opensAt));
 }
 
+/** True when one of a day's `ranges` starts inside another. */
+export function hasOverlappingRanges(ranges: readonly TimeRange[]): boolean {
+  return ranges.some((range, index) =>
+    ranges.some((other, otherIndex) => {
+      const startOffset = getMinuteOfDay(other.opensAt) - getMinuteOfDay(range.opensAt);
+      return index !== otherIndex && startOffset >= 0 && startOffset < getDurationMinutes(range);
+    }),
+  );
+}
+
 /** Gives each of `weekdays` exactly `ranges`, and keeps the other days of `hours`. */
 export function replaceTimeRanges(
   hours: OpeningHours,

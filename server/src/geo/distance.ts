@@ -6,14 +6,18 @@ export const KM_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 // Covers a point that is outside a radius until its distance is rounded to the metre.
 export const ROUNDING_MARGIN_KM = 0.001;
 
+function buildHaversine(column: string, originDegrees: number): RawBuilder<number> {
+  // Adding 360 to both sides flushes a difference such as 1e-200 to 0. PostgreSQL would raise an
+  // underflow error when squaring it.
+  return sql`sin(radians(${sql.ref(column)} + 360 - ${originDegrees + 360}) / 2) ^ 2`;
+}
+
 /** The SQL form of `calculateDistanceKm`, from `origin` to the `lat` and `lng` of `table`. */
 export function buildDistanceKm(table: string, origin: Coordinates): RawBuilder<number> {
-  const lat = sql.ref(`${table}.lat`);
-  const lng = sql.ref(`${table}.lng`);
   const haversine = sql`
-    sin(radians(${lat} - ${origin.lat}) / 2) ^ 2 +
-    ${Math.cos(convertToRadians(origin.lat))} * cos(radians(${lat})) *
-    sin(radians(${lng} - ${origin.lng}) / 2) ^ 2`;
+    ${buildHaversine(`${table}.lat`, origin.lat)} +
+    ${Math.cos(convertToRadians(origin.lat))} * cos(radians(${sql.ref(`${table}.lat`)})) *
+    ${buildHaversine(`${table}.lng`, origin.lng)}`;
   const distanceKm = sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(${haversine})))`;
   return sql`(round(${distanceKm} * 1000) / 1000)`;
 }
