@@ -1,18 +1,19 @@
 import type {OpeningHours} from '@gallihaat/models/openingHours';
-import {formatWeeklyHours} from '@gallihaat/models/weeklyHours';
+import {formatWeeklyHours, type HoursLabels} from '@gallihaat/models/weeklyHours';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppSelector} from '../hooks/reduxHooks';
 import {AppText} from './AppText';
 
-export function OpeningHoursTable({hours}: {hours: OpeningHours}): React.JSX.Element {
+export function useHoursLabels(): HoursLabels {
   const {t} = useTranslation('stores');
-  const {t: translateTerm} = useTranslation('terms');
+  return {closed: t('status.closed'), allDay: t('hours.allDay')};
+}
+
+export function OpeningHoursTable({hours}: {hours: OpeningHours}): React.JSX.Element {
+  const {t} = useTranslation('terms');
   const language = useAppSelector(state => state.preferences.language);
-  const rows = formatWeeklyHours(hours, translateTerm, language, {
-    closed: t('status.closed'),
-    allDay: t('hours.allDay'),
-  });
+  const rows = formatWeeklyHours(hours, t, language, useHoursLabels());
 
   return (
     <View className="gap-1">

@@ -8,6 +8,7 @@ import type {
 } from '@gallihaat/models/store';
 import {api} from './api';
 import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {usersApi} from './usersApi';
 
 const storesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -27,10 +28,30 @@ const storesApi = api.injectEndpoints({
       query: data => ({method: 'POST', url: '/stores', data}),
       // Tags are invalidated after a failure too, which finds a store whose response was lost.
       invalidatesTags: ['CurrentUser', 'Store'],
+      // The navigator leaves onboarding once the user has a storeId, even if the refetch fails.
+      onQueryStarted: async (_input, {dispatch, queryFulfilled}) => {
+        const store = (await queryFulfilled.catch(() => null))?.data;
+        if (store) {
+          dispatch(
+            usersApi.util.updateQueryData('getCurrentUser', undefined, user => ({
+              ...user,
+              storeId: store.id,
+              storeName: store.name,
+            })),
+          );
+        }
+      },
     }),
     updateStore: build.mutation<Store, UpdateStoreInput & {storeId: string}>({
       query: ({storeId, ...data}) => ({method: 'PATCH', url: `/stores/${storeId}`, data}),
       invalidatesTags: ['CurrentUser', 'Store'],
+      // Shows the saved values without waiting for the refetch. The caller shows a failure.
+      onQueryStarted: async ({storeId}, {dispatch, queryFulfilled}) => {
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(storesApi.util.updateQueryData('getStore', storeId, () => result.data));
+        }
+      },
     }),
   }),
 });

@@ -1,0 +1,36 @@
+import type {Order} from '@gallihaat/models/order';
+import {useTranslation} from 'react-i18next';
+import {AppButton} from '../../../components/AppButton';
+import {usePageItems, type PaginatedQuery} from '../../../components/PaginatedList';
+import {SectionTitle} from '../../../components/SectionTitle';
+import {OrderCard} from '../../orders/components/OrderCard';
+
+interface OrderPreviewSectionProps {
+  title: string;
+  query: PaginatedQuery<Order>;
+  onViewAll: () => void;
+}
+
+/** The first page of `query`. Nothing renders while that page is empty. */
+export function OrderPreviewSection({
+  title,
+  query,
+  onViewAll,
+}: OrderPreviewSectionProps): React.JSX.Element | null {
+  const {t} = useTranslation('dashboard');
+  const orders = usePageItems(query) ?? [];
+  if (orders.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={title} />
+      {orders.map(order => (
+        <OrderCard key={order.id} order={order} role="seller" />
+      ))}
+      {query.hasNextPage && (
+        <AppButton variant="secondary" label={t('viewAllOrders')} onPress={onViewAll} />
+      )}
+    </>
+  );
+}
