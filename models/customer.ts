@@ -46,6 +46,8 @@ export const customerQuerySchema = pageQuerySchema.extend({
   /** A name, or digits of a phone number. */
   query: searchQuerySchema.optional(),
   sort: z.enum(CUSTOMER_SORTS).default('activity'),
+  /** Lists the merge targets of this customer. */
+  excludedCustomerId: idSchema.optional(),
 });
 export type CustomerQuery = z.infer<typeof customerQuerySchema>;
 

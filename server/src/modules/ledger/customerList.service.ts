@@ -60,7 +60,7 @@ function buildNameOrPhoneFilter(query: string): RawBuilder<SqlBool> {
 export async function listCustomers(
   database: Database,
   storeId: string,
-  {query, sort, cursor, limit}: CustomerQuery,
+  {query, sort, excludedCustomerId, cursor, limit}: CustomerQuery,
 ): Promise<Page<Customer>> {
   const {column, cursorSchema} = SORT_KEYS[sort];
   const cursorKey = decodeCursor<CursorKey>(cursor, cursorSchema);
@@ -70,6 +70,9 @@ export async function listCustomers(
     .limit(limit + 1);
   if (query) {
     statement = statement.where(buildNameOrPhoneFilter(query));
+  }
+  if (excludedCustomerId) {
+    statement = statement.where('id', '<>', excludedCustomerId);
   }
   if (cursorKey) {
     statement = statement.where(sql<SqlBool>`(${sql.ref(column)}, id) < (${sql.join(cursorKey)})`);

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AlertBanner} from '../../../components/AlertBanner';
+import {useIsOnline} from '../../../context/networkStatusContext';
+import {useErrorMessage} from '../../../hooks/useErrorMessage';
+import {formatLedgerWrite, useUnconfirmedLedgerWrite} from '../../../hooks/useLedgerWrite';
+
+export function UnconfirmedWriteBanner(): React.JSX.Element | null {
+  const {t} = useTranslation(['ledger', 'common']);
+  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  const {write, resendWrite, dismissWrite, isResending, refusal} = useUnconfirmedLedgerWrite();
+  if (!write) {
+    return null;
+  }
+  const entry = formatLedgerWrite(write);
+  const canResend = isOnline && !isResending;
+
+  return (
+    <View className="px-4 pt-3">
+      {refusal ? (
+        <AlertBanner
+          tone="danger"
+          title={t('write.refused', {entry})}
+          message={getErrorMessage(refusal)}
+          action={{label: t('common:close'), onPress: dismissWrite}}
+        />
+      ) : (
+        <AlertBanner
+          tone="warning"
+          icon="cloud-sync-outline"
+          title={entry}
+          message={t('write.unconfirmed')}
+          action={canResend ? {label: t('common:retry'), onPress: resendWrite} : undefined}
+        />
+      )}
+    </View>
+  );
+}
