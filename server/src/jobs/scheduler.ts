@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import type {ServiceContext} from '../context';
+import {alertStalledOrders} from '../modules/alerts/stalledOrders.service';
 
 interface ScheduledJob {
   name: string;
@@ -7,7 +8,9 @@ interface ScheduledJob {
   run: (context: ServiceContext) => Promise<void>;
 }
 
-const SCHEDULED_JOBS: ScheduledJob[] = [];
+const SCHEDULED_JOBS: ScheduledJob[] = [
+  {name: 'alert-stalled-orders', cron: '* * * * *', run: alertStalledOrders},
+];
 
 /** Runs each job on its schedule. With several processes, pg-boss gives each run to one of them. */
 export async function startJobs(context: ServiceContext): Promise<{stop: () => Promise<void>}> {
@@ -16,7 +19,8 @@ export async function startJobs(context: ServiceContext): Promise<{stop: () => P
   await boss.start();
 
   for (const {name, cron, run} of SCHEDULED_JOBS) {
-    await boss.createQueue(name);
+    // "short" keeps at most one run waiting, so a slow run builds no backlog.
+    await boss.createQueue(name, {name, policy: 'short'});
     await boss.schedule(name, cron);
     await boss.work(name, () => run(context));
   }

@@ -2,6 +2,7 @@ import {languageSchema} from '@gallihaat/models/language';
 import {z} from 'zod';
 import type {ServiceContext} from '../context';
 import {reportError} from '../http/errorResponse';
+import {consumeRateLimit} from '../http/rateLimits';
 import {authenticateAccessToken} from '../modules/auth/sessions.service';
 import {getSessionRoom, getUserRoom} from './eventPublisher';
 import type {SocketServer} from './socketServer';
@@ -20,6 +21,11 @@ export function registerSocketAuthentication(
     const {token, language} = handshakeAuthSchema.parse({...socket.handshake.auth});
     try {
       socket.data = {...(await authenticateAccessToken(context, token)), language};
+      await consumeRateLimit(
+        context.rateLimiters.requestsPerUser,
+        socket.data.userId,
+        'RATE_LIMITED',
+      );
       next();
     } catch (error) {
       const {body} = reportError(error, language, context.logger);

@@ -1,42 +1,21 @@
 import {MAX_SOCKET_PAYLOAD_BYTES} from '@gallihaat/models/limits';
 import type {ClientToServerEvents, ServerToClientEvents} from '@gallihaat/models/socketEvents';
 import {createAdapter} from '@socket.io/postgres-adapter';
-import {once} from 'node:events';
-import type pg from 'pg';
 import {Server, type DefaultEventsMap} from 'socket.io';
-import {createPool} from '../database/database';
 import type {Caller, HttpApp} from '../http/httpApp';
+import {createAdapterPool, subscribeToListenStart} from './adapterPool';
+
+export type SocketCaller = Caller & {sessionId: string};
 
 export type SocketServer = Server<
   ClientToServerEvents,
   ServerToClientEvents,
   DefaultEventsMap,
-  Caller & {sessionId: string}
+  SocketCaller
 >;
-
-const ADAPTER_POOL_SIZE = 3;
 
 // A NOTIFY payload must be under 8,000 bytes; larger events go through a table.
 const NOTIFY_PAYLOAD_BYTES = 7900;
-
-function createAdapterPool(databaseUrl: string): pg.Pool {
-  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
-  // The adapter never releases a listening client that has lost its connection.
-  pool.on('connect', client =>
-    client.once('error', error => {
-      if (client.listenerCount('notification') > 0 && !pool.ending) {
-        client.release(error);
-      }
-    }),
-  );
-  return pool;
-}
-
-/** The adapter's first client runs LISTEN; the adapter itself reports no readiness. */
-async function waitUntilListening(pool: pg.Pool): Promise<void> {
-  const [client] = await once(pool, 'acquire');
-  await once(client, 'drain');
-}
 
 /** Attaches Socket.IO to `app`. Events reach the other server processes through PostgreSQL. */
 export function createSocketServer(app: HttpApp, databaseUrl: string): SocketServer {
@@ -51,7 +30,12 @@ export function createSocketServer(app: HttpApp, databaseUrl: string): SocketSer
     }),
   });
 
-  const listening = waitUntilListening(pool);
+  // Events from other processes are lost while LISTEN is down. Clients refetch when they reconnect.
+  subscribeToListenStart(pool, () =>
+    socketServer.sockets.sockets.forEach(socket => socket.conn.close()),
+  );
+
+  const listening = new Promise<void>(resolve => subscribeToListenStart(pool, resolve));
   app.addHook('onReady', () => listening);
   // Closing the transport, unlike a disconnect packet, makes clients reconnect to another process.
   app.addHook('preClose', async () => {

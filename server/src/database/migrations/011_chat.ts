@@ -6,6 +6,7 @@ CREATE TABLE threads (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   store_id uuid NOT NULL REFERENCES stores,
   buyer_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  customer_id uuid NOT NULL REFERENCES customers ON DELETE CASCADE,
   last_sequence_number integer NOT NULL DEFAULT 0,
   last_message_at timestamptz(3),
   buyer_read_sequence_number integer NOT NULL DEFAULT 0,
@@ -16,6 +17,7 @@ CREATE TABLE threads (
 );
 CREATE INDEX threads_by_buyer ON threads (buyer_id, last_message_at, id);
 CREATE INDEX threads_by_store ON threads (store_id, last_message_at, id);
+CREATE INDEX threads_by_customer ON threads (customer_id);
 CREATE INDEX unread_threads_by_store ON threads (store_id) WHERE seller_unread_count > 0;
 
 CREATE TABLE messages (
