@@ -1,5 +1,5 @@
 import type {Message, SendMessageInput, ThreadKey} from './chat';
-import type {OrderState, PaymentStatus} from './order';
+import type {OrderEvent, OrderState, PaymentStatus} from './order';
 import type {ErrorResponse} from './primitives';
 
 export interface OrderStateEvent {
@@ -8,7 +8,7 @@ export interface OrderStateEvent {
   state: OrderState;
   paymentStatus: PaymentStatus;
   /** The timeline action that caused the event, and the user who performed it. */
-  action: string;
+  action: OrderEvent['action'];
   actorId: string;
 }
 

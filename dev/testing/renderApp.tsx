@@ -19,7 +19,7 @@ export const BUYER = {
   lat: 18.5074,
   lng: 73.8077,
   locality: 'Kothrud, Pune',
-  pushToken: null,
+  pushToken: 'fake-push-token',
   isSmsAlertEnabled: true,
   storeId: null,
   storeName: null,

@@ -1,0 +1,80 @@
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, type FlatList} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import type {IconAction} from '../../components/IconButton';
+import {getDisplayableData} from '../../components/QueryFallback';
+import {Screen} from '../../components/Screen';
+import {useCurrentUser} from '../../context/currentUserContext';
+import {messageQueued} from '../../features/outboxSlice';
+import {useAppDispatch} from '../../hooks/reduxHooks';
+import type {StackScreenProps} from '../../navigations/routeTypes';
+import {isRefusal} from '../../services/requestFailure';
+import {useGetStoreQuery} from '../../services/storesApi';
+import {BlockedPeerNotice} from './components/BlockedPeerNotice';
+import {MessageComposer} from './components/MessageComposer';
+import {MessageList} from './components/MessageList';
+import {ProposalSheet} from './components/ProposalSheet';
+import {ThreadContext, type ProposalSubject, type ThreadContextValue} from './threadContext';
+import {useThread} from './useThread';
+
+export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): React.JSX.Element {
+  const {storeId, buyerId, storeItemId} = route.params;
+  const {t} = useTranslation('chat');
+  const dispatch = useAppDispatch();
+  const role = useCurrentUser().id === buyerId ? 'buyer' : 'seller';
+  const listRef = useRef<FlatList>(null);
+  const [proposalSubject, setProposalSubject] = useState<ProposalSubject | null>(null);
+
+  const contextValue = useMemo((): ThreadContextValue => {
+    const threadKey = {storeId, buyerId};
+    return {
+      threadKey,
+      role,
+      queueMessage: content => {
+        dispatch(messageQueued(threadKey, content));
+        listRef.current?.scrollToOffset({offset: 0, animated: false});
+      },
+      startProposal: setProposalSubject,
+    };
+  }, [buyerId, dispatch, role, storeId]);
+
+  const threadQuery = useThread(contextValue.threadKey, role);
+  const thread = getDisplayableData(threadQuery);
+  // A buyer can start a chat offline, when only the cached store has the name.
+  const storeQuery = useGetStoreQuery(storeId, {skip: role === 'seller' || thread !== undefined});
+
+  const actions: IconAction[] = [];
+  if (role === 'buyer') {
+    actions.push({
+      icon: 'storefront-outline',
+      label: t('openStore'),
+      onPress: () => navigation.navigate('Storefront', {storeId}, {pop: true}),
+    });
+  } else if (thread?.customerId) {
+    const {customerId} = thread;
+    actions.push({
+      icon: 'notebook-outline',
+      label: t('openLedger'),
+      onPress: () => navigation.navigate('CustomerLedger', {customerId}, {pop: true}),
+    });
+  }
+
+  return (
+    <Screen title={thread?.peerName ?? storeQuery.data?.name ?? t('title')} actions={actions}>
+      <ThreadContext value={contextValue}>
+        <KeyboardAvoidingView automaticOffset behavior="padding" style={StyleSheet.absoluteFill}>
+          <MessageList ref={listRef} threadQuery={threadQuery} />
+          {thread?.hasBlockedPeer ? (
+            <BlockedPeerNotice thread={thread} />
+          ) : (
+            !isRefusal(threadQuery.error) && <MessageComposer initialItemId={storeItemId} />
+          )}
+        </KeyboardAvoidingView>
+        {proposalSubject && (
+          <ProposalSheet subject={proposalSubject} onClose={() => setProposalSubject(null)} />
+        )}
+      </ThreadContext>
+    </Screen>
+  );
+}
