@@ -15,7 +15,8 @@ export interface OrderStateEvent {
 /** The thread of a chat event and the participant who caused it, which an alert needs. */
 export interface ChatEventOrigin extends ThreadKey {
   actorId: string;
-  actorName: string;
+  /** The name under which the recipient knows the other participant. */
+  peerName: string;
 }
 
 export interface ThreadReadEvent extends ThreadKey {

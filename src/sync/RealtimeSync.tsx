@@ -38,7 +38,7 @@ export function RealtimeSync(): null {
   const alertMessage = useEffectEvent((message: Message, origin: ChatEventOrigin) => {
     if (origin.actorId !== userId) {
       const preview = getMessagePreview(message);
-      showAlert(origin, {tone: 'accent', title: origin.actorName, message: preview});
+      showAlert(origin, {tone: 'accent', title: origin.peerName, message: preview});
     }
   });
 
@@ -47,7 +47,7 @@ export function RealtimeSync(): null {
       const isAccepted = proposal.proposalState === 'accepted';
       showAlert(origin, {
         tone: isAccepted ? 'success' : 'warning',
-        title: origin.actorName,
+        title: origin.peerName,
         message: t(isAccepted ? 'proposalAccepted' : 'proposalRejected', {
           proposal: getMessagePreview(proposal),
         }),

@@ -6,6 +6,9 @@ import {chatApi, THREAD_LIST_TAG} from '../services/chatApi';
 import {hasSequenceGap, insertMessage} from '../services/messageHistory';
 import type {RealtimeSocket} from './socketConnection';
 
+/** The queries that socket events keep current. */
+export const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Thread', 'Message'] as const;
+
 /** An order event can also write a ledger entry, a customer or an auto-added item. */
 const ORDER_EVENT_TAGS = [
   'Order',
@@ -53,7 +56,7 @@ export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispat
 
   socket.on('connect', () => {
     // Events are not replayed, so even data fetched just before the first connection can be stale.
-    dispatch(api.util.invalidateTags(['Order', 'Dashboard', 'Badge', 'Thread', 'Message']));
+    dispatch(api.util.invalidateTags([...LIVE_TAGS]));
     if (hasConnectedBefore) {
       // Refetches every other query on screen.
       dispatch(api.internalActions.onOnline());

@@ -9,8 +9,9 @@ export function publishChatEvent(
   message: Message,
   actor: Participant,
 ): void {
-  const {storeId, buyerId, userId, peerId, displayName} = actor;
-  events
-    .selectUsers([userId, peerId])
-    .emit(eventName, message, {storeId, buyerId, actorId: userId, actorName: displayName});
+  const {storeId, buyerId, sellerId, storeName, customerName} = actor;
+  const origin = {storeId, buyerId, actorId: actor.userId};
+  // The seller can edit customerName, and the buyer must not see that note.
+  events.selectUsers([sellerId]).emit(eventName, message, {...origin, peerName: customerName});
+  events.selectUsers([buyerId]).emit(eventName, message, {...origin, peerName: storeName});
 }

@@ -6,10 +6,11 @@ import {ApiError} from '../../http/apiError';
 /** One of the two users of a thread. */
 export interface Participant extends ThreadKey {
   threadId: string;
+  sellerId: string;
+  storeName: string;
+  customerName: string;
   userId: string;
   role: Role;
-  /** The name under which the peer knows this user. */
-  displayName: string;
   peerId: string;
   peerRole: Role;
 }
@@ -40,11 +41,9 @@ export async function requireParticipant(
     throw new ApiError('NOT_FOUND', `User ${userId} is not a participant of thread ${threadId}`);
   }
 
-  const {storeId, buyerId, sellerId, storeName, customerName} = thread;
-  const identity = {threadId, storeId, buyerId, userId};
-  return userId === buyerId
-    ? {...identity, role: 'buyer', displayName: customerName, peerId: sellerId, peerRole: 'seller'}
-    : {...identity, role: 'seller', displayName: storeName, peerId: buyerId, peerRole: 'buyer'};
+  return userId === thread.buyerId
+    ? {...thread, threadId, userId, role: 'buyer', peerId: thread.sellerId, peerRole: 'seller'}
+    : {...thread, threadId, userId, role: 'seller', peerId: thread.buyerId, peerRole: 'buyer'};
 }
 
 /** Account deletion locks the user and then cascades to chat rows, so chat locks in that order. */
