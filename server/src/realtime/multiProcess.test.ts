@@ -1,6 +1,5 @@
 import {sql} from 'kysely';
 import {expect, onTestFinished, test, vi} from 'vitest';
-import {createMemoryStorage} from '../../../dev/fakes/memoryStorage';
 import {messageQueued, selectUnsentMessageCount} from '../../../src/features/outboxSlice';
 import {createReduxStore} from '../../../src/features/reduxStore';
 import {startSession} from '../../../src/features/sessionThunks';
@@ -15,11 +14,17 @@ import {waitForSocketEvent} from '../../test/userFixtures';
 const server = setUpTestServer({RATE_LIMIT_PER_MINUTE: '100000'});
 
 const WAIT_OPTIONS = {timeout: 100_000};
+const EMPTY_STORAGE = {
+  getItem: async () => null,
+  setItem: async () => {},
+  removeItem: async () => {},
+  getAllKeys: async () => [],
+};
 
 /** The app's own data layer, signed in as `user` with `threadId` open. */
 async function startClient(user, apiUrl, threadId) {
   const {reduxStore, persistor} = createReduxStore(
-    {keyValueStorage: createMemoryStorage(), secureStorage: createMemoryStorage()},
+    {keyValueStorage: EMPTY_STORAGE, secureStorage: EMPTY_STORAGE},
     {apiUrl},
   );
   await vi.waitUntil(() => persistor.getState().bootstrapped, WAIT_OPTIONS);

@@ -21,7 +21,7 @@ import {requireStore, type VisibleStore} from '../stores/storeAccess.service';
 import {loadMessages} from './messageRecords';
 import {lockUsers} from './participants.service';
 
-const threadCursorSchema = z.tuple([z.iso.datetime({precision: 3}).startsWith('2'), idSchema]);
+const threadCursorSchema = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), idSchema]);
 
 interface ThreadRecord extends Row<'threads'> {
   sellerId: string;
@@ -127,8 +127,10 @@ export async function listThreads(
     .orderBy('threads.id', 'desc')
     .limit(limit + 1);
   if (cursorKey) {
+    const [timeMs, threadId] = cursorKey;
+    const lastMessageAt = new Date(timeMs).toISOString();
     query = query.where(({eb, refTuple, tuple}) =>
-      eb(refTuple('threads.lastMessageAt', 'threads.id'), '<', tuple(...cursorKey)),
+      eb(refTuple('threads.lastMessageAt', 'threads.id'), '<', tuple(lastMessageAt, threadId)),
     );
   }
 
@@ -137,7 +139,7 @@ export async function listThreads(
   return buildPage(
     records,
     limit,
-    record => [record.lastMessageAt, record.id],
+    record => [Date.parse(record.lastMessageAt), record.id],
     record => mapThread(settings, record, userId, lastMessages),
   );
 }
@@ -221,4 +223,8 @@ export async function openThread(
     .executeTakeFirst();
   const {id} = existing ?? (await createThread(context, userId, store, buyerId));
   return getThread(context, userId, id);
+}
+
+export async function deleteStoreThreads(transaction: Database, storeId: string): Promise<void> {
+  await transaction.deleteFrom('threads').where('storeId', '=', storeId).execute();
 }
