@@ -1,0 +1,147 @@
+import type {PaymentMethod} from '@gallihaat/models/order';
+import {getLineKey} from '@gallihaat/models/quote';
+import type {Store} from '@gallihaat/models/store';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../../components/AppText';
+import {ErrorBanner} from '../../../components/ErrorBanner';
+import {FooterBar} from '../../../components/FooterBar';
+import {getDisplayableData, type QueryResult} from '../../../components/QueryFallback';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {useIsOnline} from '../../../context/networkStatusContext';
+import {countRequestLines, getLineInput} from '../../../features/cartLines';
+import type {Cart} from '../../../features/cartsSlice';
+import {useCartQuote} from '../useCartQuote';
+import {useFulfilmentForm} from '../useFulfilmentForm';
+import {useOrderSubmission} from '../useOrderSubmission';
+import {useUpiAppCheck} from '../useUpiAppCheck';
+import {CartLineRow} from './CartLineRow';
+import {FulfilmentSection} from './FulfilmentSection';
+import {PaymentSection} from './PaymentSection';
+import {QuoteTotalsCard} from './QuoteTotalsCard';
+import {RefusalSheet} from './RefusalSheet';
+import {StoreClosedBanner} from './StoreClosedBanner';
+import {TotalActionRow} from './TotalActionRow';
+
+interface CheckoutFormProps {
+  storeId: string;
+  storeQuery: QueryResult<Store>;
+  cart: Cart;
+}
+
+export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): React.JSX.Element {
+  const {t} = useTranslation('checkout');
+  const isOnline = useIsOnline();
+  const checkUpiApp = useUpiAppCheck();
+  const store = getDisplayableData(storeQuery);
+  const {query, quote, quotedLines, totals} = useCartQuote(storeId, cart.lines, store?.offers);
+  const fulfilment = useFulfilmentForm(store);
+  const submission = useOrderSubmission(cart.pendingOrder, quote);
+  const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>('cash');
+
+  const methods = query.currentData?.paymentMethods ?? ['cash'];
+  const paymentMethod = methods.includes(selectedMethod) ? selectedMethod : 'cash';
+  const requestLineCount = countRequestLines(cart.lines);
+  const isPending = cart.pendingOrder !== null;
+  const isUnconfirmed = isPending && !submission.isSubmitting;
+  const isEstimate = !isOnline || query.error !== undefined;
+
+  function refreshCart(): Promise<unknown> {
+    return Promise.all([storeQuery.refetch(), query.refetch()]);
+  }
+
+  function selectMethod(method: PaymentMethod): void {
+    setSelectedMethod(method);
+    if (method === 'upi') {
+      checkUpiApp();
+    }
+  }
+
+  const placeOrder = fulfilment.form.handleSubmit(async destination => {
+    if (quote && (paymentMethod !== 'upi' || (await checkUpiApp()))) {
+      await submission.placeOrder({
+        storeId,
+        lines: cart.lines.map(getLineInput),
+        ...fulfilment.buildOrderFields(destination),
+        paymentMethod,
+        expectedTotalMinor: quote.totalMinor,
+      });
+    }
+  });
+
+  function getDisabledReason(): string | null {
+    if (isUnconfirmed) {
+      return t('pending.message');
+    }
+    if (!isOnline) {
+      return t('disabled.offline');
+    }
+    if (store && !store.isOpen) {
+      return t('disabled.closed');
+    }
+    if (quotedLines.some(({quoteLine}) => quoteLine?.isUnavailable)) {
+      return t('disabled.unavailable');
+    }
+    return fulfilment.isOutOfRange ? t('disabled.outOfRange') : null;
+  }
+  const disabledReason = getDisabledReason();
+
+  const action = isUnconfirmed
+    ? {label: t('pending.check'), onPress: submission.checkPendingOrder, requiresNetwork: true}
+    : {
+        label: t('placeOrder'),
+        onPress: placeOrder,
+        isLoading: submission.isSubmitting,
+        isDisabled: !store || !quote || disabledReason !== null,
+      };
+
+  return (
+    <>
+      <ScrollContent onRefresh={refreshCart}>
+        {store && <StoreClosedBanner store={store} />}
+        {quotedLines.map(quotedLine => (
+          <CartLineRow
+            key={getLineKey(quotedLine.line)}
+            storeId={storeId}
+            isLocked={isUnconfirmed}
+            {...quotedLine}
+          />
+        ))}
+        <QuoteTotalsCard
+          totals={totals}
+          isEstimate={isEstimate}
+          requestLineCount={requestLineCount}
+        />
+        {store && !isUnconfirmed && (
+          <>
+            <FulfilmentSection store={store} fulfilment={fulfilment} />
+            <PaymentSection
+              methods={methods}
+              value={paymentMethod}
+              onChange={selectMethod}
+              needsPricing={requestLineCount > 0 || fulfilment.mode === 'courier'}
+            />
+          </>
+        )}
+      </ScrollContent>
+      <FooterBar>
+        {disabledReason ? (
+          <AppText variant="secondary" tone="warning" aria-live="polite">
+            {disabledReason}
+          </AppText>
+        ) : (
+          <ErrorBanner error={storeQuery.error ?? query.error} onRetry={refreshCart} />
+        )}
+        <TotalActionRow
+          lines={cart.lines}
+          totalMinor={cart.pendingOrder?.input.expectedTotalMinor ?? totals.totalMinor}
+          isEstimate={isEstimate && !isPending}
+          action={action}
+        />
+      </FooterBar>
+      {submission.refusal && (
+        <RefusalSheet {...submission.refusal} onClose={submission.dismissRefusal} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {formatMoney} from '@gallihaat/models/money';
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {getLineAmounts, type QuotedLine} from '../useCartQuote';
+import {LineThumbnail} from './LineThumbnail';
+import {PersonalPriceBadge} from './PersonalPriceBadge';
+
+interface LineSummaryProps extends PropsWithChildren {
+  line: QuotedLine['line'];
+  quoteLine?: QuotedLine['quoteLine'];
+  /** False where a stepper already shows the quantity. */
+  hasQuantity?: boolean;
+}
+
+/** A line's picture, name, price and total. `children` go under the price. */
+export function LineSummary({
+  line,
+  quoteLine,
+  hasQuantity = true,
+  children,
+}: LineSummaryProps): React.JSX.Element {
+  const {t} = useTranslation('checkout');
+  const {formatQuantity, formatUnitPrice} = useFormatters();
+  const {unitPriceMinor, lineTotalMinor} = getLineAmounts({line, quoteLine});
+  const priceText =
+    unitPriceMinor === null ? t('price.pending') : formatUnitPrice(unitPriceMinor, line.unit);
+
+  return (
+    <View className="flex-row gap-3">
+      <LineThumbnail line={line} />
+      <View className="flex-1">
+        <View className="flex-row gap-2">
+          <AppText variant="heading" className="flex-1">
+            {quoteLine?.name || line.name}
+          </AppText>
+          {lineTotalMinor !== null && (
+            <AppText variant="heading">{formatMoney(lineTotalMinor)}</AppText>
+          )}
+        </View>
+        {quoteLine?.unavailableReason ? (
+          <AppText variant="secondary" tone="danger">
+            {t(`unavailable.${quoteLine.unavailableReason}`)}
+          </AppText>
+        ) : (
+          <AppText variant="secondary" tone="muted">
+            {hasQuantity ? `${formatQuantity(line.qty, line.unit)} · ${priceText}` : priceText}
+          </AppText>
+        )}
+        {quoteLine && <PersonalPriceBadge {...quoteLine} />}
+        {children}
+      </View>
+    </View>
+  );
+}

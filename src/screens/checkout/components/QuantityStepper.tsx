@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {IconButton} from '../../../components/IconButton';
+import type {CartLine} from '../../../features/cartLines';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {getNextQuantity, getPreviousQuantity} from '../quantityEntry';
+import {useCartEditor} from '../useCartEditor';
+
+interface QuantityStepperProps {
+  storeId: string;
+  line: CartLine;
+  /** Called when the quantity itself is pressed. */
+  onEdit: () => void;
+}
+
+export function QuantityStepper({storeId, line, onEdit}: QuantityStepperProps): React.JSX.Element {
+  const {t} = useTranslation('checkout');
+  const {formatQuantity} = useFormatters();
+  const {replaceLine, removeLines} = useCartEditor(storeId);
+  const {name, qty, unit} = line;
+  const quantity = formatQuantity(qty, unit);
+  const previousQty = getPreviousQuantity(qty, unit);
+
+  return (
+    <View className="flex-row items-center rounded-control bg-primary">
+      <IconButton
+        icon={previousQty > 0 ? 'minus' : 'trash-can-outline'}
+        tone="on-primary"
+        label={t(previousQty > 0 ? 'line.decrease' : 'line.removeNamed', {name})}
+        onPress={() =>
+          previousQty > 0 ? replaceLine({...line, qty: previousQty}) : removeLines([line])
+        }
+      />
+      <Pressable
+        role="button"
+        aria-label={t('line.editQuantity', {name, quantity})}
+        onPress={onEdit}
+        className="min-h-12 min-w-12 shrink items-center justify-center active:opacity-60">
+        <AppText variant="heading" tone="on-primary" className="text-center underline">
+          {quantity}
+        </AppText>
+      </Pressable>
+      <IconButton
+        icon="plus"
+        tone="on-primary"
+        label={t('line.increase', {name})}
+        onPress={() => replaceLine({...line, qty: getNextQuantity(qty, unit)})}
+      />
+    </View>
+  );
+}

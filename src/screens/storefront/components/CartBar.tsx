@@ -1,0 +1,47 @@
+import type {Offer} from '@gallihaat/models/offer';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {selectCart} from '../../../features/cartsSlice';
+import {useAppSelector} from '../../../hooks/reduxHooks';
+import {OfferHint} from '../../checkout/components/OfferHint';
+import {TotalActionRow} from '../../checkout/components/TotalActionRow';
+import {useCartQuote} from '../../checkout/useCartQuote';
+
+interface CartBarProps {
+  storeId: string;
+  offers: Offer[] | undefined;
+}
+
+export function CartBar({storeId, offers}: CartBarProps): React.JSX.Element | null {
+  const {t} = useTranslation(['storefront', 'checkout']);
+  const navigation = useNavigation();
+  const {lines, pendingOrder} = useAppSelector(state => selectCart(state, storeId));
+  const {query, totals} = useCartQuote(storeId, lines, offers);
+  if (lines.length === 0) {
+    return null;
+  }
+
+  return (
+    <View className="absolute inset-x-3 bottom-3 rounded-card bg-surface shadow-lg shadow-black/40">
+      <Card className="">
+        {totals.nextOffer && <OfferHint {...totals.nextOffer} />}
+        <View className="py-2 pl-4 pr-2">
+          <TotalActionRow
+            lines={lines}
+            totalMinor={totals.totalMinor}
+            isEstimate={query.error !== undefined}
+            action={{
+              icon: pendingOrder ? 'progress-clock' : 'cart-outline',
+              label: pendingOrder
+                ? t('checkout:pending.check')
+                : t('viewCart', {lineCount: lines.length}),
+              onPress: () => navigation.navigate('Cart', {storeId}),
+            }}
+          />
+        </View>
+      </Card>
+    </View>
+  );
+}
