@@ -1,5 +1,7 @@
+import type {Timestamp} from '@gallihaat/models/primitives';
 import type {CreateStoreInput, Store, UpdateStoreInput} from '@gallihaat/models/store';
 import type {ServiceContext} from '../../context';
+import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import {buildSearchTerms} from '../../search/searchKey';
 import {resolvePhotoId} from '../media/media.service';
@@ -75,4 +77,18 @@ export async function updateStore(
       .execute();
   }
   return getStore(context, storeId, userId);
+}
+
+/** Hides the store and erases its owner's data. The name stays for its buyers' past orders. */
+export async function markStoreDeleted(
+  transaction: Database,
+  storeId: string,
+  timestamp: Timestamp,
+): Promise<void> {
+  await transaction
+    .updateTable('stores')
+    // The pin of a home business is a home address.
+    .set({ownerId: null, upiId: null, photoId: null, lat: 0, lng: 0, hiddenAt: timestamp})
+    .where('id', '=', storeId)
+    .execute();
 }

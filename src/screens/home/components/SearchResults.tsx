@@ -7,6 +7,7 @@ import {QueryFallback} from '../../../components/QueryFallback';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {useListNearbyStoresInfiniteQuery} from '../../../services/storesApi';
+import {NearbyItemResults} from '../../catalog/components/NearbyItemResults';
 import {NearbyStoreRow} from './NearbyStoreRow';
 import {WidenRadiusButton} from './WidenRadiusButton';
 
@@ -50,6 +51,7 @@ export function SearchResults(search: SearchProps): React.JSX.Element {
   return (
     <ScrollContent>
       <StoreResults {...search} />
+      <NearbyItemResults {...search} />
       <WidenRadiusButton variant="text" />
     </ScrollContent>
   );
