@@ -1,6 +1,7 @@
 import {convertToLatinDigits} from '@gallihaat/models/text';
 import {
   applyReplacements,
+  hasDevanagari,
   transliterateDevanagari,
   type Replacement,
   type TransliterationStyle,
@@ -63,9 +64,12 @@ export function buildSearchKey(text: string): string {
   return buildKey(text, 'written');
 }
 
-/** The key of `text`, followed by the key of its pronunciation when that differs. */
+/** The key of `text`, followed by the keys of its pronunciations where they differ. */
 export function buildKeyVariants(text: string): string[] {
-  return [...new Set([buildKey(text, 'written'), buildKey(text, 'spoken')])];
+  const styles: TransliterationStyle[] = hasDevanagari(text)
+    ? ['written', 'spoken', 'spokenAlternative']
+    : ['written'];
+  return [...new Set(styles.map(style => buildKey(text, style)))];
 }
 
 /** The value of a `search_terms` column: the keys of a name, its translations and its aliases. */

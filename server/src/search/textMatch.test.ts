@@ -50,6 +50,7 @@ test.each([
 test.each([
   ['Deshmukh', 'देशमुख'],
   ['देशमुख', 'Deshmukh'],
+  ['safarchand', 'सफरचंद'],
   ['Rajendra', 'राजेंद्र'],
 ])('"%s" finds "%s" in the other script', async (query, name) => {
   expect(await searchNames([name], query)).toEqual([name]);

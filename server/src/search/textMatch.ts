@@ -19,7 +19,7 @@ const ENDING_COMPLETIONS: Replacement[] = [
 ];
 
 /** For each word of `query`, the key prefixes that satisfy it. */
-function listWordPrefixes(query: string): string[][] {
+export function listWordPrefixes(query: string): string[][] {
   const completions = ENDING_COMPLETIONS.filter(([ending]) => ending.test(query)).map(
     ([ending, completion]) => query.replace(ending, completion),
   );

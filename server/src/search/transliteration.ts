@@ -15,13 +15,28 @@ const MODERN_LETTERS: Replacement[] = [
 ];
 
 // The patterns below read Harvard-Kyoto, in which "a" is the inherent vowel and "A" is the long one.
+const VOWEL = '[aAiIuUeoR]';
+const CONSONANT = '[^aAiIuUeoRM]h?';
+
+// Spoken after some conjuncts: राजेंद्र is "rajendra".
+const SILENT_FINAL_VOWEL = new RegExp(`(?<=.)(?<!${CONSONANT}[ryvN])a$`);
+
+// Silent between two syllables: देशमुख is "deshmukh".
+const SILENT_MEDIAL_VOWEL = `(?<=${VOWEL}M?${CONSONANT})a(?=${CONSONANT}${VOWEL})`;
+
+// Of two such vowels in a row only one is silent, and the spelling does not say which.
 const SILENT_VOWELS = {
   /** Drops only the final inherent vowel, so a half-typed word is a prefix of the whole word. */
   written: [[/(?<=.)a$/, '']],
-  /** Follows speech, as Latin spellings do: देशमुख is "deshmukh" and राजेंद्र is "rajendra". */
+  /** अहमदनगर is "ahmadnagar". */
   spoken: [
-    [/(?<=.)(?<![^aAiIuUeoR][ryvN])a$/, ''],
-    [/(?<=[aAiIuUeoR]M?[^aAiIuUeoRM]h?)a([^aAiIuUeoRM]h?[aAiIuUeo])/g, '$1'],
+    [SILENT_FINAL_VOWEL, ''],
+    [new RegExp(`${SILENT_MEDIAL_VOWEL}(${CONSONANT}${VOWEL})`, 'g'), '$1'],
+  ],
+  /** सफरचंद is "safarchand". */
+  spokenAlternative: [
+    [SILENT_FINAL_VOWEL, ''],
+    [new RegExp(`${SILENT_MEDIAL_VOWEL}(?!${CONSONANT}${SILENT_MEDIAL_VOWEL})`, 'g'), ''],
   ],
 } satisfies Record<string, Replacement[]>;
 
@@ -41,6 +56,10 @@ export function applyReplacements(text: string, replacements: Replacement[]): st
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
   );
+}
+
+export function hasDevanagari(text: string): boolean {
+  return /\p{Script=Devanagari}/u.test(text);
 }
 
 /** Rewrites the Devanagari words of `text` in lower-case Latin letters. */

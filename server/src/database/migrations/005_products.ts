@@ -21,6 +21,8 @@ CREATE TABLE global_products (
   is_default boolean NOT NULL DEFAULT false,
   created_by uuid REFERENCES users ON DELETE SET NULL,
   use_count integer NOT NULL DEFAULT 0,
+  -- Whether the product appears in every user's search.
+  is_public boolean NOT NULL GENERATED ALWAYS AS (is_default OR use_count >= 3) STORED,
   -- The row number in the data file, which lists everyday products first. Others sort last.
   position integer NOT NULL DEFAULT 1000000
 );
@@ -28,7 +30,7 @@ CREATE INDEX global_products_by_creator ON global_products (created_by)
   WHERE created_by IS NOT NULL;
 CREATE INDEX global_products_by_category ON global_products (category) WHERE is_default;
 CREATE INDEX global_products_by_text ON global_products USING gin (search_terms gin_trgm_ops)
-  WITH (fastupdate = off) WHERE is_default OR use_count >= 3;
+  WITH (fastupdate = off) WHERE is_public;
 
 -- The key of each name, translation and alias of a default product.
 CREATE TABLE product_aliases (

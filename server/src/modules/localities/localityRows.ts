@@ -9,6 +9,7 @@ import {
   buildSearchTerms,
   TERM_SEPARATOR,
 } from '../../search/searchKey';
+import {hasDevanagari} from '../../search/transliteration';
 import {getStateNames} from './states';
 
 export type LocalityRow = Row<'localities'>;
@@ -31,9 +32,7 @@ const DUPLICATE_RADIUS_DEGREES = 0.05;
 export function inferTranslations(name: string, aliases: string[]): LocalizedNames {
   const devanagariName =
     aliases.find(
-      alias =>
-        /\p{Script=Devanagari}/u.test(alias) &&
-        buildKeyVariants(alias).includes(buildSearchKey(name)),
+      alias => hasDevanagari(alias) && buildKeyVariants(alias).includes(buildSearchKey(name)),
     ) ?? null;
   return {name, nameHi: devanagariName, nameMr: devanagariName};
 }

@@ -1,13 +1,14 @@
 import {ITEM_CATEGORIES, type ItemCategory, type StoreCategory} from '@gallihaat/models/categories';
 import type {Page} from '@gallihaat/models/pagination';
 import type {GlobalProduct, ProductQuery} from '@gallihaat/models/product';
-import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {z} from 'zod';
 import type {Database} from '../../database/database';
 import type {Caller} from '../../http/httpApp';
 import {buildPage, decodeCursor} from '../../http/pagination';
 import {getLocalizedName} from '../../locales/localizedName';
 import {buildTextFilter, buildTextRank, textRankSchema} from '../../search/textMatch';
+import type {ProductRow} from './products.service';
 
 const USUAL_ITEM_CATEGORIES: Record<StoreCategory, readonly ItemCategory[]> = {
   grocery: [
@@ -37,9 +38,6 @@ const USUAL_ITEM_CATEGORIES: Record<StoreCategory, readonly ItemCategory[]> = {
   other: ITEM_CATEGORIES,
 };
 
-// The predicate of the index global_products_by_text has the same value.
-const MIN_PUBLIC_USE_COUNT = 3;
-
 const cursorSchema = z.tuple([
   textRankSchema,
   z.int32(),
@@ -48,10 +46,17 @@ const cursorSchema = z.tuple([
 ]);
 
 /** A user's product is hidden once a default product has its name as an alias. */
-function buildVisibilityFilter(userId: string): RawBuilder<SqlBool> {
+function selectVisibleMatches(userId: string, query: string): RawBuilder<unknown> {
+  // An OR in place of the union would keep the planner from using the trigram index.
   return sql`
-    (is_default OR use_count >= ${sql.lit(MIN_PUBLIC_USE_COUNT)} OR created_by = ${userId})
-    AND (is_default OR search_key NOT IN (SELECT search_key FROM product_aliases))
+    SELECT * FROM (
+      SELECT * FROM global_products WHERE is_public
+      UNION ALL
+      SELECT * FROM global_products WHERE NOT is_public AND created_by = ${userId}
+    ) AS product
+    WHERE ${buildTextFilter('searchTerms', query)} AND (
+      is_default OR NOT EXISTS (SELECT FROM product_aliases WHERE search_key = product.search_key)
+    )
   `;
 }
 
@@ -60,32 +65,23 @@ export async function searchProducts(
   caller: Caller,
   {query, storeCategory = 'other', cursor, limit}: ProductQuery,
 ): Promise<Page<GlobalProduct>> {
-  const isUsualCategory = sql<SqlBool>`category = ANY (${USUAL_ITEM_CATEGORIES[storeCategory]})`;
-  const matches = database
-    .selectFrom('globalProducts')
-    .select(['id', 'name', 'nameHi', 'nameMr', 'category', 'defaultUnit', 'useCount'])
-    .select([
-      (query ? buildTextRank('searchTerms', query) : sql.lit(0)).as('textRank'),
-      sql<number>`CASE WHEN ${isUsualCategory} THEN 0 ELSE 1 END`.as('categoryRank'),
-      'position',
-      'searchKey',
-    ])
-    .where(
-      query
-        ? sql<SqlBool>`${buildTextFilter('searchTerms', query)} AND ${buildVisibilityFilter(caller.userId)}`
-        : sql<SqlBool>`is_default AND ${isUsualCategory}`,
-    );
-
+  const isUsualCategory = sql`category = ANY (${USUAL_ITEM_CATEGORIES[storeCategory]})`;
+  const candidates = query
+    ? selectVisibleMatches(caller.userId, query)
+    : sql`SELECT * FROM global_products WHERE is_default AND ${isUsualCategory}`;
   const sortKey = sql`text_rank, category_rank, position, search_key`;
   const cursorKey = decodeCursor(cursor, cursorSchema);
-  let pageQuery = database.selectFrom(matches.as('matches')).selectAll();
-  if (cursorKey) {
-    pageQuery = pageQuery.where(sql<SqlBool>`(${sortKey}) > (${sql.join(cursorKey)})`);
-  }
-  const rows = await pageQuery
-    .orderBy(sortKey)
-    .limit(limit + 1)
-    .execute();
+
+  const {rows} = await sql<ProductRow & {textRank: number; categoryRank: number}>`
+    SELECT * FROM (
+      SELECT *,
+        ${query ? buildTextRank('searchTerms', query) : sql.lit(0)} AS text_rank,
+        CASE WHEN ${isUsualCategory} THEN 0 ELSE 1 END AS category_rank
+      FROM (${candidates}) AS candidates
+    ) AS ranked
+    WHERE ${cursorKey ? sql`(${sortKey}) > (${sql.join(cursorKey)})` : sql`true`}
+    ORDER BY ${sortKey} LIMIT ${limit + 1}
+  `.execute(database);
 
   return buildPage(
     rows,
