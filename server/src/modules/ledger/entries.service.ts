@@ -138,15 +138,6 @@ export function reverseLedgerEntry(
   const request = {id: reversalId, requestHash: hashRequest(sellerId, params)};
 
   return database.transaction().execute(async transaction => {
-    // A transition locks the order and then the customer. The reversal's foreign key would take
-    // the same locks in the opposite order, so the order is locked first here too.
-    await transaction
-      .selectFrom('orders')
-      .innerJoin('ledgerEntries', 'ledgerEntries.orderId', 'orders.id')
-      .select('orders.id')
-      .where('ledgerEntries.id', '=', params.entryId)
-      .forKeyShare('orders')
-      .execute();
     const customer = await lockCustomer(transaction, params);
 
     return appendEntryOnce(transaction, customer, request, async () => {

@@ -107,22 +107,17 @@ export async function recordOrderCredit(
   });
 }
 
-function listOrderEntries(database: Database, orderId: string): Promise<Row<'ledgerEntries'>[]> {
-  return database.selectFrom('ledgerEntries').selectAll().where('orderId', '=', orderId).execute();
-}
-
-/** True once the order has been credited, even if that credit was later reversed. */
-export async function hasOrderCredit(database: Database, orderId: string): Promise<boolean> {
-  return (await listOrderEntries(database, orderId)).length > 0;
-}
-
 /** Reverses the credit of an order that the caller has locked, if it has one that still stands. */
 export async function reverseOrderCredit(
   transaction: Database,
   order: OrderReference,
   createdAt: Timestamp,
 ): Promise<void> {
-  const entries = await listOrderEntries(transaction, order.id);
+  const entries = await transaction
+    .selectFrom('ledgerEntries')
+    .selectAll()
+    .where('orderId', '=', order.id)
+    .execute();
   const credit = entries.find(entry => entry.type === 'credit');
   const isReversed = entries.some(entry => entry.source === 'reversal');
   if (credit && !isReversed) {
