@@ -1,0 +1,75 @@
+import {screen} from '@testing-library/react-native';
+import {buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
+import {renderApp, SELLER} from '../../../dev/testing/renderApp';
+import {buildStore} from '../../../dev/testing/storeBuilders';
+
+function buildStorePage(fields = {}) {
+  return buildPage([buildStore({distanceKm: 0.452, isDeliveryAvailable: true, ...fields})]);
+}
+
+function renderHome(storesResponse, options = {}) {
+  return renderApp({
+    routes: {'GET /stores': storesResponse, 'GET /items': buildPage([])},
+    ...options,
+  });
+}
+
+test.each([
+  ['450 m', {}],
+  ['Grocery · Delivers', {}],
+  ['Grocery · Pickup only', {isDeliveryAvailable: false}],
+  ['Grocery · Pickup or courier', {isDeliveryAvailable: false, shipsByCourier: true}],
+  ['Closed', {isOpen: false, isOpenNow: false}],
+  ['Closed · opens 4:00 pm', {isOpenNow: false, nextOpensAt: '2027-03-10T10:30:00.000Z'}],
+  ['Closed · opens Fri 9:00 am', {isOpenNow: false, nextOpensAt: '2027-03-12T03:30:00.000Z'}],
+  ['10% off on ₹500 or more', {offers: [{kind: 'percent', value: 10, minOrderMinor: 50_000}]}],
+])('a store row shows "%s"', async (expectedText, fields) => {
+  await renderHome(buildStorePage(fields));
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('the empty state widens the radius', async () => {
+  const {input} = await renderHome(({params}) =>
+    params.radiusKm === 5 ? buildStorePage() : buildPage([]),
+  );
+  await screen.findByText('No stores within 3 km — widen radius');
+
+  await input.press(screen.getByRole('button', {name: 'Search within 5 km'}));
+
+  expect(await screen.findByText('Test Kirana')).toBeVisible();
+});
+
+test('the empty state offers another area at the largest radius', async () => {
+  await renderHome(buildPage([]), {preferences: {radiusKm: 10}});
+
+  expect(await screen.findByRole('button', {name: 'Try another area'})).toBeVisible();
+});
+
+test('a search ignores the selected category', async () => {
+  const {input} = await renderHome(({params}) =>
+    params.query === 'kirana' && !params.category ? buildStorePage() : buildPage([]),
+  );
+  await input.press(await screen.findByRole('radio', {name: 'Studio'}));
+
+  await input.paste(screen.getByLabelText('Search stores or items'), 'kirana');
+
+  expect(await screen.findByText('Test Kirana')).toBeVisible();
+});
+
+test('cached stores show after a restart without the server', async () => {
+  const {api, restartApp} = await renderHome(buildStorePage());
+  await screen.findByText('Test Kirana');
+  api.routes['GET /stores'] = NETWORK_FAILURE;
+
+  await restartApp();
+
+  expect(await screen.findByText('Test Kirana')).toBeVisible();
+});
+
+test('a store owner is not invited to open a store', async () => {
+  await renderHome(buildStorePage(), {user: SELLER, preferences: {mode: 'buyer'}});
+  await screen.findByText('450 m');
+
+  expect(screen.queryByText('Open your store')).toBeNull();
+});
