@@ -11,6 +11,7 @@ import {useAppSelector} from '../hooks/reduxHooks';
 import {ProfileSetupScreen} from '../screens/account/profileSetup.screen';
 import {SignInScreen} from '../screens/auth/signIn.screen';
 import {useGetCurrentUserQuery, useUpdateCurrentUserMutation} from '../services/usersApi';
+import {LedgerWriteSync} from '../sync/LedgerWriteSync';
 import {RealtimeSync} from '../sync/RealtimeSync';
 import {PALETTES} from '../utils/theme';
 import {DeepLinkHandler} from './DeepLinkHandler';
@@ -54,6 +55,7 @@ function SignedInContent(): React.JSX.Element {
     <CurrentUserContext value={user}>
       <MainDrawer />
       <RealtimeSync />
+      <LedgerWriteSync />
     </CurrentUserContext>
   );
 }

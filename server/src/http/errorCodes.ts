@@ -2,7 +2,6 @@ import {AUTH_ERROR_STATUSES} from '../modules/auth/auth.errors';
 import {CHAT_ERROR_STATUSES} from '../modules/chat/chat.errors';
 import {CHECKOUT_ERROR_STATUSES} from '../modules/checkout/checkout.errors';
 import {DELETION_ERROR_STATUSES} from '../modules/deletion/deletion.errors';
-import {EXPORT_ERROR_STATUSES} from '../modules/exports/exports.errors';
 import {GROUP_ERROR_STATUSES} from '../modules/groups/groups.errors';
 import {ITEM_ERROR_STATUSES} from '../modules/items/items.errors';
 import {LEDGER_ERROR_STATUSES} from '../modules/ledger/ledger.errors';
@@ -30,7 +29,6 @@ export const ERROR_STATUSES = {
   ...CHAT_ERROR_STATUSES,
   ...CHECKOUT_ERROR_STATUSES,
   ...DELETION_ERROR_STATUSES,
-  ...EXPORT_ERROR_STATUSES,
   ...GROUP_ERROR_STATUSES,
   ...ITEM_ERROR_STATUSES,
   ...LEDGER_ERROR_STATUSES,

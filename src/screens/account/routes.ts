@@ -1,5 +1,7 @@
 import type {ScreenLoaders} from '../../navigations/routeTypes';
 import {AppSettingsScreen} from './appSettings.screen';
+import {DeleteAccountScreen} from './deleteAccount.screen';
+import {DeleteStoreScreen} from './deleteStore.screen';
 import {EditProfileScreen} from './editProfile.screen';
 import {LicencesScreen} from './licences.screen';
 
@@ -14,5 +16,7 @@ export type AccountParamList = {
 export const ACCOUNT_SCREENS: ScreenLoaders<AccountParamList> = {
   Settings: () => AppSettingsScreen,
   EditProfile: () => EditProfileScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  DeleteStore: () => DeleteStoreScreen,
   Licences: () => LicencesScreen,
 };

@@ -48,3 +48,8 @@ export async function updateUser(
   }
   return getUser(database, userId);
 }
+
+/** Foreign keys cascade to the user's sessions, messages, posts and comments. */
+export async function deleteUser(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
+}
