@@ -7,3 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The drawer reads this deprecated export, whose getter logs a warning, and works without it.
+Object.defineProperty(require('react-native'), 'InteractionManager', {value: undefined});

@@ -9,7 +9,7 @@
     <link rel="stylesheet" href="/frame.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><main>Building the app. The first build takes about a minute.</main></div>
     <script src="/app.js"></script>
   </body>
 </html>
