@@ -34,13 +34,7 @@ export const createStoreSchema = z.object({
 });
 export type CreateStoreInput = z.infer<typeof createStoreSchema>;
 
-export const updateStoreSchema = createStoreSchema
-  .extend({isOpen: z.boolean()})
-  .partial()
-  .refine(
-    input => (input.lat === undefined) === (input.lng === undefined),
-    withMessage('incompleteCoordinates'),
-  );
+export const updateStoreSchema = createStoreSchema.extend({isOpen: z.boolean()}).partial();
 export type UpdateStoreInput = z.infer<typeof updateStoreSchema>;
 
 export const storeSchema = z.object({

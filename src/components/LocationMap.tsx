@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlatformServices} from '../context/platformContext';
 import {formatCoordinates, parseCoordinates} from '../utils/coordinatesText';
-import {AlertBanner} from './AlertBanner';
 import {AppText} from './AppText';
+import {IconButton} from './IconButton';
 import {TextField} from './TextField';
 
 const MAX_MAP_LINK_LENGTH = 1000;
@@ -55,22 +55,22 @@ export function LocationMap({
   radiusKm,
   onChange,
 }: LocationMapProps): React.JSX.Element {
-  const {t} = useTranslation(['stores', 'common']);
+  const {t} = useTranslation('stores');
   const {MapView} = usePlatformServices();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
     return (
       <View className="gap-3">
-        <AlertBanner
-          tone="foreground"
-          icon="map-marker-outline"
-          message={t('map.unavailable')}
-          action={{label: t('common:retry'), onPress: () => setHasFailed(false)}}>
-          <AppText variant="heading" selectable>
-            {formatCoordinates(coordinates)}
-          </AppText>
-        </AlertBanner>
+        <View className="flex-row items-center rounded-control bg-accent/10 py-2 pl-3">
+          <View className="flex-1">
+            <AppText variant="secondary">{t('map.unavailable')}</AppText>
+            <AppText variant="heading" selectable>
+              {formatCoordinates(coordinates)}
+            </AppText>
+          </View>
+          <IconButton icon="refresh" label={t('map.reload')} onPress={() => setHasFailed(false)} />
+        </View>
         {onChange && <CoordinatesField onChange={onChange} />}
       </View>
     );

@@ -18,7 +18,7 @@ const storesApi = api.injectEndpoints({
         url: '/stores',
         params: {...queryArg, cursor: pageParam},
       }),
-      providesTags: ['Store'],
+      providesTags: ['Store', 'Block'],
     }),
     getStore: build.query<Store, string>({
       query: storeId => ({url: `/stores/${storeId}`}),

@@ -137,7 +137,7 @@ describe('PATCH /stores/:storeId', () => {
     {},
     {name: 'Patil Stores'},
     {category: 'studio'},
-    {lat: 19, lng: 73},
+    {lat: 19},
     {deliveryRadiusKm: 0},
     {creditAllowed: true},
     {shipsByCourier: true},
@@ -185,12 +185,6 @@ describe('PATCH /stores/:storeId', () => {
     const {body} = await seller.patch(`/stores/${store.id}`, {ownerId: otherUser.id});
 
     expect(body.ownerId).toBe(seller.id);
-  });
-
-  test('refuses lat without lng', async () => {
-    const {seller, store} = await createTestStore(server);
-
-    expect((await seller.patch(`/stores/${store.id}`, {lat: 19})).status).toBe(400);
   });
 
   test('returns 403 to another seller', async () => {

@@ -97,7 +97,7 @@ export function DailySalesChart({
                 height={height}
                 rx={4}
                 fill={palette.accent}
-                fillOpacity={index === selectedIndex ? 1 : 0.4}
+                fillOpacity={index === selectedIndex ? 1 : 0.6}
               />
             );
           })}

@@ -1,10 +1,10 @@
 import {MAX_RADIUS_KM} from '@gallihaat/models/store';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup} from '../../../components/ChipGroup';
 import {FieldFrame} from '../../../components/FieldFrame';
 import {LocationField} from '../../../components/LocationField';
 import {LocationMap} from '../../../components/LocationMap';
+import {SelectField} from '../../../components/SelectField';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {StoreFormControl} from '../useStoreForm';
 
@@ -38,17 +38,15 @@ export function StoreLocationFields({control}: {control: StoreFormControl}): Rea
           onChange={({lat, lng}) => location.onChange({lat, lng, locality: ''})}
         />
       </FieldFrame>
-      <FieldFrame label={t('fields.deliveryRadius')}>
-        <ChipGroup
-          label={t('fields.deliveryRadius')}
-          options={listRadiusChoices(radius.value).map(value => ({
-            value,
-            label: value === 0 ? t('fields.noDelivery') : formatDistance(value),
-          }))}
-          value={radius.value}
-          onChange={radius.onChange}
-        />
-      </FieldFrame>
+      <SelectField
+        label={t('fields.deliveryRadius')}
+        options={listRadiusChoices(radius.value).map(value => ({
+          value,
+          label: value === 0 ? t('fields.noDelivery') : formatDistance(value),
+        }))}
+        value={radius.value}
+        onChange={radius.onChange}
+      />
     </>
   );
 }
