@@ -24,7 +24,15 @@ const EMPTY_STORAGE = {
 /** The app's own data layer, signed in as `user` with `threadId` open. */
 async function startClient(user, apiUrl, threadId) {
   const {reduxStore, persistor} = createReduxStore(
-    {keyValueStorage: EMPTY_STORAGE, secureStorage: EMPTY_STORAGE},
+    {
+      keyValueStorage: EMPTY_STORAGE,
+      secureStorage: EMPTY_STORAGE,
+      crashReporter: {
+        reportError: error => {
+          throw error;
+        },
+      },
+    },
     {apiUrl},
   );
   await vi.waitUntil(() => persistor.getState().bootstrapped, WAIT_OPTIONS);
