@@ -12,6 +12,7 @@ import {
   appendOlderPage,
   createHistory,
   mergeHistories,
+  replaceMessage,
   type MessageHistory,
 } from './messageHistory';
 import {CURSOR_PAGINATION, type Cursor} from './pagination';
@@ -68,6 +69,16 @@ export const chatApi = api.injectEndpoints({
     }),
     answerProposal: build.mutation<Message, {messageId: string; action: ProposalAction}>({
       query: ({messageId, ...data}) => ({method: 'POST', url: `/proposals/${messageId}`, data}),
+      onQueryStarted: async (_input, {dispatch, queryFulfilled}) => {
+        const proposal = (await queryFulfilled.catch(() => null))?.data;
+        if (proposal) {
+          dispatch(
+            chatApi.util.updateQueryData('getMessageHistory', proposal.threadId, history =>
+              replaceMessage(history, proposal),
+            ),
+          );
+        }
+      },
       invalidatesTags: ['Message', 'Item', 'Quote'],
     }),
     sendReminder: build.mutation<Thread, SendReminderInput>({

@@ -42,6 +42,10 @@ export function insertMessage(history: MessageHistory, message: Message): Messag
   return {items, nextCursor: history.nextCursor, syncedSequenceNumber};
 }
 
+export function replaceMessage(history: MessageHistory, message: Message): MessageHistory {
+  return {...history, items: history.items.map(item => (item.id === message.id ? message : item))};
+}
+
 export function appendOlderPage(history: MessageHistory, page: Page<Message>): MessageHistory {
   return {...history, items: [...history.items, ...page.items], nextCursor: page.nextCursor};
 }

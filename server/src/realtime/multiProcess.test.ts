@@ -38,7 +38,11 @@ async function startClient(user, apiUrl, threadId) {
   await vi.waitUntil(() => persistor.getState().bootstrapped, WAIT_OPTIONS);
   const {dispatch, getState} = reduxStore;
   await dispatch(
-    startSession({user, accessToken: user.getAccessToken(), refreshToken: user.refreshToken}),
+    startSession({
+      user: {id: user.id},
+      accessToken: user.getAccessToken(),
+      refreshToken: user.refreshToken,
+    }),
   );
   onTestFinished(startRealtimeSession(reduxStore, 'en').stopSession);
 
