@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import {itemCategorySchema} from './categories';
 import {MAX_ORDER_LINE_COUNT} from './limits';
+import {mediaUrlSchema} from './media';
 import {calculateDiscount, offerSchema, selectBestOffer, type Offer} from './offer';
 import {paymentMethodSchema} from './order';
 import {calculateOrderTotals} from './orderTotals';
@@ -47,6 +49,8 @@ const quoteLineSchema = z.object({
   requestText: z.string().nullable(),
   /** Empty for a removed item. */
   name: z.string(),
+  category: itemCategorySchema,
+  photoUrl: mediaUrlSchema.nullable(),
   qty: z.number(),
   unit: unitSchema,
   unitPriceMinor: z.int().nullable(),

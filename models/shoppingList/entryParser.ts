@@ -63,9 +63,16 @@ function findDetachedUnit(
   );
 }
 
+/** Brackets produce no tokens, so those at either end of the name are restored here. */
+function getNameText(text: string, tokens: Token[]): string {
+  const isBracketed = text[(tokens[0]?.start ?? 0) - 1] === '(';
+  const nameText = (isBracketed ? '(' : '') + getSourceText(text, tokens);
+  return nameText.lastIndexOf('(') > nameText.lastIndexOf(')') ? `${nameText})` : nameText;
+}
+
 function buildName(text: string, groups: Token[][], unitToken: Token | undefined): string {
   return groups
-    .map(group => getSourceText(text, trimFillers(group.filter(token => token !== unitToken))))
+    .map(group => getNameText(text, trimFillers(group.filter(token => token !== unitToken))))
     .filter(Boolean)
     .join(' ');
 }
@@ -102,7 +109,7 @@ export function parseListEntry(rawText: string): ListEntry {
   };
 
   if (size) {
-    const isBrandSize = size.startIndex > 0 && isPackagedGood(nameTokens.map(token => token.word));
+    const isBrandSize = size.startIndex > 0 && isPackagedGood(nameTokens);
     if (entry.qty === null && !isBrandSize) {
       return {...entry, qty: size.value, unit: size.unit};
     }

@@ -81,7 +81,7 @@ function splitUnseparatedEntries(text: string): string[] {
   // "Amul 100g butter 2 packets" and "2 pen 10 wale blue" alternate too, but are one entry.
   const isOneEntry =
     measures.length === 2 &&
-    (isPackagedGood(tokens.slice(0, measures[1]?.startIndex).map(token => token.word)) ||
+    (isPackagedGood(tokens.slice(0, measures[1]?.startIndex)) ||
       measures.some(measure => measure.unit === 'rupee'));
   if (measures.length < 2 || !isAlternating || isOneEntry) {
     return [text];

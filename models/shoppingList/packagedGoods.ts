@@ -1,3 +1,4 @@
+import type {Token} from './tokens';
 import {buildWordSet} from './vocabulary';
 
 // A two-word name is written with an underscore.
@@ -23,8 +24,9 @@ const PACKAGED_GOODS = buildWordSet(`
 
 const MILK_WORDS = buildWordSet('milk doodh dudh दूध दुध');
 
-/** True for a brand or kind of product that comes in fixed sizes. `words` are normalized. */
-export function isPackagedGood(words: string[]): boolean {
+/** True for a brand or kind of product that comes in fixed sizes. */
+export function isPackagedGood(tokens: Token[]): boolean {
+  const words = tokens.map(token => token.word);
   if (words.some((word, index) => PACKAGED_GOODS.has(`${word}_${words[index + 1]}`))) {
     return true;
   }

@@ -13,6 +13,7 @@ test.each([
   ['2 Parle-G 250g', 'Parle-G 250 gm', 'pack', 2],
   ['6 eggs', 'Eggs', 'dozen', 0.5],
   ['2 dozen eggs', 'Eggs', 'piece', 24],
+  ['1 dozen eggs', 'Eggs (6 pcs)', 'pack', 2],
   ['bread', 'Bread', 'pack', 1],
 ])('"%s" is exact for "%s" by the %s', (text, name, unit, qty) => {
   expect(convertText(text, name, unit)).toEqual({qty, isAssumed: false});
@@ -20,6 +21,7 @@ test.each([
 
 test.each([
   ['sugar', 'Sugar', 'kg', 1],
+  ['12 eggs', 'Eggs pack of 6', 'pack', 2],
   ['sugar 5', 'Sugar', 'kg', 5],
   ['jeera 100', 'Cumin', 'kg', 0.1],
   ['1 kilo tel', 'Oil', 'l', 1],

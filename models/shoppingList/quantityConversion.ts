@@ -1,5 +1,6 @@
 import type {ItemCategory} from '../categories';
 import {isQuantityValidForUnit, qtySchema, roundQuantity} from '../quantity';
+import {convertToLatinDigits} from '../text';
 import {isFractionalUnit, type Unit} from '../units';
 import {parseListEntry, type ListEntry, type Size} from './entryParser';
 
@@ -19,6 +20,8 @@ export interface ConvertedQuantity {
 // For goods sold by weight, "jeera 100" means grams and "6 apples" means pieces.
 const MIN_BARE_GRAM_COUNT = 50;
 const MIN_BARE_PRODUCE_COUNT = 4;
+
+const PIECES_PER_PACK = /(?<=\bof )\d+|\d+(?= ?(?:pcs?|pieces|नग))/i;
 
 function isSizeUnit(unit: Unit | null): unit is Size['unit'] {
   return unit === 'kg' || unit === 'l';
@@ -83,6 +86,17 @@ function convertCount(qty: number, unit: Unit, targetUnit: Unit): ConvertedQuant
   return isFractionalUnit(unit) || isFractionalUnit(targetUnit) ? null : {qty, isAssumed: true};
 }
 
+/** "12 eggs" is 2 of "Eggs (6 pcs)". A bare number that does not divide counts the packs. */
+function convertToMultipacks(
+  qty: number,
+  unit: Unit | null,
+  piecesPerPack: number,
+): ConvertedQuantity {
+  const packCount = (unit === 'dozen' ? qty * 12 : qty) / piecesPerPack;
+  const isPackCount = unit === null && !Number.isInteger(packCount);
+  return {qty: isPackCount ? qty : packCount, isAssumed: unit === null};
+}
+
 function calculateQuantity(entry: ListEntry, target: ConversionTarget): ConvertedQuantity | null {
   const size = getTotalSize(entry);
   if (size) {
@@ -90,6 +104,10 @@ function calculateQuantity(entry: ListEntry, target: ConversionTarget): Converte
   }
   if (entry.qty === null) {
     return {qty: 1, isAssumed: isFractionalUnit(target.unit)};
+  }
+  const piecesPerPack = PIECES_PER_PACK.exec(convertToLatinDigits(target.name))?.[0];
+  if (piecesPerPack && !isFractionalUnit(target.unit) && entry.unit !== 'pack') {
+    return convertToMultipacks(entry.qty, entry.unit, Number(piecesPerPack));
   }
   return entry.unit === null
     ? convertBareNumber(entry.qty, target)

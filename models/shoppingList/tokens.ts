@@ -124,7 +124,5 @@ export function trimFillers(tokens: Token[]): Token[] {
 
 /** The part of `text` from the first to the last of `tokens`, as it was written. */
 export function getSourceText(text: string, tokens: Token[]): string {
-  const sourceText = text.slice(tokens[0]?.start ?? 0, tokens.at(-1)?.end ?? 0);
-  const hasOpenBracket = sourceText.lastIndexOf('(') > sourceText.lastIndexOf(')');
-  return hasOpenBracket ? `${sourceText})` : sourceText;
+  return text.slice(tokens[0]?.start ?? 0, tokens.at(-1)?.end ?? 0);
 }

@@ -1,5 +1,6 @@
 import type {ScreenLoaders} from '../../navigations/routeTypes';
 import {CartScreen} from './cart.screen';
+import {ReorderScreen} from './reorder.screen';
 
 export type CheckoutParamList = {
   Cart: {storeId: string};
@@ -8,4 +9,5 @@ export type CheckoutParamList = {
 
 export const CHECKOUT_SCREENS: ScreenLoaders<CheckoutParamList> = {
   Cart: () => CartScreen,
+  Reorder: () => ReorderScreen,
 };

@@ -1,22 +1,10 @@
 import type {Offer} from '@gallihaat/models/offer';
-import {calculateLineTotal} from '@gallihaat/models/quantity';
-import {
-  calculateQuoteTotals,
-  getLineKey,
-  type Quote,
-  type QuoteLine,
-  type QuoteTotals,
-} from '@gallihaat/models/quote';
+import {calculateQuoteTotals, type Quote, type QuoteTotals} from '@gallihaat/models/quote';
 import {useEffect, useMemo} from 'react';
 import {getDisplayableData, type QueryResult} from '../../components/QueryFallback';
 import {getLineInput, type CartLine} from '../../features/cartLines';
 import {useGetCartQuoteQuery} from '../../services/checkoutApi';
-
-/** A cart line with its line in the latest quote, whose quantity can be out of date. */
-export interface QuotedLine {
-  line: CartLine;
-  quoteLine: QuoteLine | undefined;
-}
+import {getLineAmounts, matchQuoteLines, type QuotedLine} from './quotedLines';
 
 interface CartQuote {
   query: QueryResult<Quote>;
@@ -25,26 +13,6 @@ interface CartQuote {
   quotedLines: QuotedLine[];
   /** The quote's totals, or until it arrives, an estimate from the last known prices. */
   totals: QuoteTotals;
-}
-
-export function getLineAmounts({
-  line,
-  quoteLine,
-}: QuotedLine): Pick<QuoteLine, 'unitPriceMinor' | 'lineTotalMinor' | 'isUnavailable'> {
-  const {unitPriceMinor} = quoteLine ?? line;
-  return {
-    unitPriceMinor,
-    lineTotalMinor: unitPriceMinor === null ? null : calculateLineTotal(line.qty, unitPriceMinor),
-    isUnavailable: quoteLine?.isUnavailable ?? false,
-  };
-}
-
-function matchQuoteLines(lines: CartLine[], quote: Quote | undefined): QuotedLine[] {
-  const quoteLines = new Map(quote?.lines.map(line => [getLineKey(line), line]));
-  return lines.map(line => {
-    const quoteLine = quoteLines.get(getLineKey(line));
-    return {line, quoteLine: quoteLine?.unit === line.unit ? quoteLine : undefined};
-  });
 }
 
 export function useCartQuote(storeId: string, lines: CartLine[], offers: Offer[] = []): CartQuote {

@@ -1,6 +1,5 @@
 import type {CreateOrderInput} from '@gallihaat/models/checkout';
 import type {OrderDetail} from '@gallihaat/models/order';
-import type {Timestamp} from '@gallihaat/models/primitives';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import {isUniqueViolation, type Database} from '../../database/database';
@@ -53,10 +52,10 @@ function assertStoreAcceptsOrder(store: VisibleStore, input: CreateOrderInput): 
 }
 
 async function createOrder(
+  {clock, settings}: ServiceContext,
   transaction: Database,
   caller: Caller,
   input: CreateOrderInput,
-  createdAt: Timestamp,
 ): Promise<{sellerId: string}> {
   const {id, storeId, fulfilment, paymentMethod, expectedTotalMinor} = input;
   const buyerId = caller.userId;
@@ -66,6 +65,7 @@ async function createOrder(
   assertStoreAcceptsOrder(store, input);
   const destination = resolveDestination(store, input, {lat: buyerLat, lng: buyerLng});
 
+  const createdAt = clock.getTimestamp();
   const cart = await priceCart(transaction, caller, input, createdAt);
   const {lines, offerId, subtotalMinor, discountMinor, totalMinor} = cart;
   const hasUnavailableLine = lines.some(line => line.isUnavailable);
@@ -73,7 +73,7 @@ async function createOrder(
     throw new ApiError(
       hasUnavailableLine ? 'ITEM_UNAVAILABLE' : 'TOTAL_MISMATCH',
       `The quote changed: expectedTotalMinor ${expectedTotalMinor}, totalMinor ${totalMinor}`,
-      {details: await buildQuote(transaction, caller, store, cart)},
+      {details: await buildQuote({database: transaction, settings}, caller, store, cart)},
     );
   }
 
@@ -122,12 +122,12 @@ export async function placeOrder(
   caller: Caller,
   input: CreateOrderInput,
 ): Promise<OrderDetail> {
-  const {clock, database, events} = context;
+  const {database, events} = context;
   const buyerId = caller.userId;
   try {
     const {sellerId} = await database
       .transaction()
-      .execute(transaction => createOrder(transaction, caller, input, clock.getTimestamp()));
+      .execute(transaction => createOrder(context, transaction, caller, input));
     publishOrderEvent(
       events,
       {...input, buyerId, state: 'placed', paymentStatus: 'unpaid'},

@@ -9,7 +9,7 @@ import {loadPricedItems, type PricedItem} from '../items/itemPrices.service';
 import {findProductsByIds} from '../products/products.service';
 
 /** A quote line with its name in every language, as an order stores it. */
-export type PricedLine = QuoteLine & LocalizedNames;
+export type PricedLine = Omit<QuoteLine, 'photoUrl'> & LocalizedNames & {photoId: string | null};
 
 const REMOVED_ITEM_NAMES: LocalizedNames = {name: '', nameHi: null, nameMr: null};
 
@@ -21,6 +21,8 @@ function buildUnpricedLine(line: LineInput, {name, nameHi, nameMr}: LocalizedNam
     name,
     nameHi,
     nameMr,
+    category: 'other',
+    photoId: null,
     qty: line.qty,
     unit: line.unit ?? 'piece',
     note: line.note ?? '',
@@ -40,7 +42,11 @@ function markUnavailable(line: PricedLine, unavailableReason: UnavailableReason)
 
 function buildItemLine(line: LineInput, item: PricedItem, caller: Caller): PricedLine {
   const unit = line.unit ?? item.unit;
-  const unpricedLine = buildUnpricedLine({...line, unit}, item);
+  const unpricedLine = {
+    ...buildUnpricedLine({...line, unit}, item),
+    category: item.category,
+    photoId: item.photoId,
+  };
   if (!item.inStock) {
     return markUnavailable(unpricedLine, 'out_of_stock');
   }

@@ -1,5 +1,3 @@
-import {MAX_AMOUNT_MINOR} from '@gallihaat/models/limits';
-import {formatMoney} from '@gallihaat/models/money';
 import type {PaymentMethod} from '@gallihaat/models/order';
 import type {Timestamp} from '@gallihaat/models/primitives';
 import {
@@ -14,7 +12,9 @@ import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {getLocalizedName} from '../../locales/localizedName';
 import {isCreditAllowed} from '../ledger/orderCredit.service';
+import {getMediaUrl} from '../media/media.service';
 import {listValidOffers} from '../offers/offers.service';
+import {assertTotalWithinLimit} from '../orders/totalLimit';
 import {requireStore, type VisibleStore} from '../stores/storeAccess.service';
 import {priceLines, type PricedLine} from './linePricing.service';
 
@@ -37,18 +37,12 @@ export async function priceCart(
   const lines = await priceLines(database, caller, input, timestamp);
   const offers = await listValidOffers(database, [input.storeId], timestamp);
   const totals = calculateQuoteTotals(lines, offers);
-  if (totals.subtotalMinor > MAX_AMOUNT_MINOR) {
-    throw new ApiError(
-      'CART_TOTAL_TOO_LARGE',
-      `subtotalMinor ${totals.subtotalMinor} exceeds ${MAX_AMOUNT_MINOR}`,
-      {values: {limit: formatMoney(MAX_AMOUNT_MINOR)}},
-    );
-  }
+  assertTotalWithinLimit(totals);
   return {...totals, lines};
 }
 
 export async function buildQuote(
-  database: Database,
+  {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
   caller: Caller,
   store: VisibleStore,
   cart: PricedCart,
@@ -60,20 +54,21 @@ export async function buildQuote(
   if (await isCreditAllowed(database, store, caller.userId)) {
     paymentMethods.push('khata');
   }
-  const lines = cart.lines.map(({nameHi, nameMr, ...line}) => ({
+  const lines = cart.lines.map(({nameHi, nameMr, photoId, ...line}) => ({
     ...line,
     name: getLocalizedName({name: line.name, nameHi, nameMr}, caller.language),
+    photoUrl: getMediaUrl(settings, photoId),
   }));
   return {...cart, lines, paymentMethods};
 }
 
 export async function getQuote(
-  {clock, database}: ServiceContext,
+  {clock, database, settings}: ServiceContext,
   caller: Caller,
   input: QuoteInput,
 ): Promise<Quote> {
   const store = await requireStore(database, input.storeId);
   assertNotOwnStore(store, caller.userId);
   const cart = await priceCart(database, caller, input, clock.getTimestamp());
-  return buildQuote(database, caller, store, cart);
+  return buildQuote({database, settings}, caller, store, cart);
 }

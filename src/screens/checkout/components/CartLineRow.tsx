@@ -5,8 +5,8 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {getCurrentLine, type QuotedLine} from '../quotedLines';
 import {useCartEditor} from '../useCartEditor';
-import {getLineAmounts, type QuotedLine} from '../useCartQuote';
 import {CartLineSheet} from './CartLineSheet';
 import {LineSummary} from './LineSummary';
 import {QuantityStepper} from './QuantityStepper';
@@ -25,8 +25,8 @@ export const CartLineRow = memo(function CartLineCard({
   const {t} = useTranslation('checkout');
   const {removeLines} = useCartEditor(storeId);
   const [isEditing, setIsEditing] = useState(false);
-  const {unitPriceMinor, isUnavailable} = getLineAmounts({line, quoteLine});
-  const currentLine = {...line, name: quoteLine?.name || line.name, unitPriceMinor};
+  const currentLine = getCurrentLine({line, quoteLine});
+  const isUnavailable = quoteLine?.isUnavailable ?? false;
 
   return (
     <Card className="gap-1 p-3">

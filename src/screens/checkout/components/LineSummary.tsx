@@ -3,14 +3,13 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {Thumbnail} from '../../../components/Thumbnail';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {getLineAmounts, type QuotedLine} from '../useCartQuote';
-import {LineThumbnail} from './LineThumbnail';
+import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
+import {getCurrentLine, getLineAmounts, type QuotedLine} from '../quotedLines';
 import {PersonalPriceBadge} from './PersonalPriceBadge';
 
-interface LineSummaryProps extends PropsWithChildren {
-  line: QuotedLine['line'];
-  quoteLine?: QuotedLine['quoteLine'];
+interface LineSummaryProps extends PropsWithChildren<QuotedLine> {
   /** False where a stepper already shows the quantity. */
   hasQuantity?: boolean;
 }
@@ -24,17 +23,27 @@ export function LineSummary({
 }: LineSummaryProps): React.JSX.Element {
   const {t} = useTranslation('checkout');
   const {formatQuantity, formatUnitPrice} = useFormatters();
-  const {unitPriceMinor, lineTotalMinor} = getLineAmounts({line, quoteLine});
+  const {
+    name,
+    unitPriceMinor,
+    photoUrl = null,
+    category = 'other',
+  } = getCurrentLine({line, quoteLine});
+  const {lineTotalMinor} = getLineAmounts({line, quoteLine});
   const priceText =
     unitPriceMinor === null ? t('price.pending') : formatUnitPrice(unitPriceMinor, line.unit);
 
   return (
     <View className="flex-row gap-3">
-      <LineThumbnail line={line} />
+      <Thumbnail
+        photoUrl={photoUrl}
+        icon={line.storeItemId ? ITEM_CATEGORY_ICONS[category] : 'basket-plus-outline'}
+        className="h-12 w-12 rounded-tile"
+      />
       <View className="flex-1">
         <View className="flex-row gap-2">
           <AppText variant="heading" className="flex-1">
-            {quoteLine?.name || line.name}
+            {name}
           </AppText>
           {lineTotalMinor !== null && (
             <AppText variant="heading">{formatMoney(lineTotalMinor)}</AppText>

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {AmountRow} from '../../orders/components/AmountRow';
 import {OfferHint} from './OfferHint';
 
 interface QuoteTotalsCardProps {
@@ -26,10 +27,7 @@ export function QuoteTotalsCard({
   return (
     <Card className="">
       <View className="gap-1 px-4 py-3">
-        <View className={ROW_CLASS}>
-          <AppText tone="muted">{t('bill.subtotal')}</AppText>
-          <AppText variant="strong">{formatMoney(totals.subtotalMinor)}</AppText>
-        </View>
+        <AmountRow label={t('bill.subtotal')} amountMinor={totals.subtotalMinor} />
         {totals.offer && (
           <View className={ROW_CLASS}>
             <AppText tone="success">

@@ -1,0 +1,119 @@
+import {randomUUID} from 'node:crypto';
+import {beforeAll, expect, test} from 'vitest';
+import {createTestStore} from '../../../test/storeFixtures';
+import {setUpTestServer} from '../../../test/testServer';
+import {createTestUser} from '../../../test/userFixtures';
+
+const ITEMS = [
+  {name: 'Onion', unit: 'kg'},
+  {name: 'Tomato', unit: 'kg'},
+  {name: 'Toor dal', unit: 'kg'},
+  {name: 'Masoor dal', unit: 'kg'},
+  {name: 'Milk', unit: 'l'},
+  {name: 'Eggs', unit: 'dozen'},
+  {name: 'Rice', unit: 'kg'},
+  {name: 'Basmati rice', unit: 'kg'},
+  {name: 'Sweet potato', unit: 'kg'},
+  {name: 'Garlic chutney 100g', unit: 'pack'},
+  {name: 'Parle-G 100g', unit: 'pack'},
+  {name: 'Parle-G 250 gm', unit: 'pack'},
+  {name: 'Tata Salt 1kg', unit: 'pack'},
+  {name: 'Colgate Strong Teeth', unit: 'piece'},
+  {name: 'Classmate 172', unit: 'piece'},
+  {name: 'Sugar', unit: 'kg', inStock: false},
+];
+
+const server = setUpTestServer();
+let buyer;
+let storeId;
+
+beforeAll(async () => {
+  const {seller, store} = await createTestStore(server);
+  storeId = store.id;
+  buyer = await createTestUser(server);
+  const items = ITEMS.map(item => ({priceMinor: 5000, ...item}));
+  await seller.post(`/stores/${storeId}/items/batch`, {items});
+});
+
+function matchList(text, client = buyer) {
+  return client.post(`/stores/${storeId}/shopping-list-matches`, {text});
+}
+
+async function matchEntry(text, client) {
+  return (await matchList(text, client)).body.entries[0];
+}
+
+test('matches a list in three languages to items, in their units', async () => {
+  const response = await matchList('2 kg kanda, आधा किलो टमाटर, Toor dal 500gm, दूध १ लिटर, 6 अंडी');
+
+  expect(response.body.entries.map(({item, qty, unit}) => [item.name, qty, unit])).toEqual([
+    ['Onion', 2, 'kg'],
+    ['Tomato', 0.5, 'kg'],
+    ['Toor dal', 0.5, 'kg'],
+    ['Milk', 1, 'l'],
+    ['Eggs', 0.5, 'dozen'],
+  ]);
+});
+
+test.each([
+  ['Parle-G 250g', 'Parle-G 250 gm', 1],
+  ['पारले जी 100 ग्राम 3 पैकेट', 'Parle-G 100g', 3],
+  ['2 kg tata salt', 'Tata Salt 1kg', 2],
+  ['Classmate 172', 'Classmate 172', 1],
+  ['Rice (basmati) 5 kg', 'Basmati rice', 5],
+])('"%s" is exactly %s × %i', async (text, name, qty) => {
+  expect(await matchEntry(text)).toMatchObject({item: {name}, qty, isAssumed: false});
+});
+
+test.each([
+  ['namak 1 kilo', 'Tata Salt 1kg'],
+  ['colgate', 'Colgate Strong Teeth'],
+  ['kanda', 'Onion'],
+])('"%s" is assumed to be %s', async (text, name) => {
+  expect(await matchEntry(text)).toMatchObject({item: {name}, qty: 1, isAssumed: true});
+});
+
+test.each([
+  ['potato 1 kg', 1, 'kg'],
+  ['garlic 100 g', 0.1, 'kg'],
+  ['milk 2 packets', 2, 'pack'],
+  ['3 birthday hats', 3, 'piece'],
+  ['🍅 2 kg', 2, 'kg'],
+])('"%s" becomes a request line', async (text, qty, unit) => {
+  expect(await matchEntry(text)).toMatchObject({item: null, qty, unit});
+});
+
+test('a request line names the default product that it means', async () => {
+  const [product] = (await buyer.get('/products', {query: 'potato'})).body.items;
+
+  expect((await matchEntry('batata 1 kg')).globalProductId).toBe(product.id);
+});
+
+test('an out-of-stock item becomes a request line that says so', async () => {
+  expect(await matchEntry('sugar 1 kg')).toMatchObject({item: null, isOutOfStock: true});
+});
+
+test('a remark in brackets becomes the note', async () => {
+  expect(await matchEntry('tomato 1 kg (ripe)')).toMatchObject({name: 'Tomato', note: 'ripe'});
+});
+
+test("names an item in the caller's language", async () => {
+  expect((await matchEntry('onion 1 kg', buyer.withLanguage('mr'))).name).toBe('कांदा');
+});
+
+test.each([
+  ['only a greeting', 'Namaste 🙏', 'SHOPPING_LIST_EMPTY'],
+  ['101 entries', 'onion\n'.repeat(101), 'SHOPPING_LIST_TOO_LONG'],
+  ['a name of 121 characters', 'z'.repeat(121), 'SHOPPING_LIST_ENTRY_TOO_LONG'],
+  ['10,001 characters', 'z'.repeat(10_001), 'INVALID_INPUT'],
+])('returns 400 for %s', async (_description, text, code) => {
+  expect(await matchList(text)).toMatchObject({status: 400, body: {code}});
+});
+
+test('returns 404 for an unknown store', async () => {
+  const response = await buyer.post(`/stores/${randomUUID()}/shopping-list-matches`, {
+    text: 'milk',
+  });
+
+  expect(response.status).toBe(404);
+});
