@@ -31,7 +31,7 @@ export async function listItems(
   const sortGroup = query
     ? buildTextRank('storeItems.searchTerms', query)
     : sql<string>`store_items.category`;
-  const sortKey = sql`${sortGroup}, store_items.search_key, store_items.id`;
+  const tiebreaker = sql`store_items.search_key, store_items.id`;
 
   let itemQuery = selectPricedItems(database, caller.userId, clock.getTimestamp())
     .select(sql<string | number>`${sortGroup}`.as('sortGroup'))
@@ -41,10 +41,12 @@ export async function listItems(
     )
     .where(eb => eb.and(columnFilters));
   if (cursorKey) {
-    itemQuery = itemQuery.where(sql<boolean>`(${sortKey}) > (${sql.join(cursorKey)})`);
+    itemQuery = itemQuery.where(
+      sql<boolean>`(${sortGroup}, ${tiebreaker}) > (${sql.join(cursorKey)})`,
+    );
   }
   const items = await itemQuery
-    .orderBy(sortKey)
+    .orderBy(sql`sort_group, ${tiebreaker}`)
     .limit(limit + 1)
     .execute();
 

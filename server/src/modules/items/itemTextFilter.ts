@@ -1,15 +1,27 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {z} from 'zod';
-import {buildTextFilter} from '../../search/textMatch';
+import {listWordPrefixes} from '../../search/textMatch';
 
 /** Bounds a search key in a cursor. */
 export const searchKeySchema = z.string().regex(/^[ -~]*$/);
 
-/** Matches `query` among the items of `storeId`, which is an id or a column reference. */
+// No search key contains this character, or a quote.
+const STORE_ID_PLACEHOLDER = '#';
+
+/**
+ * Matches what `buildTextFilter` matches among the items of `storeId`, which is an id or a column
+ * reference. The index `store_items_by_word` serves it without reading another store's entries.
+ */
 export function buildItemTextFilter(
   storeId: string | RawBuilder<unknown>,
   query: string,
 ): RawBuilder<SqlBool> {
-  const textFilter = buildTextFilter('storeItems.searchTerms', query);
-  return sql`store_items.store_id = ${storeId} AND ${textFilter}`;
+  const template = listWordPrefixes(query)
+    .map(prefixes => prefixes.map(prefix => `'${STORE_ID_PLACEHOLDER}${prefix}':*`))
+    .map(alternatives => `(${alternatives.join(' | ')})`)
+    .join(' & ');
+  return sql`
+    build_item_words(store_items.store_id, store_items.search_terms)
+    @@ replace(${template}, ${STORE_ID_PLACEHOLDER}, ${storeId}::text)::tsquery
+  `;
 }

@@ -1,5 +1,4 @@
-import type {Language} from '@gallihaat/models/language';
-import {LANGUAGES} from '@gallihaat/models/language';
+import {LANGUAGES, type Language} from '@gallihaat/models/language';
 import {MAX_STORE_ITEM_COUNT} from '@gallihaat/models/limits';
 import type {CreateItemInput, PriceUpdate} from '@gallihaat/models/storeItem';
 import {sql} from 'kysely';
