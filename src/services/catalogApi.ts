@@ -30,6 +30,7 @@ const catalogApi = api.injectEndpoints({
         url: `/stores/${storeId}/products`,
         params: {query, cursor: pageParam},
       }),
+      providesTags: ['Item'],
     }),
     createItem: build.mutation<StoreItem, StoreArguments & CreateItemInput>({
       query: ({storeId, ...data}) => ({method: 'POST', url: `/stores/${storeId}/items`, data}),

@@ -1,3 +1,4 @@
+import type {Page} from '@gallihaat/models/pagination';
 import type {StoreItem} from '@gallihaat/models/storeItem';
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import type {RootState} from '../features/reduxStore';
@@ -13,6 +14,15 @@ type CacheThunk<Result = void> = ThunkAction<
 /** The changed fields of each item, by id. Null removes the item. */
 export type ItemPatches = Map<string, Partial<StoreItem> | null>;
 
+function patchPage(page: Page<StoreItem>, patches: ItemPatches): void {
+  page.items.forEach(item => Object.assign(item, patches.get(item.id)));
+  const remainingItems = page.items.filter(item => patches.get(item.id) !== null);
+  // RTK Query clones an assigned array's items, which would re-render every card of the page.
+  if (remainingItems.length < page.items.length) {
+    page.items = remainingItems;
+  }
+}
+
 /** Edits the cached lists of `storeId` in place; an invalidation would refetch each loaded page. */
 export function patchItemLists(storeId: string, patches: ItemPatches): CacheThunk {
   return (dispatch, getState) => {
@@ -20,10 +30,7 @@ export function patchItemLists(storeId: string, patches: ItemPatches): CacheThun
     for (const listArguments of cachedArguments.filter(cached => cached.storeId === storeId)) {
       dispatch(
         itemsApi.util.updateQueryData('listItems', listArguments, ({pages}) => {
-          for (const page of pages.filter(({items}) => items.some(item => patches.has(item.id)))) {
-            page.items = page.items.filter(item => patches.get(item.id) !== null);
-            page.items.forEach(item => Object.assign(item, patches.get(item.id)));
-          }
+          pages.forEach(page => patchPage(page, patches));
         }),
       );
     }

@@ -53,7 +53,7 @@ export function BulkPriceUpdateScreen(): React.JSX.Element {
     <Screen title={t('prices.title')} subtitle={t('prices.subtitle')}>
       <CatalogSearchBar search={search} />
       <PriceEntryList
-        key={search.filter}
+        key={search.listKey}
         query={search.itemsQuery}
         renderItem={({item}) => (
           <ItemPriceRow

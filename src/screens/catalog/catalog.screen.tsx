@@ -37,7 +37,7 @@ export function CatalogScreen(): React.JSX.Element {
       ]}>
       <CatalogSearchBar search={search} />
       <PaginatedList
-        key={search.filter}
+        key={search.listKey}
         query={search.itemsQuery}
         hasFloatingControl
         numColumns={2}

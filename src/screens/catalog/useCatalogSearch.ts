@@ -13,6 +13,8 @@ export interface CatalogSearch {
   setFilter: (filter: CatalogFilter) => void;
   categoryCounts: CategoryCount[];
   itemsQuery: PaginatedQuery<StoreItem>;
+  /** A React key that returns the list to its top when the search changes. */
+  listKey: string;
 }
 
 export function sumCounts(
@@ -45,5 +47,13 @@ export function useCatalogSearch(storeId: string): CatalogSearch {
     query: query || undefined,
     ...buildItemFilters(filter),
   });
-  return {query, setQuery, filter, setFilter, categoryCounts, itemsQuery};
+  return {
+    query,
+    setQuery,
+    filter,
+    setFilter,
+    categoryCounts,
+    itemsQuery,
+    listKey: `${filter} ${query}`,
+  };
 }

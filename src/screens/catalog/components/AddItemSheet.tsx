@@ -24,20 +24,20 @@ export function AddItemSheet({storeId, name = '', onClose}: AddItemSheetProps): 
   const {t} = useTranslation('catalog');
   const showToast = useShowToast();
   const [createItem, {error}] = useCreateItemMutation();
-  const itemForm = useItemForm('newItem', {...EMPTY_VALUES, name}, saveItem);
+  const itemForm = useItemForm({
+    draftKey: 'newItem',
+    savedValues: {...EMPTY_VALUES, name},
+    saveItem,
+    onClose,
+  });
 
-  function closeSheet(): void {
-    itemForm.discardDraft();
-    onClose();
-  }
-
-  async function saveItem(input: CreateItemInput): Promise<void> {
+  async function saveItem(input: CreateItemInput): Promise<boolean> {
     const {data: item} = await createItem({storeId, ...input});
     if (item) {
-      closeSheet();
       showToast({tone: 'success', message: t('sheet.added', {name: item.name})});
     }
+    return item !== undefined;
   }
 
-  return <ItemFormSheet itemForm={itemForm} saveError={error} onClose={closeSheet} />;
+  return <ItemFormSheet itemForm={itemForm} saveError={error} />;
 }

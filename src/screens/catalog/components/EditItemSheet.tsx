@@ -47,14 +47,14 @@ export function EditItemSheet({item, onClose}: EditItemSheetProps): React.JSX.El
   const showToast = useShowToast();
   const [updateItem, {error}] = useUpdateItemMutation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const itemForm = useItemForm(`item:${item.id}`, buildFormValues(item), saveItem);
+  const itemForm = useItemForm({
+    draftKey: `item:${item.id}`,
+    savedValues: buildFormValues(item),
+    saveItem,
+    onClose,
+  });
 
-  function closeSheet(): void {
-    itemForm.discardDraft();
-    onClose();
-  }
-
-  async function saveItem(input: CreateItemInput): Promise<void> {
+  async function saveItem(input: CreateItemInput): Promise<boolean> {
     const changes = selectChangedFields(item, input);
     const {data: savedItem} = await updateItem({
       storeId: item.storeId,
@@ -62,13 +62,13 @@ export function EditItemSheet({item, onClose}: EditItemSheetProps): React.JSX.El
       ...changes,
     });
     if (savedItem) {
-      closeSheet();
       showToast({tone: 'success', message: t('sheet.saved', {name: savedItem.name})});
     }
+    return savedItem !== undefined;
   }
 
   return (
-    <ItemFormSheet itemForm={itemForm} savedItem={item} saveError={error} onClose={closeSheet}>
+    <ItemFormSheet itemForm={itemForm} savedItem={item} saveError={error}>
       {item.autoAdded && (
         <AppText variant="secondary" tone="muted">
           {t('sheet.autoAddedHint')}
@@ -81,7 +81,11 @@ export function EditItemSheet({item, onClose}: EditItemSheetProps): React.JSX.El
         onPress={() => setIsDeleting(true)}
       />
       {isDeleting && (
-        <DeleteItemSheet item={item} onDeleted={closeSheet} onClose={() => setIsDeleting(false)} />
+        <DeleteItemSheet
+          item={item}
+          onDeleted={itemForm.closeForm}
+          onClose={() => setIsDeleting(false)}
+        />
       )}
     </ItemFormSheet>
   );

@@ -1,6 +1,7 @@
 import type {StoreItem} from '@gallihaat/models/storeItem';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {FormSheet} from '../../../components/FormSheet';
 import type {ItemForm} from '../useItemForm';
 import {ItemFields} from './ItemFields';
@@ -10,17 +11,16 @@ interface ItemFormSheetProps extends PropsWithChildren {
   /** Undefined for a new item. */
   savedItem?: StoreItem;
   saveError: unknown;
-  onClose: () => void;
 }
 
 export function ItemFormSheet({
   itemForm,
   savedItem,
   saveError,
-  onClose,
   children,
 }: ItemFormSheetProps): React.JSX.Element {
   const {t} = useTranslation(['catalog', 'common']);
+  const {isSubmitting} = itemForm.form.formState;
   return (
     <FormSheet
       title={t(savedItem ? 'sheet.editTitle' : 'sheet.addTitle')}
@@ -29,12 +29,14 @@ export function ItemFormSheet({
       action={{
         label: t('common:save'),
         requiresNetwork: true,
-        isLoading: itemForm.form.formState.isSubmitting,
+        isLoading: isSubmitting,
         onPress: itemForm.submitForm,
       }}
-      onClose={onClose}>
-      <ItemFields itemForm={itemForm} savedItem={savedItem} />
-      {children}
+      onClose={itemForm.closeForm}>
+      <View className={`gap-3 ${isSubmitting ? 'pointer-events-none' : ''}`}>
+        <ItemFields itemForm={itemForm} savedItem={savedItem} />
+        {children}
+      </View>
     </FormSheet>
   );
 }

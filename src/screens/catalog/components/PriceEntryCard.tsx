@@ -9,6 +9,8 @@ import {Card} from '../../../components/Card';
 import type {FocusOrder} from '../useFocusOrder';
 import type {PriceEntry} from '../usePriceEntries';
 
+const CURRENCY_SIGN = '₹';
+
 // At the default text size. Both grow with the text, which wraps the controls under the name.
 const INPUT_WIDTH = 92;
 const MIN_NAME_WIDTH = 100;
@@ -60,7 +62,7 @@ export function PriceEntryCard<Entry extends PriceEntry>({
           <View
             className={`min-h-12 flex-row items-center gap-1 rounded-control border px-2 ${issue ? 'border-danger' : borderClass} ${entry.priceText ? 'bg-accent/10' : 'bg-surface'}`}
             style={{width: INPUT_WIDTH * fontScale}}>
-            <AppText variant="strong">₹</AppText>
+            <AppText variant="strong">{CURRENCY_SIGN}</AppText>
             <AppTextInput
               ref={input => focusOrder.registerInput(entry.id, input)}
               aria-label={t('priceOf', {name: entry.name})}
