@@ -29,25 +29,42 @@ export async function getStore(
   return buildStoreForViewer(context, await requireStore(context.database, storeId), viewerId);
 }
 
+/** Serializes with account deletion and suspension, neither of which may miss a new store. */
+async function lockActiveUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('suspendedAt', 'is', null)
+    .forShare()
+    .executeTakeFirstOrThrow(
+      () => new ApiError('UNAUTHENTICATED', `User ${userId} is deleted or suspended`),
+    );
+}
+
 export async function createStore(
   context: ServiceContext,
   ownerId: string,
   {photoUrl, hours, ...fields}: CreateStoreInput,
 ): Promise<Store> {
-  const store = await context.database
-    .insertInto('stores')
-    .values({
-      ...fields,
-      ownerId,
-      searchKey: buildSearchTerms([fields.name]),
-      photoId: await resolvePhotoId(context, ownerId, photoUrl),
-      hours: JSON.stringify(hours),
-      createdAt: context.clock.getTimestamp(),
-    })
-    .onConflict(conflict => conflict.column('ownerId').doNothing())
-    .returningAll()
-    .$narrowType<{ownerId: string}>()
-    .executeTakeFirst();
+  const photoId = await resolvePhotoId(context, ownerId, photoUrl);
+  const store = await context.database.transaction().execute(async transaction => {
+    await lockActiveUser(transaction, ownerId);
+    return transaction
+      .insertInto('stores')
+      .values({
+        ...fields,
+        ownerId,
+        photoId,
+        searchKey: buildSearchTerms([fields.name]),
+        hours: JSON.stringify(hours),
+        createdAt: context.clock.getTimestamp(),
+      })
+      .onConflict(conflict => conflict.column('ownerId').doNothing())
+      .returningAll()
+      .$narrowType<{ownerId: string}>()
+      .executeTakeFirst();
+  });
   if (!store) {
     throw new ApiError('STORE_ALREADY_EXISTS', `User ${ownerId} already owns a store`);
   }
@@ -91,4 +108,20 @@ export async function markStoreDeleted(
     .set({ownerId: null, upiId: null, photoId: null, lat: 0, lng: 0, hiddenAt: timestamp})
     .where('id', '=', storeId)
     .execute();
+}
+
+/** Hides the store of `ownerId`, if there is one, or shows it again when `hiddenAt` is null. */
+export async function setOwnedStoreHiddenAt(
+  transaction: Database,
+  ownerId: string,
+  hiddenAt: Timestamp | null,
+): Promise<void> {
+  // FOR UPDATE waits for checkouts, whose FOR KEY SHARE lock does not block a plain UPDATE.
+  await transaction
+    .selectFrom('stores')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .forUpdate()
+    .execute();
+  await transaction.updateTable('stores').set({hiddenAt}).where('ownerId', '=', ownerId).execute();
 }

@@ -2,6 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {ALWAYS_OPEN_HOURS, createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
 import {createTestUser, TEST_LOCATION, uploadTestPhoto} from '../../../test/userFixtures';
+import {createStore} from './stores.service';
 
 const server = setUpTestServer();
 
@@ -73,6 +74,19 @@ describe('POST /stores', () => {
 
     expect(response.status).toBe(400);
     expect((await user.get('/me')).body.storeId).toBeNull();
+  });
+
+  test('refuses a user who was suspended after authentication', async () => {
+    const user = await createTestUser(server);
+    await server.database
+      .updateTable('users')
+      .set({suspendedAt: TEST_START_TIME})
+      .where('id', '=', user.id)
+      .execute();
+
+    await expect(createStore(server.context, user.id, STORE_INPUT)).rejects.toMatchObject({
+      code: 'UNAUTHENTICATED',
+    });
   });
 
   test("refuses another user's photo", async () => {
