@@ -1,0 +1,62 @@
+import type {Coordinates} from '@gallihaat/models/geo';
+import type {UpdateUserInput} from '@gallihaat/models/user';
+import {subMinutes} from 'date-fns/subMinutes';
+import type {ServiceContext} from '../../server/src/context';
+import type {HttpApp} from '../../server/src/http/httpApp';
+import {createSession} from '../../server/src/modules/auth/sessions.service';
+import {findOrCreateActiveUser, updateUser} from '../../server/src/modules/users/users.service';
+import type {FakeClock} from '../fakes/server/fakeClock';
+
+export const KOTHRUD: Coordinates = {lat: 18.5074, lng: 73.8077};
+
+export interface SeedServer {
+  app: HttpApp;
+  context: ServiceContext;
+  clock: FakeClock;
+}
+
+/** A signed-in user. The seed goes through the API, so its data obeys every business rule. */
+export interface SeedUser {
+  id: string;
+  sendRequest<Body>(
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH',
+    url: string,
+    payload?: object,
+  ): Promise<Body>;
+}
+
+export function setClockBack({clock}: SeedServer, minuteCount: number): void {
+  clock.freezeAt(subMinutes(Date.now(), minuteCount).toISOString());
+}
+
+/** The element at `index`, wrapping around the end of `list`. */
+export function getCyclicElement<Element>(list: readonly Element[], index: number): Element {
+  const element = list[index % list.length];
+  if (element === undefined) {
+    throw new Error('list is empty');
+  }
+  return element;
+}
+
+export async function createSeedUser(
+  {app, context}: SeedServer,
+  phone: string,
+  profile: UpdateUserInput,
+): Promise<SeedUser> {
+  const {id} = await findOrCreateActiveUser(context, phone, 'en');
+  await updateUser(context.database, id, {...KOTHRUD, locality: 'Kothrud, Pune', ...profile});
+  const {accessToken} = await createSession(context, id);
+  const identity = context.accessTokens.verifyToken(accessToken);
+
+  return {
+    id,
+    sendRequest: async (method, url, payload) => {
+      const headers = {authorization: `Bearer ${context.accessTokens.signToken(identity)}`};
+      const response = await app.inject({method, url, payload, headers});
+      if (response.statusCode >= 400) {
+        throw new Error(`${method} ${url} returned ${response.statusCode}: ${response.body}`);
+      }
+      return JSON.parse(response.body || 'null');
+    },
+  };
+}
