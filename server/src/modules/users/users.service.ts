@@ -1,4 +1,5 @@
 import type {Language} from '@gallihaat/models/language';
+import type {Timestamp} from '@gallihaat/models/primitives';
 import type {UpdateUserInput, User} from '@gallihaat/models/user';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
@@ -52,4 +53,17 @@ export async function updateUser(
 /** Foreign keys cascade to the user's sessions, messages, posts and comments. */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** A null `suspendedAt` restores the user. */
+export async function setUserSuspendedAt(
+  database: Database,
+  userId: string,
+  suspendedAt: Timestamp | null,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({suspendedAt, pushToken: null})
+    .where('id', '=', userId)
+    .execute();
 }
