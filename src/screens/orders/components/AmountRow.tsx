@@ -17,7 +17,11 @@ export function AmountRow({
   isEmphasized = false,
 }: AmountRowProps): React.JSX.Element {
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${formatMoney(amountMinor)}`}
+      className="flex-row flex-wrap items-center justify-between gap-x-3">
       <AppText variant={isEmphasized ? 'heading' : 'body'} tone={tone}>
         {label}
       </AppText>
