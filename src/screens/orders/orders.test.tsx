@@ -87,9 +87,10 @@ describe('a failed action', () => {
     await pressButton('Try again');
 
     const [firstBody, secondBody] = getBodies(POST_TRANSITION);
+    expect(firstBody.requestId).toBeDefined();
     expect(secondBody).toEqual({
       action: 'accept',
-      requestId: expect.stringContaining(firstBody.requestId),
+      requestId: firstBody.requestId,
     });
   });
 

@@ -5,40 +5,26 @@ import {
   parseAmount,
 } from '@gallihaat/models/money';
 import type {Order, OrderLine} from '@gallihaat/models/order';
-import {
-  calculateLineTotal,
-  getDisplayQuantity,
-  isQuantityValidForUnit,
-  parseDecimal,
-  qtySchema,
-} from '@gallihaat/models/quantity';
+import {calculateLineTotal} from '@gallihaat/models/quantity';
 import {itemNameSchema} from '@gallihaat/models/storeItem';
-import {unitSchema, type Subunit, type Unit} from '@gallihaat/models/units';
+import type {Unit} from '@gallihaat/models/units';
 import {withMessage} from '@gallihaat/models/validation';
 import {z} from 'zod';
+import {getTypedQuantity, typedQuantitySchema, type TypedQuantity} from '../checkout/quantityEntry';
 
-/** A line as the seller types it. `qty` is in `unit`, and `unitPriceMinor` is text in rupees. */
+/** A line as the seller types it. */
 export interface LineFields {
   id: string;
   name: string;
-  qty: string;
-  unit: Unit | Subunit;
-  unitPriceMinor: string;
+  quantity: TypedQuantity;
+  unitPrice: string;
   isUnavailable: boolean;
   addToCatalog: boolean;
 }
 
-export function getStoredUnit(unit: Unit | Subunit): Unit {
-  if (unit === 'g') {
-    return 'kg';
-  }
-  return unit === 'ml' ? 'l' : unit;
-}
-
-function convertQuantity(fields: LineFields): {qty: number | null; unit: Unit} {
-  const unit = getStoredUnit(fields.unit);
-  const count = parseDecimal(fields.qty);
-  return {qty: count && (unit === fields.unit ? count : count / 1000), unit};
+/** The unit that the price is for: kg for a quantity typed in grams, and l for millilitres. */
+export function getPricedUnit({unit}: TypedQuantity): Unit {
+  return typedQuantitySchema.parse({qty: '1', unit}).unit;
 }
 
 const availableLineSchema = z
@@ -46,25 +32,21 @@ const availableLineSchema = z
     id: z.string(),
     isUnavailable: z.literal(false),
     name: itemNameSchema,
-    qty: qtySchema,
-    unit: unitSchema,
-    unitPriceMinor: amountFieldSchema,
+    quantity: typedQuantitySchema,
+    unitPrice: amountFieldSchema,
     addToCatalog: z.boolean(),
   })
-  .refine(line => isQuantityValidForUnit(line.qty, line.unit), {
-    path: ['qty'],
-    ...withMessage('quantityNotWhole'),
-  });
+  .transform(({quantity, unitPrice, ...line}) => ({
+    ...line,
+    ...quantity,
+    unitPriceMinor: unitPrice,
+  }));
 
 const unavailableLineSchema = z.object({id: z.string(), isUnavailable: z.literal(true)});
 
 const lineSchema = z
   .custom<LineFields>()
-  .transform(fields =>
-    fields.isUnavailable
-      ? {id: fields.id, isUnavailable: true}
-      : {...fields, ...convertQuantity(fields)},
-  )
+  .transform(fields => (fields.isUnavailable ? {id: fields.id, isUnavailable: true} : fields))
   .pipe(z.discriminatedUnion('isUnavailable', [availableLineSchema, unavailableLineSchema]));
 
 const deliveryFeeSchema = z
@@ -82,13 +64,11 @@ export type PricingFields = z.input<typeof pricingFormSchema>;
 export type PricingOutput = z.output<typeof pricingFormSchema>;
 
 function buildLineFields(line: OrderLine): LineFields {
-  const {count, unit} = getDisplayQuantity(line.qty, line.unit);
   return {
     id: line.id,
     name: line.name,
-    qty: String(count),
-    unit,
-    unitPriceMinor: line.unitPriceMinor ? formatAmountInput(line.unitPriceMinor) : '',
+    quantity: getTypedQuantity(line),
+    unitPrice: line.unitPriceMinor ? formatAmountInput(line.unitPriceMinor) : '',
     isUnavailable: line.isUnavailable,
     addToCatalog: line.unitPriceMinor === null,
   };

@@ -27,7 +27,7 @@ export function CompletionSheet({order, onClose}: OrderSheetProps): React.JSX.El
   const {t} = useTranslation('orders');
   const [paidShare, setPaidShare] = useState<PaidShare>('full');
   const [isLedgerChosen, setIsLedgerChosen] = useState(true);
-  const form = useReceivedAmountForm(0);
+  const form = useReceivedAmountForm(order.paidMinor);
   const amountText = useWatch({control: form.control, name: 'paidMinor'});
   const {sendAction, error, isLoading} = useOrderAction(order.id, onClose);
 

@@ -9,7 +9,6 @@ import {usePlatformServices} from '../../../context/platformContext';
 import {useCopyText} from '../../../hooks/useCopyText';
 import {CopyableRow} from './CopyableRow';
 import {Counterparty} from './Counterparty';
-import {FulfilmentBadge} from './OrderBadges';
 
 export function AddressRow({order}: {order: OrderDetail}): React.JSX.Element | null {
   const {t} = useTranslation('orders');
@@ -54,9 +53,11 @@ export function ContactCard({order}: {order: OrderDetail}): React.JSX.Element {
 
   return (
     <Card>
-      <Counterparty order={order} viewerRole={order.role} subtitle={formatPhone(buyerPhone ?? '')}>
-        <FulfilmentBadge order={order} />
-      </Counterparty>
+      <Counterparty
+        order={order}
+        viewerRole={order.role}
+        subtitle={formatPhone(buyerPhone ?? '')}
+      />
       <AddressRow order={order} />
       {buyerId !== null && !order.isReadOnly && (
         <View className="flex-row gap-3">

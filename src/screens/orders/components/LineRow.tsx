@@ -20,7 +20,6 @@ export function LineNote({note}: {note: string}): React.JSX.Element | null {
 export function LineRow({line, children}: PropsWithChildren<{line: OrderLine}>): React.JSX.Element {
   const {t} = useTranslation('orders');
   const {formatQuantity, formatUnitPrice} = useFormatters();
-  const quantity = formatQuantity(line.qty, line.unit);
 
   return (
     <View className="flex-row items-center gap-2">
@@ -32,9 +31,12 @@ export function LineRow({line, children}: PropsWithChildren<{line: OrderLine}>):
           {line.name}
         </AppText>
         <AppText variant="secondary" tone="muted">
-          {line.unitPriceMinor === null || line.isUnavailable
-            ? quantity
-            : `${quantity} × ${formatUnitPrice(line.unitPriceMinor, line.unit)}`}
+          <AppText variant="heading" tone={line.isUnavailable ? 'muted' : 'accent'}>
+            {formatQuantity(line.qty, line.unit)}
+          </AppText>
+          {line.unitPriceMinor !== null &&
+            !line.isUnavailable &&
+            ` × ${formatUnitPrice(line.unitPriceMinor, line.unit)}`}
         </AppText>
         <LineNote note={line.note} />
       </View>

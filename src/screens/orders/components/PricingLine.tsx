@@ -1,6 +1,6 @@
 import {formatMoney} from '@gallihaat/models/money';
 import {isLineUnpriced, type OrderLine} from '@gallihaat/models/order';
-import {SUBUNITS, UNITS, type Subunit, type Unit} from '@gallihaat/models/units';
+import {UNITS} from '@gallihaat/models/units';
 import {memo, useState} from 'react';
 import {useController, useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -8,11 +8,11 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FormAmountField, FormTextField} from '../../../components/FormTextField';
 import {IconButton} from '../../../components/IconButton';
-import {SelectField} from '../../../components/SelectField';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {QuantityField} from '../../checkout/components/QuantityField';
 import {
-  getStoredUnit,
+  getPricedUnit,
   previewLineTotal,
   type PricingFields,
   type PricingOutput,
@@ -27,47 +27,26 @@ interface PricingLineProps {
   lineIndex: number;
 }
 
-/** A catalog line keeps its unit, but its weight can still be typed in grams or millilitres. */
-function listUnitChoices(line: OrderLine): (Unit | Subunit)[] {
-  return (line.isRequest ? UNITS : [line.unit]).flatMap(unit => {
-    const subunit = SUBUNITS[unit];
-    return subunit ? [unit, subunit] : [unit];
-  });
-}
-
 function AvailableLineFields({control, line, lineIndex}: PricingLineProps): React.JSX.Element {
   const {t} = useTranslation(['orders', 'terms']);
   const path = `lines.${lineIndex}` as const;
-  const unitField = useController({control, name: `${path}.unit`}).field;
+  const quantity = useController({control, name: `${path}.quantity`});
   const catalogField = useController({control, name: `${path}.addToCatalog`}).field;
-  const unitChoices = listUnitChoices(line);
-  const storedUnitLabel = t(`terms:units.${getStoredUnit(unitField.value)}`);
+  const unitLabel = t(`terms:units.${getPricedUnit(quantity.field.value)}`);
 
   return (
     <>
       <FormAmountField
         control={control}
-        name={`${path}.unitPriceMinor`}
-        label={t('pricing.price', {unit: storedUnitLabel})}
+        name={`${path}.unitPrice`}
+        label={t('pricing.price', {unit: unitLabel})}
       />
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name={`${path}.qty`}
-          label={t('pricing.quantity')}
-          keyboardType="decimal-pad"
-          className="flex-1"
-        />
-        {unitChoices.length > 1 && (
-          <SelectField
-            label={t('pricing.unit')}
-            options={unitChoices.map(unit => ({value: unit, label: t(`terms:units.${unit}`)}))}
-            value={unitField.value}
-            onChange={unitField.onChange}
-            className="flex-1"
-          />
-        )}
-      </View>
+      <QuantityField
+        units={line.isRequest ? UNITS : [line.unit]}
+        value={quantity.field.value}
+        onChange={quantity.field.onChange}
+        errorMessage={quantity.formState.errors.lines?.[lineIndex]?.quantity?.qty?.message}
+      />
       {line.isRequest && (
         <FormTextField control={control} name={`${path}.name`} label={t('pricing.name')} />
       )}

@@ -6,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {STATE_STYLES} from '../orderStatus';
 import {CopyableRow} from './CopyableRow';
+import {FulfilmentBadge} from './OrderBadges';
 
 const PROGRESS_STEPS: Record<OrderDetail['fulfilment'], OrderState[]> = {
   pickup: ['placed', 'accepted', 'ready', 'completed'],
@@ -45,9 +46,12 @@ export function StateCard({order}: {order: OrderDetail}): React.JSX.Element {
       <View className="flex-row items-center gap-3">
         <IconTile {...STATE_STYLES[order.state]} />
         <View aria-live="polite" className="flex-1">
-          <AppText role="heading" variant="title">
-            {t(`states.${order.state}`)}
-          </AppText>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText role="heading" variant="title">
+              {t(`states.${order.state}`)}
+            </AppText>
+            <FulfilmentBadge order={order} />
+          </View>
           <AppText tone="muted">
             {order.isReadOnly ? t('readOnly') : t(`hints.${order.role}.${getHintKey(order)}`)}
           </AppText>
