@@ -12,6 +12,7 @@ import {
 } from '../services/ledgerWritesApi';
 import {isRefusal} from '../services/requestFailure';
 import {useAppDispatch, useAppSelector} from './reduxHooks';
+import {useAbortOnUnmount} from './useAbortOnUnmount';
 
 // Fixed keys share each mutation's state between the form, the banner and the automatic retry.
 const SUBMIT_OPTIONS = {fixedCacheKey: 'submitLedgerWrite'};
@@ -40,10 +41,12 @@ export function useLedgerWriteForm(): LedgerWriteForm {
   const [writeId] = useState(() => generateUuid());
   const [refusal, setRefusal] = useState<unknown>();
   const [submitLedgerWrite, {isLoading}] = useSubmitLedgerWriteMutation(SUBMIT_OPTIONS);
+  // A closed form cannot show a refusal. Aborting leaves the write unconfirmed, so the banner does.
+  const abortOnUnmount = useAbortOnUnmount();
 
   async function submitWrite(write: LedgerWrite): Promise<WriteOutcome> {
     setRefusal(undefined);
-    const {error} = await submitLedgerWrite(write);
+    const {error} = await abortOnUnmount(submitLedgerWrite(write));
     if (isRefusal(error)) {
       setRefusal(error);
       return 'refused';

@@ -20,9 +20,11 @@ import {BalanceSummaryCard} from './components/BalanceSummaryCard';
 import {CustomerRow} from './components/CustomerRow';
 import {NewCustomerSheet} from './components/NewCustomerSheet';
 import {UnconfirmedWriteBanner} from './components/UnconfirmedWriteBanner';
+import {useScrollToTopOnWrite} from './useScrollToTopOnWrite';
 
 export function CustomerListScreen(): React.JSX.Element {
   const {t} = useTranslation(['ledger', 'common']);
+  const listRef = useScrollToTopOnWrite<Customer>();
   const navigation = useNavigation();
   const storeId = useOwnStoreId();
   const isOnline = useIsOnline();
@@ -39,8 +41,8 @@ export function CustomerListScreen(): React.JSX.Element {
     [navigation],
   );
 
-  const listHeader = (
-    <View className="gap-3">
+  const summaryAndFilters = (
+    <>
       {summaryQuery.currentData && !query && (
         <BalanceSummaryCard summary={summaryQuery.currentData} viewerRole="seller" />
       )}
@@ -53,7 +55,7 @@ export function CustomerListScreen(): React.JSX.Element {
           onChange={setSort}
         />
       </View>
-    </View>
+    </>
   );
 
   return (
@@ -66,8 +68,8 @@ export function CustomerListScreen(): React.JSX.Element {
           onPress: () => navigation.navigate('DataExport'),
         },
       ]}>
-      <UnconfirmedWriteBanner />
       <PaginatedList
+        ref={listRef}
         hasFloatingControl
         query={{
           ...customersQuery,
@@ -75,7 +77,12 @@ export function CustomerListScreen(): React.JSX.Element {
         }}
         keyExtractor={customer => customer.id}
         renderItem={({item}) => <CustomerRow customer={item} onPress={openLedger} />}
-        ListHeaderComponent={hasNoCustomers ? null : listHeader}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <UnconfirmedWriteBanner />
+            {!hasNoCustomers && summaryAndFilters}
+          </View>
+        }
         emptyState={
           query ? (
             <EmptyState icon="account-search-outline" message={t('customers.noMatch', {query})} />

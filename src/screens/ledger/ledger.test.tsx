@@ -184,6 +184,15 @@ describe('saving an entry', () => {
     expect(screen.getByText('₹5')).toBeOnTheScreen();
   });
 
+  test('shows a refusal although the sheet was closed during the request', async () => {
+    const {api, pressButtons} = await savePayment(() => new Promise(() => {}));
+    api.routes[POST_ENTRY] = buildErrorResponse(404, 'NOT_FOUND');
+
+    await pressButtons('Close');
+
+    expect(await screen.findByText('Not saved: Ramesh, ₹5')).toBeOnTheScreen();
+  });
+
   test('refuses ₹0 without a request', async () => {
     const {pressButtons, getBodies} = await renderSellerScreen('CustomerLedger');
 
@@ -199,7 +208,7 @@ describe('the ledger', () => {
     const {device} = await renderSellerScreen('CustomerLedger');
     await screen.findByText('+₹300');
 
-    await act(async () => device.setIsOnline(false));
+    await act(async () => device.setOnline(false));
 
     expect(screen.getByText('+₹300')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'You gave'})).toBeDisabled();

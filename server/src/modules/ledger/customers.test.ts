@@ -153,6 +153,17 @@ describe('the customer list', () => {
     expect(response.body.items).toHaveLength(1);
   });
 
+  test('omits the customer named by excludedCustomerId', async () => {
+    const {seller, store, ledger} = await createTestLedger(server);
+    await addUnregisteredCustomer(seller, store.id);
+
+    const response = await seller.get(`/stores/${store.id}/customers`, {
+      excludedCustomerId: ledger.customerId,
+    });
+
+    expect(response.body.items).toMatchObject([{name: 'Walk-in'}]);
+  });
+
   test('refuses a cursor with a time that PostgreSQL cannot read', async () => {
     const {seller, store} = await createTestStore(server);
     const key = JSON.stringify(['0000-01-01T00:00:00.000Z', randomUUID()]);

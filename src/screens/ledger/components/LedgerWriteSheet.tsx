@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import type {AppButtonProps} from '../../../components/AppButton';
 import {FormSheet} from '../../../components/FormSheet';
 import type {SheetProps} from '../../../components/Sheet';
@@ -7,16 +8,18 @@ interface LedgerWriteSheetProps extends SheetProps {
   isDirty: boolean;
 }
 
-/** A submitted write cannot be withdrawn, so closing the sheet then does not offer to discard it. */
+/** A submitted write cannot be withdrawn, so the sheet then offers neither to cancel nor to discard. */
 export function LedgerWriteSheet({
   action,
   isDirty,
   ...sheetProps
 }: LedgerWriteSheetProps): React.JSX.Element {
+  const {t} = useTranslation();
   return (
     <FormSheet
       {...sheetProps}
       isDirty={isDirty && !action.isLoading}
+      cancelLabel={t(action.isLoading ? 'close' : 'cancel')}
       action={{...action, requiresNetwork: true}}
     />
   );

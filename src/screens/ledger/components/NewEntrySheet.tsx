@@ -62,7 +62,7 @@ export function NewEntrySheet({customer, type, onClose}: NewEntrySheetProps): Re
 
   return (
     <LedgerWriteSheet
-      title={t(`newEntry.${type}`, {name: customer.name})}
+      title={t(`newEntry.${type}`)}
       isDirty={form.formState.isDirty}
       error={refusal}
       action={{label: t('common:save'), onPress: saveEntry, isLoading: isSubmitting}}

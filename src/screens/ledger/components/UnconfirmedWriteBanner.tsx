@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {AlertBanner} from '../../../components/AlertBanner';
 import {useIsOnline} from '../../../context/networkStatusContext';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
@@ -14,26 +13,24 @@ export function UnconfirmedWriteBanner(): React.JSX.Element | null {
     return null;
   }
   const entry = formatLedgerWrite(write);
+  if (refusal) {
+    return (
+      <AlertBanner
+        tone="danger"
+        title={t('write.refused', {entry})}
+        message={getErrorMessage(refusal)}
+        action={{label: t('common:close'), onPress: dismissWrite}}
+      />
+    );
+  }
   const canResend = isOnline && !isResending;
-
   return (
-    <View className="px-4 pt-3">
-      {refusal ? (
-        <AlertBanner
-          tone="danger"
-          title={t('write.refused', {entry})}
-          message={getErrorMessage(refusal)}
-          action={{label: t('common:close'), onPress: dismissWrite}}
-        />
-      ) : (
-        <AlertBanner
-          tone="warning"
-          icon="cloud-sync-outline"
-          title={entry}
-          message={t('write.unconfirmed')}
-          action={canResend ? {label: t('common:retry'), onPress: resendWrite} : undefined}
-        />
-      )}
-    </View>
+    <AlertBanner
+      tone="warning"
+      icon="cloud-sync-outline"
+      title={entry}
+      message={t('write.unconfirmed')}
+      action={canResend ? {label: t('common:retry'), onPress: resendWrite} : undefined}
+    />
   );
 }
