@@ -185,10 +185,10 @@ describe('saving an entry', () => {
   });
 
   test('shows a refusal although the sheet was closed during the request', async () => {
-    const {api, pressButtons} = await savePayment(() => new Promise(() => {}));
+    const {api, input} = await savePayment(() => new Promise(() => {}));
     api.routes[POST_ENTRY] = buildErrorResponse(404, 'NOT_FOUND');
 
-    await pressButtons('Close');
+    await input.press(screen.getByText('Close'));
 
     expect(await screen.findByText('Not saved: Ramesh, ₹5')).toBeOnTheScreen();
   });
