@@ -16,7 +16,8 @@ export function useMessagePreview(): (content: MessageContent) => string {
     if (!item) {
       return body;
     }
+    // The price comes first, because a long name is truncated.
     const detail = proposedPriceMinor ? formatUnitPrice(proposedPriceMinor, item.unit) : body;
-    return detail ? `${item.names[language]}: ${detail}` : item.names[language];
+    return detail ? `${detail} · ${item.names[language]}` : item.names[language];
   };
 }

@@ -199,7 +199,7 @@ describe('alerts', () => {
 
     await actAndAdvance(() => socketServer.emitEvent('proposal:update', proposal, SELLER_ORIGIN));
 
-    expect(screen.getByText('Agreed to your price. Toor dal: ₹85 / kg')).toBeVisible();
+    expect(screen.getByText('Agreed to your price. ₹85 / kg · Toor dal')).toBeVisible();
   });
 });
 

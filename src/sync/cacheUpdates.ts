@@ -52,16 +52,20 @@ function cachePeerReadMark({storeId, buyerId, sequenceNumber}: ThreadReadEvent):
 
 /** Applies the socket's events to the query cache. */
 export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispatch): void {
-  let hasConnectedBefore = false;
+  let wasInterrupted = false;
+  function recordInterruption(): void {
+    wasInterrupted = true;
+  }
+  socket.on('disconnect', recordInterruption);
+  socket.on('connect_error', recordInterruption);
 
   socket.on('connect', () => {
     // Events are not replayed, so even data fetched just before the first connection can be stale.
     dispatch(api.util.invalidateTags([...LIVE_TAGS]));
-    if (hasConnectedBefore) {
+    if (wasInterrupted) {
       // Refetches every other query on screen.
       dispatch(api.internalActions.onOnline());
     }
-    hasConnectedBefore = true;
   });
 
   socket.on('order:state', () => dispatch(api.util.invalidateTags([...ORDER_EVENT_TAGS])));

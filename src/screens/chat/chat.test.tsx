@@ -64,6 +64,18 @@ describe('the thread list', () => {
     expect(screen.getByLabelText('3 unread')).toBeVisible();
   });
 
+  test('shows a chat that was started offline', async () => {
+    const {input, pressButton, sendText} = await renderThread([], {
+      routes: {'POST /threads': NETWORK_FAILURE},
+    });
+    await sendText('Namaste');
+
+    await pressButton('Back');
+    await input.press(screen.getByRole('tab', {name: 'Chats'}));
+
+    expect(await screen.findByText('Namaste')).toBeVisible();
+  });
+
   test('opens a thread offline that was never loaded', async () => {
     const {device, input} = await renderThreadList();
     act(() => device.setOnline(false));

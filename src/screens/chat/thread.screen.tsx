@@ -5,12 +5,10 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import type {IconAction} from '../../components/IconButton';
 import {getDisplayableData} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
-import {useCurrentUser} from '../../context/currentUserContext';
 import {messageQueued} from '../../features/outboxSlice';
 import {useAppDispatch} from '../../hooks/reduxHooks';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {isRefusal} from '../../services/requestFailure';
-import {useGetStoreQuery} from '../../services/storesApi';
 import {BlockedPeerNotice} from './components/BlockedPeerNotice';
 import {MessageComposer} from './components/MessageComposer';
 import {MessageList} from './components/MessageList';
@@ -22,7 +20,8 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
   const {storeId, buyerId, storeItemId} = route.params;
   const {t} = useTranslation('chat');
   const dispatch = useAppDispatch();
-  const role = useCurrentUser().id === buyerId ? 'buyer' : 'seller';
+  const {role, peerName, threadQuery} = useThread({storeId, buyerId});
+  const thread = getDisplayableData(threadQuery);
   const listRef = useRef<FlatList>(null);
   const [proposalSubject, setProposalSubject] = useState<ProposalSubject | null>(null);
 
@@ -38,11 +37,6 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
       startProposal: setProposalSubject,
     };
   }, [buyerId, dispatch, role, storeId]);
-
-  const threadQuery = useThread(contextValue.threadKey, role);
-  const thread = getDisplayableData(threadQuery);
-  // A buyer can start a chat offline, when only the cached store has the name.
-  const storeQuery = useGetStoreQuery(storeId, {skip: role === 'seller' || thread !== undefined});
 
   const actions: IconAction[] = [];
   if (role === 'buyer') {
@@ -61,7 +55,7 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
   }
 
   return (
-    <Screen title={thread?.peerName ?? storeQuery.data?.name ?? t('title')} actions={actions}>
+    <Screen title={peerName} actions={actions}>
       <ThreadContext value={contextValue}>
         <KeyboardAvoidingView automaticOffset behavior="padding" style={StyleSheet.absoluteFill}>
           <MessageList ref={listRef} threadQuery={threadQuery} />

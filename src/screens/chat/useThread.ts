@@ -1,20 +1,37 @@
 import {isSameThread, type Thread, type ThreadKey} from '@gallihaat/models/chat';
 import type {Role} from '@gallihaat/models/primitives';
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {QueryResult} from '../../components/QueryFallback';
+import {useCurrentUser} from '../../context/currentUserContext';
 import {useAppSelector} from '../../hooks/reduxHooks';
 import {chatApi, useOpenThreadQuery} from '../../services/chatApi';
+import {useGetStoreQuery} from '../../services/storesApi';
 
-/** Until the thread has loaded, its row of the thread list stands in, so that it opens at once. */
-export function useThread(threadKey: ThreadKey, role: Role): QueryResult<Thread> {
+/** Until the thread has loaded, the cached thread list or store stands in, so that it opens offline. */
+export function useThread(threadKey: ThreadKey): {
+  role: Role;
+  peerName: string;
+  threadQuery: QueryResult<Thread>;
+} {
+  const {t} = useTranslation('chat');
+  const role = useCurrentUser().id === threadKey.buyerId ? 'buyer' : 'seller';
   const query = useOpenThreadQuery(threadKey);
   const selectThreadList = useMemo(() => chatApi.endpoints.listThreads.select(role), [role]);
-  const currentData = useAppSelector(
+  const thread = useAppSelector(
     state =>
       query.currentData ??
       selectThreadList(state)
         .data?.pages.flatMap(page => page.items)
-        .find(thread => isSameThread(thread, threadKey)),
+        .find(listedThread => isSameThread(listedThread, threadKey)),
   );
-  return {...query, currentData};
+  const {currentData: store} = useGetStoreQuery(threadKey.storeId, {
+    skip: role === 'seller' || thread !== undefined,
+  });
+
+  return {
+    role,
+    peerName: thread?.peerName ?? store?.name ?? t('title'),
+    threadQuery: {...query, currentData: thread},
+  };
 }

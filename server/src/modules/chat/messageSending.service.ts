@@ -88,7 +88,7 @@ async function allocateSequenceNumber(
     .set('lastMessageAt', sentAt)
     .where('id', '=', threadId)
     .returning('lastSequenceNumber')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `Thread ${threadId} is deleted`));
   return thread.lastSequenceNumber;
 }
 

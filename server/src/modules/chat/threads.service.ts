@@ -18,6 +18,7 @@ import {assertNotBlocked} from '../blocks/blocks.service';
 import {ensureCustomer} from '../ledger/customerLifecycle.service';
 import {getMediaUrl} from '../media/media.service';
 import {requireStore, type VisibleStore} from '../stores/storeAccess.service';
+import {getUser} from '../users/users.service';
 import {loadMessages} from './messageRecords';
 import {lockUsers} from './participants.service';
 
@@ -33,7 +34,7 @@ interface ThreadRecord extends Row<'threads'> {
   hasBlockedPeer: boolean;
 }
 
-function selectReadableThreads(
+function selectVisibleThreads(
   database: Database,
   userId: string,
 ): SelectQueryBuilder<Tables, 'threads' | 'stores' | 'customers', ThreadRecord> {
@@ -62,7 +63,6 @@ function selectReadableThreads(
       ).as('hasBlockedPeer'),
     ])
     .where('stores.hiddenAt', 'is', null)
-    .where(({or}) => or({'threads.buyerId': userId, 'stores.ownerId': userId}))
     .$narrowType<{sellerId: string; hasBlockedPeer: boolean}>();
 }
 
@@ -109,9 +109,10 @@ export async function listThreads(
 ): Promise<Page<Thread>> {
   const {database, settings} = context;
   const cursorKey = decodeCursor(cursor, threadCursorSchema);
-  const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', userId);
+  // With a subquery in place of this value, the planner sorts all of a large store's threads.
+  const {storeId: ownStoreId} = await getUser(database, userId);
 
-  let query = selectReadableThreads(database, userId)
+  let query = selectVisibleThreads(database, userId)
     .where(({eb, or}) =>
       or(
         (role ? [role] : ROLES).map(listedRole =>
@@ -149,8 +150,9 @@ export async function getThread(
   userId: string,
   threadId: string,
 ): Promise<Thread> {
-  const record = await selectReadableThreads(context.database, userId)
+  const record = await selectVisibleThreads(context.database, userId)
     .where('threads.id', '=', threadId)
+    .where(({or}) => or({'threads.buyerId': userId, 'stores.ownerId': userId}))
     .executeTakeFirst();
   if (!record) {
     throw new ApiError('NOT_FOUND', `User ${userId} cannot read thread ${threadId}`);

@@ -19,6 +19,11 @@ import {useDayLabel} from '../useDayLabel';
 import {useOutboxEntries} from '../useOutboxEntries';
 import {DeliveryMark} from './DeliveryMark';
 
+type ThreadSummary = Omit<
+  Thread,
+  'id' | 'peerId' | 'customerId' | 'hasBlockedPeer' | 'readSequenceNumber' | 'lastMessageAt'
+>;
+
 function LastMessageTime({timestamp, tone}: {timestamp: Timestamp; tone: Tone}): React.JSX.Element {
   const {formatDate} = useFormatters();
   const {dayLabel, isToday} = useDayLabel(timestamp);
@@ -32,7 +37,7 @@ function LastMessageTime({timestamp, tone}: {timestamp: Timestamp; tone: Tone}):
 export const ThreadRow = memo(function ThreadListRow({
   thread,
 }: {
-  thread: Thread;
+  thread: ThreadSummary;
 }): React.JSX.Element {
   const {storeId, buyerId, unreadCount, peerReadSequenceNumber} = thread;
   const {t} = useTranslation('chat');
