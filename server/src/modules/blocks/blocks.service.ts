@@ -1,3 +1,4 @@
+import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 
@@ -16,4 +17,24 @@ export async function assertNotBlocked(
   if (block) {
     throw new ApiError('USER_BLOCKED', `A block exists between users ${userId} and ${otherUserId}`);
   }
+}
+
+export async function hasBlockedUser(
+  database: Database,
+  blockerId: string,
+  blockedId: string,
+): Promise<boolean> {
+  const block = await database
+    .selectFrom('userBlocks')
+    .select('blockerId')
+    .where(builder => builder.and({blockerId, blockedId}))
+    .executeTakeFirst();
+  return block !== undefined;
+}
+
+/** True for a row whose `userIdColumn` is not a user whom `viewerId` has blocked. */
+export function buildNotBlockedFilter(userIdColumn: string, viewerId: string): RawBuilder<boolean> {
+  return sql`${sql.ref(userIdColumn)} NOT IN (
+    SELECT blocked_id FROM user_blocks WHERE blocker_id = ${viewerId}
+  )`;
 }

@@ -5,10 +5,12 @@ import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {deleteStoreThreads} from '../chat/threads.service';
+import {leaveAllGroups} from '../groups/members.service';
 import {deleteStoreItems} from '../items/items.service';
 import {archiveStoreCustomers, detachBuyerCustomers} from '../ledger/customerLifecycle.service';
 import {deleteOwnerlessMedia} from '../media/mediaCleanup.service';
 import {anonymizeBuyerOrders} from '../orders/orderAnonymization.service';
+import {deleteStorePosts} from '../posts/postDeletion.service';
 import {requireOwnedStore} from '../stores/storeAccess.service';
 import {markStoreDeleted} from '../stores/stores.service';
 import {deleteUser, getUser} from '../users/users.service';
@@ -36,7 +38,8 @@ async function assertNoBlockingOrders(
   }
 }
 
-async function deleteStoreData(
+/** The caller holds the lock on the store. Orders that are still unsettled become read-only. */
+export async function deleteStoreData(
   transaction: Database,
   storeId: string,
   timestamp: Timestamp,
@@ -44,6 +47,7 @@ async function deleteStoreData(
   await markStoreDeleted(transaction, storeId, timestamp);
   await archiveStoreCustomers(transaction, storeId, timestamp);
   await deleteStoreThreads(transaction, storeId);
+  await deleteStorePosts(transaction, storeId, timestamp);
   await deleteStoreItems(transaction, storeId);
 }
 
@@ -81,6 +85,7 @@ export async function deleteAccount(
       language,
     );
 
+    await leaveAllGroups(transaction, userId, clock.getTimestamp());
     await anonymizeBuyerOrders(transaction, userId);
     await detachBuyerCustomers(transaction, userId, clock.getTimestamp());
     if (storeId) {
