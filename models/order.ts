@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {storeCategorySchema} from './categories';
 import {mediaUrlSchema} from './media';
-import {pageQuerySchema} from './pagination';
+import {buildPageSchema, pageQuerySchema} from './pagination';
 import {idSchema, roleSchema, timestampSchema} from './primitives';
 import {unitSchema} from './units';
 
@@ -90,7 +90,10 @@ export const orderEventSchema = z.object({
 });
 export type OrderEvent = z.infer<typeof orderEventSchema>;
 
-export const orderSchema = z.object({
+export const PREVIEW_LINE_COUNT = 3;
+
+/** What a list row shows of an order. Its size does not depend on the number of lines. */
+export const orderSummarySchema = z.object({
   id: idSchema,
   /** The short reference that users read out and that UPI payments carry. */
   number: z.int(),
@@ -101,14 +104,12 @@ export const orderSchema = z.object({
   /** Null once the buyer has deleted their account. */
   buyerId: idSchema.nullable(),
   buyerName: z.string(),
-  lines: z.array(orderLineSchema),
-  offerId: idSchema.nullable(),
-  subtotalMinor: z.int(),
-  discountMinor: z.int(),
-  deliveryFeeMinor: z.int(),
+  lineCount: z.int(),
+  /** The names of the first `PREVIEW_LINE_COUNT` lines, separated by commas. */
+  linePreview: z.string(),
+  hasUnpricedLine: z.boolean(),
   totalMinor: z.int(),
   fulfilment: fulfilmentSchema,
-  address: z.string().nullable(),
   /** Set on courier orders only. */
   pincode: z.string().nullable(),
   paymentMethod: paymentMethodSchema,
@@ -116,9 +117,19 @@ export const orderSchema = z.object({
   paidMinor: z.int(),
   isRefundDue: z.boolean(),
   state: orderStateSchema,
+  createdAt: timestampSchema,
+});
+export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
+export const orderSchema = orderSummarySchema.extend({
+  lines: z.array(orderLineSchema),
+  offerId: idSchema.nullable(),
+  subtotalMinor: z.int(),
+  discountMinor: z.int(),
+  deliveryFeeMinor: z.int(),
+  address: z.string().nullable(),
   courierName: z.string().nullable(),
   trackingRef: z.string().nullable(),
-  createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type Order = z.infer<typeof orderSchema>;
@@ -155,8 +166,17 @@ export const orderFilterSchema = z.object({
 });
 export type OrderFilter = z.infer<typeof orderFilterSchema>;
 
-export const orderListQuerySchema = orderFilterSchema.extend(pageQuerySchema.shape);
+export const orderListQuerySchema = orderFilterSchema.extend({
+  ...pageQuerySchema.shape,
+  view: z.enum(['full', 'summary']).default('full'),
+});
 export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
+
+export const orderPageSchema = z.discriminatedUnion('view', [
+  buildPageSchema(orderSchema).extend({view: z.literal('full')}),
+  buildPageSchema(orderSummarySchema).extend({view: z.literal('summary')}),
+]);
+export type OrderPage = z.infer<typeof orderPageSchema>;
 
 export function isCourierOrder(order: Pick<Order, 'pincode'>): boolean {
   return order.pincode !== null;
@@ -167,11 +187,11 @@ export function isLineUnpriced(line: Pick<OrderLine, 'unitPriceMinor' | 'isUnava
 }
 
 /** True while the seller has yet to price a line or to set the courier fee. */
-export function isAwaitingPrices(order: Pick<Order, 'state' | 'pincode' | 'lines'>): boolean {
-  return order.state === 'placed' && (isCourierOrder(order) || order.lines.some(isLineUnpriced));
+export function isAwaitingPrices(order: OrderSummary): boolean {
+  return order.state === 'placed' && (isCourierOrder(order) || order.hasUnpricedLine);
 }
 
 /** True once the buyer has seen and chosen to pay the order's current total. */
-export function isTotalAgreed(order: Pick<Order, 'state' | 'pincode' | 'lines'>): boolean {
+export function isTotalAgreed(order: OrderSummary): boolean {
   return order.state !== 'priced' && !isAwaitingPrices(order);
 }

@@ -1,4 +1,4 @@
-import {isLineUnpriced, type OrderDetail} from './order';
+import type {OrderDetail} from './order';
 import type {Role} from './primitives';
 
 /** The error code with which the server refuses an order action. */
@@ -29,7 +29,7 @@ export interface OrderRule {
 }
 
 export const IS_FULLY_PRICED: OrderCondition = {
-  isMet: order => !order.lines.some(isLineUnpriced),
+  isMet: order => !order.hasUnpricedLine,
   refusal: 'ORDER_NOT_PRICED',
 };
 

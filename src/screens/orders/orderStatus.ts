@@ -1,7 +1,7 @@
 import {
   isAwaitingPrices,
   isTotalAgreed,
-  type Order,
+  type OrderSummary,
   type OrderState,
 } from '@gallihaat/models/order';
 import {getAmountDueMinor, getPayableMinor} from '@gallihaat/models/orderPayment';
@@ -24,7 +24,7 @@ export const STATE_STYLES: Record<OrderState, {tone: StatusTone; icon: IconName}
 
 export type PaymentSummary = keyof typeof messages.payment.badges;
 
-export function getPaymentSummary(order: Order): PaymentSummary {
+export function getPaymentSummary(order: OrderSummary): PaymentSummary {
   if (order.paymentStatus === 'claimed') {
     return 'claimed';
   }
@@ -45,7 +45,7 @@ export function getPaymentSummary(order: Order): PaymentSummary {
 
 type NextStep = keyof typeof messages.nextSteps;
 
-function getSellerNextStep(order: Order): NextStep | undefined {
+function getSellerNextStep(order: OrderSummary): NextStep | undefined {
   if (order.paymentStatus === 'claimed') {
     return 'checkPayment';
   }
@@ -61,7 +61,7 @@ function getSellerNextStep(order: Order): NextStep | undefined {
   return stepsByState[order.state];
 }
 
-function getBuyerNextStep(order: Order): NextStep | undefined {
+function getBuyerNextStep(order: OrderSummary): NextStep | undefined {
   if (order.state === 'priced') {
     return 'confirmPrices';
   }
@@ -76,6 +76,6 @@ function getBuyerNextStep(order: Order): NextStep | undefined {
 }
 
 /** What `role` should do next, or undefined while the order needs nothing from them. */
-export function getNextStep(order: Order, role: Role): NextStep | undefined {
+export function getNextStep(order: OrderSummary, role: Role): NextStep | undefined {
   return role === 'seller' ? getSellerNextStep(order) : getBuyerNextStep(order);
 }

@@ -119,7 +119,7 @@ describe('a failed action', () => {
 
 describe('the pricing sheet', () => {
   async function openPricingSheet() {
-    const app = await renderOrder({role: 'seller', lines: [REQUEST_LINE]});
+    const app = await renderOrder({role: 'seller', lines: [REQUEST_LINE], hasUnpricedLine: true});
     await app.pressButton('Set prices');
     return app;
   }

@@ -43,6 +43,8 @@ CREATE TABLE orders (
 CREATE INDEX orders_by_buyer ON orders (buyer_id, number);
 CREATE INDEX orders_by_store ON orders (store_id, number);
 CREATE INDEX orders_by_store_and_state ON orders (store_id, state, number);
+CREATE INDEX void_orders_by_store ON orders (store_id, number)
+  WHERE state IN ('cancelled', 'rejected', 'returned');
 CREATE INDEX completed_orders_by_store ON orders (store_id, completed_at) INCLUDE (total_minor)
   WHERE completed_at IS NOT NULL;
 CREATE INDEX claimed_orders_by_store ON orders (store_id, number)

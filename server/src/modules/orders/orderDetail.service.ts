@@ -3,7 +3,7 @@ import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {ServiceContext} from '../../context';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
-import {mapOrder, selectOrderRecords} from './orderRecord';
+import {addStorePhotoUrl, selectFullOrders, selectOrderSummaries} from './orderQueries';
 import {buildUpiPayeeName} from './upiPayeeName';
 
 /** Reads an order as `caller` may see it, in one statement. Only its buyer and seller find it. */
@@ -12,7 +12,9 @@ export async function getOrderDetail(
   caller: Caller,
   orderId: string,
 ): Promise<OrderDetail> {
-  const record = await selectOrderRecords(database)
+  const orderRows = database.selectFrom('orders').where('id', '=', orderId);
+  const summaries = selectOrderSummaries(database, orderRows, caller.language);
+  const record = await selectFullOrders(summaries, caller.language)
     .select(builder => [
       'stores.upiId',
       'stores.hiddenAt as storeHiddenAt',
@@ -38,7 +40,6 @@ export async function getOrderDetail(
           .orderBy('event.id'),
       ).as('events'),
     ])
-    .where('orders.id', '=', orderId)
     .where(builder =>
       builder('orders.buyerId', '=', caller.userId).or('stores.ownerId', '=', caller.userId),
     )
@@ -51,7 +52,7 @@ export async function getOrderDetail(
   const isReadOnly = record.storeHiddenAt !== null;
   const upiId = !isReadOnly && (isSeller || record.paymentMethod === 'upi') ? record.upiId : null;
   return {
-    ...mapOrder(settings, record, caller.language),
+    ...addStorePhotoUrl(settings, record),
     // Inside JSON, PostgreSQL writes a timestamp in the session's time zone.
     events: record.events.map(event => ({
       ...event,

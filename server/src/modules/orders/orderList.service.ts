@@ -1,57 +1,73 @@
 import type {Language} from '@gallihaat/models/language';
-import {OPEN_ORDER_STATES, type Order, type OrderListQuery} from '@gallihaat/models/order';
-import type {Page} from '@gallihaat/models/pagination';
+import {
+  OPEN_ORDER_STATES,
+  type Order,
+  type OrderListQuery,
+  type OrderPage,
+} from '@gallihaat/models/order';
+import type {SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
+import type {Database, Tables} from '../../database/database';
 import type {Caller} from '../../http/httpApp';
-import {buildPage, decodeCursor} from '../../http/pagination';
-import {mapOrder, selectOrderRecords} from './orderRecord';
+import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
+import {addStorePhotoUrl, selectFullOrders, selectOrderSummaries} from './orderQueries';
 
 const orderCursorSchema = z.tuple([z.int()]);
 
-/** The caller's orders as a buyer or as a seller, newest first. */
-export async function listOrders(
-  {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
-  caller: Caller,
+function getSortKey(order: Pick<Order, 'number'>): CursorKey {
+  return [order.number];
+}
+
+function selectPageRows(
+  database: Database,
+  userId: string,
   {role, state: states, storeId, payment, cursor, limit}: OrderListQuery,
-): Promise<Page<Order>> {
+): SelectQueryBuilder<Tables, 'orders', object> {
   const cursorKey = decodeCursor(cursor, orderCursorSchema);
-  let query = selectOrderRecords(database);
+  let query = database.selectFrom('orders');
   if (role === 'buyer') {
-    query = query.where('orders.buyerId', '=', caller.userId);
+    query = query.where('buyerId', '=', userId);
   } else {
-    // A condition on stores.ownerId would not let the index supply the order of the rows.
-    const ownStoreId = database
-      .selectFrom('stores')
-      .select('id')
-      .where('ownerId', '=', caller.userId);
-    query = query.where('orders.storeId', '=', ownStoreId);
+    const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', userId);
+    query = query.where('storeId', '=', ownStoreId);
   }
   if (states) {
-    query = query.where('orders.state', 'in', states);
+    query = query.where('state', 'in', states);
   }
   if (storeId) {
-    query = query.where('orders.storeId', '=', storeId);
+    query = query.where('storeId', '=', storeId);
   }
   if (payment === 'claimed') {
-    query = query.where('orders.paymentStatus', '=', 'claimed');
+    query = query.where('paymentStatus', '=', 'claimed');
   }
   if (payment === 'refund_due') {
-    query = query.where('orders.isRefundDue', '=', true);
+    query = query.where('isRefundDue', '=', true);
   }
   if (cursorKey) {
-    query = query.where('orders.number', '<', cursorKey[0]);
+    query = query.where('number', '<', cursorKey[0]);
   }
-  const records = await query
-    .orderBy('orders.number', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(
-    records,
-    limit,
-    record => [record.number],
-    record => mapOrder(settings, record, caller.language),
+  return query.orderBy('number', 'desc').limit(limit + 1);
+}
+
+/** The caller's orders as a buyer or as a seller, newest first, in one statement. */
+export async function listOrders(
+  {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
+  {userId, language}: Caller,
+  query: OrderListQuery,
+): Promise<OrderPage> {
+  const {view, limit} = query;
+  const summaries = selectOrderSummaries(
+    database,
+    selectPageRows(database, userId, query),
+    language,
   );
+  if (view === 'summary') {
+    const rows = await summaries.execute();
+    return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
+  }
+  const rows = await selectFullOrders(summaries, language).execute();
+  return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
 }
 
 /**
@@ -63,22 +79,24 @@ export async function listUnsettledOrders(
   party: {buyerId: string} | {storeId: string},
   {language, limit}: {language: Language; limit: number},
 ): Promise<Order[]> {
-  const records = await selectOrderRecords(database)
-    .where(builder =>
-      'buyerId' in party
-        ? builder('orders.buyerId', '=', party.buyerId)
-        : builder('orders.storeId', '=', party.storeId),
+  const orderRows = database
+    .selectFrom('orders')
+    .where(builder => builder.and(party))
+    .where(
+      'storeId',
+      'in',
+      database.selectFrom('stores').select('id').where('hiddenAt', 'is', null),
     )
-    .where('stores.hiddenAt', 'is', null)
     .where(builder =>
       builder.or([
-        builder('orders.state', 'in', OPEN_ORDER_STATES),
-        builder('orders.paymentStatus', '=', 'claimed'),
-        builder('orders.isRefundDue', '=', true),
+        builder('state', 'in', OPEN_ORDER_STATES),
+        builder('paymentStatus', '=', 'claimed'),
+        builder('isRefundDue', '=', true),
       ]),
     )
-    .orderBy('orders.number', 'desc')
-    .limit(limit)
-    .execute();
-  return records.map(record => mapOrder(settings, record, language));
+    .orderBy('number', 'desc')
+    .limit(limit);
+  const summaries = selectOrderSummaries(database, orderRows, language);
+  const rows = await selectFullOrders(summaries, language).execute();
+  return rows.map(row => addStorePhotoUrl(settings, row));
 }

@@ -64,6 +64,30 @@ test("storeId gives no access to another user's store", async () => {
   expect(body.items).toEqual([]);
 });
 
+test('a summary names the first three lines and omits the lines themselves', async () => {
+  const lines = ['Rice', 'Gud', 'Salt', 'Oil'].map(requestText => ({
+    requestText,
+    qty: 1,
+    unit: 'kg',
+  }));
+  const {buyer} = await createTestOrder(server, {lines});
+
+  const [summary] = (await buyer.get('/orders', {role: 'buyer', view: 'summary'})).body.items;
+
+  expect(summary).toMatchObject({
+    lineCount: 4,
+    linePreview: 'Rice, Gud, Salt',
+    hasUnpricedLine: true,
+  });
+  expect(summary).not.toHaveProperty('lines');
+});
+
+test('the default view has the lines', async () => {
+  const {buyer, order} = await createTestOrder(server);
+
+  expect((await buyer.get('/orders', {role: 'buyer'})).body.items[0].lines).toEqual(order.lines);
+});
+
 test('an order placed between two pages shifts nothing', async () => {
   const fixture = await createTestOrder(server);
   await addTestOrder(fixture);

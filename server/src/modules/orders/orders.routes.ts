@@ -1,11 +1,10 @@
 import {
   orderDetailSchema,
   orderListQuerySchema,
+  orderPageSchema,
   orderParamsSchema,
-  orderSchema,
 } from '@gallihaat/models/order';
 import {paymentInputSchema, transitionInputSchema} from '@gallihaat/models/orderRequests';
-import {buildPageSchema} from '@gallihaat/models/pagination';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
 import {getOrderDetail} from './orderDetail.service';
@@ -16,7 +15,7 @@ import {transitionOrder} from './transitions.service';
 export function registerOrderRoutes(app: HttpApp, context: ServiceContext): void {
   app.get(
     '/orders',
-    {schema: {querystring: orderListQuerySchema, response: {200: buildPageSchema(orderSchema)}}},
+    {schema: {querystring: orderListQuerySchema, response: {200: orderPageSchema}}},
     request => listOrders(context, request, request.query),
   );
 

@@ -1,4 +1,4 @@
-import type {Order} from '@gallihaat/models/order';
+import type {OrderSummary} from '@gallihaat/models/order';
 import type {Role} from '@gallihaat/models/primitives';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,13 +9,13 @@ import {Thumbnail} from '../../../components/Thumbnail';
 import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 
 interface CounterpartyProps extends PropsWithChildren {
-  order: Order;
+  order: OrderSummary;
   viewerRole: Role;
   subtitle?: string;
 }
 
 /** Null for a buyer who has deleted their account. */
-export function getCounterpartyName(order: Order, viewerRole: Role): string | null {
+export function getCounterpartyName(order: OrderSummary, viewerRole: Role): string | null {
   if (viewerRole === 'buyer') {
     return order.storeName;
   }

@@ -1,4 +1,4 @@
-import {isCourierOrder, type Order} from '@gallihaat/models/order';
+import {isCourierOrder, type OrderSummary} from '@gallihaat/models/order';
 import {useTranslation} from 'react-i18next';
 import {StatusBadge} from '../../../components/StatusBadge';
 import type {StatusTone} from '../../../utils/theme';
@@ -14,18 +14,18 @@ const PAYMENT_TONES: Record<PaymentSummary, StatusTone> = {
   nothingDue: 'foreground',
 };
 
-export function StateBadge({order}: {order: Order}): React.JSX.Element {
+export function StateBadge({order}: {order: OrderSummary}): React.JSX.Element {
   const {t} = useTranslation('orders');
   return <StatusBadge label={t(`states.${order.state}`)} {...STATE_STYLES[order.state]} />;
 }
 
-export function PaymentBadge({order}: {order: Order}): React.JSX.Element {
+export function PaymentBadge({order}: {order: OrderSummary}): React.JSX.Element {
   const {t} = useTranslation('orders');
   const summary = getPaymentSummary(order);
   return <StatusBadge label={t(`payment.badges.${summary}`)} tone={PAYMENT_TONES[summary]} />;
 }
 
-export function FulfilmentBadge({order}: {order: Order}): React.JSX.Element {
+export function FulfilmentBadge({order}: {order: OrderSummary}): React.JSX.Element {
   const {t} = useTranslation('terms');
   const fulfilment = isCourierOrder(order) ? 'courier' : order.fulfilment;
   return <StatusBadge label={t(`fulfilments.${fulfilment}`)} tone="foreground" />;

@@ -1,4 +1,4 @@
-import {isLineUnpriced, type Order} from '@gallihaat/models/order';
+import {PREVIEW_LINE_COUNT, type OrderSummary} from '@gallihaat/models/order';
 import {formatMoney} from '@gallihaat/models/money';
 import type {Role} from '@gallihaat/models/primitives';
 import {useNavigation} from '@react-navigation/native';
@@ -13,10 +13,8 @@ import {getNextStep} from '../orderStatus';
 import {Counterparty} from './Counterparty';
 import {FulfilmentBadge, PaymentBadge, StateBadge} from './OrderBadges';
 
-const PREVIEW_LINE_COUNT = 3;
-
 interface OrderCardProps {
-  order: Order;
+  order: OrderSummary;
   /** The viewer's role. */
   role: Role;
 }
@@ -30,11 +28,8 @@ export const OrderCard = memo(function OrderCardContent({
   const {formatDate} = useFormatters();
   const navigation = useNavigation();
   const nextStep = getNextStep(order, role);
-  const remainingCount = order.lines.length - PREVIEW_LINE_COUNT;
-  const names = order.lines
-    .slice(0, PREVIEW_LINE_COUNT)
-    .map(line => line.name)
-    .join(', ');
+  const remainingCount = order.lineCount - PREVIEW_LINE_COUNT;
+  const names = order.linePreview;
 
   return (
     <Card className="" onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}>
@@ -43,7 +38,7 @@ export const OrderCard = memo(function OrderCardContent({
           order={order}
           viewerRole={role}
           subtitle={`#${order.number} · ${formatDate(order.createdAt, 'dayMonthTime')}`}>
-          {!order.lines.some(isLineUnpriced) && (
+          {!order.hasUnpricedLine && (
             <AppText variant="title">{formatMoney(order.totalMinor)}</AppText>
           )}
         </Counterparty>
