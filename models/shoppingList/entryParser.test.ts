@@ -18,6 +18,7 @@ const CASES = {
     ['Toor dal 500gm', 'Toor dal', 0.5, 'kg'],
     ['दूध १ लिटर', 'दूध', 1, 'l'],
     ['SUGAR - 2 KGS.', 'SUGAR', 2, 'kg'],
+    ['oil 500 milli litre', 'oil', 0.5, 'l'],
     ['kanda2kg', 'kanda', 2, 'kg'],
     ['साखर: २ कि.ग्रॅ.', 'साखर', 2, 'kg'],
     ['Onion (2 kg)', 'Onion', 2, 'kg'],
@@ -42,6 +43,10 @@ const CASES = {
     ['dhai sau gram paneer', 'paneer', 0.25, 'kg'],
     ['साढ़े सात सौ ग्राम मटर', 'मटर', 0.75, 'kg'],
     ['दोनशे ग्रॅम खवा', 'खवा', 0.2, 'kg'],
+    ['two hundred fifty grams paneer', 'paneer', 0.25, 'kg'],
+    ['सवा सौ ग्राम चाय', 'चाय', 0.125, 'kg'],
+    ['aadhaa kilo gud', 'gud', 0.5, 'kg'],
+    ['१॥ किलो साखर', 'साखर', 1.5, 'kg'],
     ['1/2kg bhindi', 'bhindi', 0.5, 'kg'],
     ['1 1/2 ltr milk', 'milk', 1.5, 'l'],
     ['rice 2½ kg', 'rice', 2.5, 'kg'],
@@ -85,6 +90,7 @@ const CASES = {
     ['Britannia 50-50 2 pkt', 'Britannia 50-50', 2, 'pack'],
     ['chappal size 7', 'chappal size 7', null, null],
     ['2 LED bulb 9W', 'LED bulb 9W', 2, null],
+    ['2 MTR sambar masala', 'MTR sambar masala', 2, null],
     ['A4 paper', 'A4 paper', null, null],
     ['gram flour 1 kg', 'gram flour', 1, 'kg'],
     ['lunch box 2', 'lunch box', 2, null],
@@ -105,6 +111,7 @@ describe.each(Object.entries(CASES))('%s', (_topic, cases) => {
 });
 
 test.each([
+  ['Onion 2 kg - 80', {name: 'Onion', qty: 2, note: '₹80'}],
   ['10 rs ka dhaniya', {name: 'dhaniya', qty: 1, note: '₹10'}],
   ['मिरची २० रुपयांची', {name: 'मिरची', qty: 1, note: '₹20'}],
   ['Dairy Milk ₹40 wali 2', {name: 'Dairy Milk', qty: 2, note: '₹40'}],

@@ -109,7 +109,7 @@ export function parseListEntry(rawText: string): ListEntry {
   };
 
   if (size) {
-    const isBrandSize = size.startIndex > 0 && isPackagedGood(nameTokens);
+    const isBrandSize = isPackagedGood(tokens.slice(0, size.startIndex));
     if (entry.qty === null && !isBrandSize) {
       return {...entry, qty: size.value, unit: size.unit};
     }

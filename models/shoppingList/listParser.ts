@@ -16,8 +16,8 @@ const BULLET = /^(?:[-–—•◦▪●*>_~\s]|\[[ x]?\])+/i;
 const LIST_MARKER = /^(?:\(?(?:[\d०-९]{1,3}|[a-z])\)|[\d०-९]{1,3}[.:](?![\d०-९])|\d\uFE0F?\u20E3)/i;
 const INLINE_LIST_MARKER = /\s(?=[\d०-९]{1,2}[.)] ?[^\s\d०-९,])/g;
 
-// The comma of "1,000" is not a separator.
-const ENTRY_SEPARATOR = /[;|।]|,(?!000)/;
+// A comma groups digits in "1,000", and in "1,500" at the start of a line.
+const ENTRY_SEPARATOR = /[;|।]|(?<!^\d),(?!000)|,(?!\d{3})/;
 
 function splitLines(text: string): string[] {
   return text

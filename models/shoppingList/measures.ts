@@ -28,6 +28,9 @@ export interface Measure {
 
 type PartialMeasure = Omit<Measure, 'startIndex'>;
 
+const MIN_BARE_PRICE = 25;
+const TWO_WORD_UNIT = /^(?:kilo grams?|किलो ग्र.म|mill?i lit\w+|मिली ल.टर)$/;
+
 function getWord(tokens: Token[], index: number): string {
   return tokens[index]?.word ?? '';
 }
@@ -40,30 +43,36 @@ function isPavQuantity(token: Token | undefined): boolean {
   return token?.value !== undefined && PAV_WORDS.has(token.word);
 }
 
-function readNumber(tokens: Token[], index: number): Omit<PartialMeasure, 'unit'> | null {
-  const value = tokens[index]?.value;
-  const offset = NUMBER_OFFSETS.get(getWord(tokens, index));
-  const nextValue = tokens[index + 1]?.value;
-  const nextWord = getWord(tokens, index + 1);
-  if (offset !== undefined && nextValue !== undefined && Number.isInteger(nextValue)) {
-    const isHundreds = HUNDRED_WORDS.has(getWord(tokens, index + 2));
-    return isHundreds
-      ? {value: (nextValue + offset) * 100, endIndex: index + 3}
-      : {value: nextValue + offset, endIndex: index + 2};
-  }
-  if (value === undefined) {
+/** Reads "2", "sava do", "dhai sau", "two hundred fifty", "one and a half" and "aadha pav". */
+function readNumber(tokens: Token[], startIndex: number): Omit<PartialMeasure, 'unit'> | null {
+  const offset = NUMBER_OFFSETS.get(getWord(tokens, startIndex));
+  const hasOffset =
+    offset !== undefined &&
+    Number.isInteger(tokens[startIndex + 1]?.value) &&
+    !HUNDRED_WORDS.has(getWord(tokens, startIndex + 1));
+  let endIndex = startIndex + (hasOffset ? 2 : 1);
+  const baseValue = tokens[endIndex - 1]?.value;
+  if (baseValue === undefined) {
     return null;
   }
-  if (/^and (a )?half$/.test(nextWord)) {
-    return {value: value + 0.5, endIndex: index + 2};
+  let value = hasOffset ? baseValue + offset : baseValue;
+
+  if (HUNDRED_WORDS.has(getWord(tokens, endIndex))) {
+    value *= 100;
+    endIndex += 1;
   }
-  if (HUNDRED_WORDS.has(nextWord)) {
-    return {value: value * 100, endIndex: index + 2};
+  const nextToken = tokens[endIndex];
+  if (isPavQuantity(nextToken)) {
+    return {value: value / 4, endIndex: endIndex + 1};
   }
-  if (isPavQuantity(tokens[index + 1])) {
-    return {value: value / 4, endIndex: index + 2};
+  if (/^and (a )?half$/.test(getWord(tokens, endIndex))) {
+    return {value: value + 0.5, endIndex: endIndex + 1};
   }
-  return {value, endIndex: index + 1};
+  const isSpelledOut = !tokens[endIndex - 1]?.isNumeral && !nextToken?.isNumeral;
+  if (isSpelledOut && value >= 20 && nextToken?.value && nextToken.value < value) {
+    return {value: value + nextToken.value, endIndex: endIndex + 1};
+  }
+  return {value, endIndex};
 }
 
 function readNumberWithUnit(tokens: Token[], index: number): PartialMeasure | null {
@@ -80,7 +89,9 @@ function readNumberWithUnit(tokens: Token[], index: number): PartialMeasure | nu
   const unitIndex = nextWord === 'a' ? endIndex + 1 : endIndex;
   const unitWord = findUnitWord(getWord(tokens, unitIndex));
   if (unitWord) {
-    return {value: value * unitWord.factor, unit: unitWord.unit, endIndex: unitIndex + 1};
+    const isTwoWords = TWO_WORD_UNIT.test(`${nextWord} ${getWord(tokens, unitIndex + 1)}`);
+    const {factor, unit} = unitWord;
+    return {value: value * factor, unit, endIndex: unitIndex + (isTwoWords ? 2 : 1)};
   }
   return {value, unit: isPavQuantity(tokens[endIndex - 1]) ? 'kg' : null, endIndex};
 }
@@ -141,6 +152,18 @@ function mergeMeasures(
   return null;
 }
 
+/** The 80 of "onion 2 kg - 80" is a price, while the 2 of "milk 500 ml - 2" counts packs. */
+function isBarePrice(previous: Measure | undefined, measure: Measure): boolean {
+  return (
+    previous?.endIndex === measure.startIndex &&
+    previous.unit !== null &&
+    previous.unit !== 'rupee' &&
+    measure.unit === null &&
+    measure.endIndex === measure.startIndex + 1 &&
+    measure.value >= MIN_BARE_PRICE
+  );
+}
+
 function scanMeasures(text: string, tokens: Token[]): Measure[] {
   const measures: Measure[] = [];
   let index = 0;
@@ -151,7 +174,7 @@ function scanMeasures(text: string, tokens: Token[]): Measure[] {
     if (merged) {
       measures[measures.length - 1] = merged;
     } else if (measure) {
-      measures.push(measure);
+      measures.push(isBarePrice(previous, measure) ? {...measure, unit: 'rupee'} : measure);
     }
     index = measure?.endIndex ?? index + 1;
   }

@@ -32,6 +32,7 @@ const FIXED_PHRASES = [
   '(?:head|fair|glow|hide|johnson|fruit|hot|sweet|cream) (?:and|&) ' +
     '(?:shoulders?|lovely|handsome|seek|johnson|nut|sweet|sour|onion)',
   'half (?:pant|sleeve|shirt)s?',
+  'cup (?:cakes?|noodles)|mtr (?:sambar|rasam|rava|idli|dosa|upma|poha|gulab|badam)',
   'and (?:a )?half',
   'char magaz|चार मगज|panch phoron|sat isabgol',
   '50[ -]50|20-20|\\d[ -]in[ -]1',
@@ -45,7 +46,7 @@ const REQUEST_PHRASE = '(?:bhej|de|la|kar|भेज|दे|ला|कर) ?(?:do
 const NUMERALS = [
   '(?:\\d{1,2} )?[1-3]/[248](?!\\d)',
   '(?:\\d{1,2} ?)?[¼½¾]',
-  '\\d{1,2},000',
+  '\\d{1,2}(?:,\\d{3}|॥)',
   '\\d+(?:\\.\\d+)?',
   '(?<!\\S)\\.\\d+',
 ];
@@ -53,7 +54,7 @@ const NUMERALS = [
 const WORDS = [
   '(?:ml|gm?|kg|l)(?=x ?\\d)',
   `${LETTER}+(?:['’]s)?`,
-  '[₹×%]|/-',
+  '[₹@×%]|/-',
   '(?<=\\s)[&+](?=\\s)',
 ];
 
@@ -65,10 +66,15 @@ const TOKEN_PATTERN = new RegExp(
 
 const MAX_COMPOUND_LENGTH = 16;
 
-/** Reads `1.5`, `1 1/2`, `1½` and `1,000`. */
+/** Reads `1.5`, `1 1/2`, `1½`, `1,000`, and the traditional `1॥` for 1.5. */
 function parseNumeral(numeral: string): number {
   // NFKD writes ½ as 1, a fraction slash and 2.
-  const terms = numeral.replace(',', '').replace(/[¼½¾]/, ' $&').normalize('NFKD').split(' ');
+  const terms = numeral
+    .replace(',', '')
+    .replace('॥', '½')
+    .replace(/[¼½¾]/, ' $&')
+    .normalize('NFKD')
+    .split(' ');
   return terms.reduce((sum, term) => {
     const [numerator, denominator = 1] = term.split(/[/⁄]/);
     return sum + Number(numerator) / Number(denominator);

@@ -1,8 +1,12 @@
 import type {Unit} from '../units';
 
-/** Ignores letter case, the nukta, and the choice between chandrabindu and anusvara. */
+/** Ignores letter case, a doubled "a", the nukta, and chandrabindu versus anusvara. */
 export function normalizeWord(word: string): string {
-  return word.toLowerCase().replaceAll('\u093C', '').replaceAll('\u0901', '\u0902');
+  return word
+    .toLowerCase()
+    .replaceAll('aa', 'a')
+    .replaceAll('\u093C', '')
+    .replaceAll('\u0901', '\u0902');
 }
 
 export function buildWordSet(words: string): Set<string> {
@@ -15,35 +19,35 @@ function buildWordMap<Value>(rows: [Value, string][]): Map<string, Value> {
   );
 }
 
-const PAV_SPELLINGS = 'pav paav pao paao pau paw पाव';
+const PAV_SPELLINGS = 'pav pao pau paw पाव';
 
 /** A quarter, usually of a kilogram, and also a kind of bread. */
 export const PAV_WORDS = buildWordSet(PAV_SPELLINGS);
 
 export const NUMBER_WORDS = buildWordMap([
   [0.25, `quarter ${PAV_SPELLINGS}`],
-  [0.5, 'half aadha adha aadhi adhi aadhe adhe ardha ardhi ardhe हाफ आधा आधी आधे अर्धा अर्धी अर्धे'],
-  [0.75, 'paun pauna paune paaun pawun पौन पौना पौने पाऊण पाउण'],
+  [0.5, 'half haf adha adhi adhe ardha ardhi ardhe हाफ आधा आधी आधे अर्धा अर्धी अर्धे अर्धं'],
+  [0.75, 'paun pauna paune pawun पौन पौना पौने पाऊण पाउण'],
   [1, 'one ek एक'],
-  [1.25, 'sava sawa savva sawwa savaa सवा सव्वा'],
+  [1.25, 'sava sawa savva sawwa सवा सव्वा'],
   [1.5, 'dedh ded dhed derh deed did didh deedh डेढ़ डेड देढ़ दीड दिड'],
   [2, 'two couple do don दो दोन'],
-  [2.5, 'dhai dhaai adhai adich adeech ढाई अढ़ाई अडीच अडिच'],
+  [2.5, 'dhai adhai adich adeech ढाई अढ़ाई अडीच अडिच'],
   [3, 'three teen tin तीन तिन'],
-  [4, 'four char chaar चार'],
-  [5, 'five panch paanch pach paach पाँच पाच'],
+  [4, 'four char चार'],
+  [5, 'five panch pach पाँच पाच'],
   [6, 'six chhe che chhah chah cheh saha छह छः छे छ सहा'],
-  [7, 'seven saat sat सात'],
-  [8, 'eight aath ath आठ'],
+  [7, 'seven sat सात'],
+  [8, 'eight ath आठ'],
   [9, 'nine nau नौ नऊ'],
   [10, 'ten das dus daha दस दहा'],
   [11, 'eleven gyarah akra ग्यारह अकरा'],
-  [12, 'twelve barah baarah bara बारह बारा'],
+  [12, 'twelve barah bara बारह बारा'],
   [15, 'fifteen pandrah pandra pandhra पंद्रह पंधरा'],
   [20, 'twenty bees vees बीस वीस'],
   [25, 'pachees pachis panchvis पच्चीस पंचवीस'],
   [30, 'thirty tees तीस'],
-  [50, 'fifty pachas pachaas pannas पचास पन्नास'],
+  [50, 'fifty pachas pannas पचास पन्नास'],
   [100, 'hundred sau shambhar सौ शंभर'],
 ]);
 
@@ -51,7 +55,7 @@ export const NUMBER_WORDS = buildWordMap([
 export const NUMBER_OFFSETS = buildWordMap([
   [-0.25, 'paune pavne pawne पौने पावणे'],
   [0.25, 'sava sawa savva sawwa सवा सव्वा'],
-  [0.5, 'sadhe saadhe sade saade साढ़े साडे'],
+  [0.5, 'sadhe sade साढ़े साडे'],
 ]);
 
 export const HUNDRED_WORDS = buildWordSet('hundred sau so she सौ शे');
@@ -67,7 +71,7 @@ export const AMBIGUOUS_UNIT_WORDS = buildWordMap<UnitWord>([
   [{unit: 'kg', factor: 1}, 'k कि ser sher सेर शेर'],
   [{unit: 'kg', factor: 0.001}, 'g gram grams ग्राम'],
   [{unit: 'l', factor: 1}, 'l'],
-  [{unit: 'metre', factor: 1}, 'm'],
+  [{unit: 'metre', factor: 1}, 'm mtr'],
   [{unit: 'plate', factor: 1}, 'plate plates प्लेट'],
   [
     {unit: 'piece', factor: 1},
@@ -89,14 +93,14 @@ export const UNIT_WORDS = buildWordMap<UnitWord>([
      कि.ग्रा कि.ग्रॅ कि.लो`,
   ],
   [{unit: 'kg', factor: 0.05}, 'chatak chhatak छटाक छटाँक'],
-  [{unit: 'kg', factor: 0.001}, 'gm gms gr grm grms graam ग्रॅम ग्रम ग्रैम ग्रा ग्रॅ'],
+  [{unit: 'kg', factor: 0.001}, 'gm gms gr grm grms ग्रॅम ग्रम ग्रैम ग्रा ग्रॅ'],
   [
     {unit: 'l', factor: 1},
     'lt lts ltr ltrs lit litre litres liter liters litter litar लीटर लिटर लि ली',
   ],
   [
     {unit: 'l', factor: 0.001},
-    'ml mls mili millilitre millilitres milliliter मिली मि.ली मि.लि मिलीलीटर मिलिलिटर एमएल',
+    'ml mls mili milli millilitre millilitres milliliter मिली मि.ली मि.लि मिलीलीटर मिलिलिटर एमएल',
   ],
   [{unit: 'piece', factor: 1}, 'pc pcs piece pieces peice pis nos nag नग पीस'],
   [
@@ -115,13 +119,13 @@ export const UNIT_WORDS = buildWordMap<UnitWord>([
      गड्डियाँ गड्ड्या गुच्छा गुच्छे पेंडी पेंढी बंडल`,
   ],
   [{unit: 'pair', factor: 1}, 'pair pairs jodi jod जोड़ी जोड जोड़े जोड्या'],
-  [{unit: 'metre', factor: 1}, 'mtr mtrs metre metres meter meters मीटर मिटर'],
+  [{unit: 'metre', factor: 1}, 'mtrs metre metres meter meters मीटर मिटर'],
 ]);
 
 export const MULTIPLIER_WORDS = buildWordSet('x × qty quantity');
 
 export const CURRENCY_WORDS = buildWordSet(`
-  ₹ /- rs inr rupee rupees rupay rupaye rupye rupiya rupayacha rupayachi rupayache rupayanchi रु रू
+  ₹ @ /- rs inr rupee rupees rupay rupaye rupye rupiya rupayacha rupayachi rupayache rupayanchi रु रू
   रुपये रुपए रुपया रुपयाचा रुपयाची रुपयाचे रुपयांचा रुपयांची रुपयांचे रुपयांचं
 `);
 
@@ -141,7 +145,13 @@ export const DESCRIPTOR_SUFFIXES = buildWordSet(`
   mantra % स्टार अप मिनट वॉट वाट वॅट पेज पानी इंच फूट नंबर
 `);
 
-export const CONJUNCTIONS = buildWordSet('and & + aur ani aani और आणि आणी व तथा');
+/** Words about the goods' condition, which a catalog name does not have. */
+export const QUALITY_WORDS = buildWordSet(`
+  fresh big large small medium ripe loose taza taze tazi taja taje taji bade chote chhote pake achhe
+  ache mothe lahan khula ताज़ा ताज़े ताज़ी ताजं बड़े छोटे पके अच्छे अच्छा अच्छी मोठे लहान चांगले खुला सुटे
+`);
+
+export const CONJUNCTIONS = buildWordSet('and & + aur ani और आणि आणी व तथा');
 
 /** Removed from both ends of a name. */
 export const FILLER_WORDS = buildWordSet(`
@@ -156,6 +166,6 @@ export const FILLER_WORDS = buildWordSet(`
 export const MESSAGE_WORDS = buildWordSet(`
   hi hello good morning evening namaste namaskar uncle aunty dada ji thanks thank you ok this these
   my for today today's tomorrow monthly shopping grocery groceries vegetables list items order kirana
-  saman samaan yadi ye yeh he aaj kal jaldi ghar नमस्ते नमस्कार दादा जी धन्यवाद किराना किराणा सामान
+  saman yadi ye yeh he aaj kal jaldi ghar नमस्ते नमस्कार दादा जी धन्यवाद किराना किराणा सामान
   लिस्ट सूची यादी ये यह हे आज आजची कल उद्या जल्दी लवकर घर घरी
 `);

@@ -1,5 +1,5 @@
 import type {CreateOrderInput} from '@gallihaat/models/checkout';
-import {getLineKey} from '@gallihaat/models/quote';
+import {getLineKey, type Quote} from '@gallihaat/models/quote';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {CartLine} from './cartLines';
 import type {RootState} from './reduxStore';
@@ -8,6 +8,8 @@ import {sessionEnded} from './sessionSlice';
 /** A checkout request whose outcome is not known yet. */
 export interface PendingOrder {
   input: CreateOrderInput;
+  /** What the buyer saw when placing the order. */
+  quote: Quote;
   /** When it was last sent, in milliseconds on the device's clock. */
   sentAt: number;
 }

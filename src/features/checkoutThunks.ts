@@ -1,5 +1,6 @@
 import type {CreateOrderInput} from '@gallihaat/models/checkout';
 import type {OrderDetail} from '@gallihaat/models/order';
+import type {Quote} from '@gallihaat/models/quote';
 import {v4 as generateUuid} from 'uuid';
 import {checkoutApi} from '../services/checkoutApi';
 import {ordersApi} from '../services/ordersApi';
@@ -33,9 +34,9 @@ function recordOutcome(input: CreateOrderInput, response: Promise<OrderDetail>):
   };
 }
 
-function sendOrder(input: CreateOrderInput): CheckoutThunk {
+function sendOrder(input: CreateOrderInput, quote: Quote): CheckoutThunk {
   return async (dispatch, _getState, {flushPersistedState}) => {
-    dispatch(orderSent({input, sentAt: Date.now()}));
+    dispatch(orderSent({input, quote, sentAt: Date.now()}));
     // The id must be in storage before the server can see it.
     await flushPersistedState();
     const request = dispatch(checkoutApi.endpoints.placeOrder.initiate(input, {track: false}));
@@ -44,10 +45,10 @@ function sendOrder(input: CreateOrderInput): CheckoutThunk {
 }
 
 /** Sends a recent request again. An old one is only looked up, so it never orders by surprise. */
-export function resolvePendingOrder({input, sentAt}: PendingOrder): CheckoutThunk {
+export function resolvePendingOrder({input, quote, sentAt}: PendingOrder): CheckoutThunk {
   return async dispatch => {
     if (Date.now() - sentAt < RESEND_WINDOW_MS) {
-      return dispatch(sendOrder(input));
+      return dispatch(sendOrder(input, quote));
     }
     const request = dispatch(
       ordersApi.endpoints.getOrder.initiate(input.id, {subscribe: false, forceRefetch: true}),
@@ -58,11 +59,13 @@ export function resolvePendingOrder({input, sentAt}: PendingOrder): CheckoutThun
 }
 
 /** Places the cart's order. While one is pending, it resolves that one instead. */
-export function submitOrder(fields: Omit<CreateOrderInput, 'id'>): CheckoutThunk {
+export function submitOrder(fields: Omit<CreateOrderInput, 'id'>, quote: Quote): CheckoutThunk {
   return (dispatch, getState) => {
     const {pendingOrder} = selectCart(getState(), fields.storeId);
     return dispatch(
-      pendingOrder ? resolvePendingOrder(pendingOrder) : sendOrder({...fields, id: generateUuid()}),
+      pendingOrder
+        ? resolvePendingOrder(pendingOrder)
+        : sendOrder({...fields, id: generateUuid()}, quote),
     );
   };
 }

@@ -3,6 +3,7 @@ import type {OrderDetail} from '@gallihaat/models/order';
 import type {Quote, QuoteInput} from '@gallihaat/models/quote';
 import {api} from './api';
 import type {HttpRequest} from './httpClient';
+import {isRefusal} from './requestFailure';
 
 function buildQuoteRequest(data: QuoteInput): HttpRequest {
   return {method: 'POST', url: '/orders/quote', data};
@@ -22,7 +23,8 @@ export const checkoutApi = api.injectEndpoints({
     }),
     placeOrder: build.mutation<OrderDetail, CreateOrderInput>({
       query: data => ({method: 'POST', url: '/orders', data}),
-      invalidatesTags: order => (order ? ['Order', 'Badge'] : ['Quote', 'Store', 'Item']),
+      invalidatesTags: (_order, error) =>
+        isRefusal(error) ? ['Quote', 'Store', 'Item'] : ['Order', 'Badge'],
     }),
   }),
 });

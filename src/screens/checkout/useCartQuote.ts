@@ -2,20 +2,22 @@ import type {Offer} from '@gallihaat/models/offer';
 import {calculateQuoteTotals, type Quote, type QuoteTotals} from '@gallihaat/models/quote';
 import {useEffect, useMemo} from 'react';
 import {getDisplayableData, type QueryResult} from '../../components/QueryFallback';
-import {getLineInput, type CartLine} from '../../features/cartLines';
+import {getLineInput} from '../../features/cartLines';
+import type {Cart} from '../../features/cartsSlice';
 import {useGetCartQuoteQuery} from '../../services/checkoutApi';
 import {getLineAmounts, matchQuoteLines, type QuotedLine} from './quotedLines';
 
 interface CartQuote {
   query: QueryResult<Quote>;
-  /** Undefined until the server has quoted exactly the cart's lines. */
+  /** Undefined until the server has quoted exactly these lines. Fixed while an order is pending. */
   quote: Quote | undefined;
   quotedLines: QuotedLine[];
   /** The quote's totals, or until it arrives, an estimate from the last known prices. */
   totals: QuoteTotals;
 }
 
-export function useCartQuote(storeId: string, lines: CartLine[], offers: Offer[] = []): CartQuote {
+export function useCartQuote(storeId: string, cart: Cart, offers: Offer[] = []): CartQuote {
+  const {lines, pendingOrder} = cart;
   const input = useMemo(() => ({storeId, lines: lines.map(getLineInput)}), [storeId, lines]);
   const query = useGetCartQuoteQuery(input, {skip: lines.length === 0});
   const {isFetching, isUninitialized, originalArgs, refetch} = query;
@@ -29,7 +31,7 @@ export function useCartQuote(storeId: string, lines: CartLine[], offers: Offer[]
     }
   }, [isRequestDue, refetch]);
 
-  const latestQuote = getDisplayableData(query);
+  const latestQuote = pendingOrder?.quote ?? getDisplayableData(query);
   const quotedLines = matchQuoteLines(lines, latestQuote);
   const isCurrent =
     latestQuote?.lines.length === lines.length &&

@@ -23,7 +23,7 @@ interface OrderSubmission {
   isSubmitting: boolean;
   refusal: OrderRefusal | null;
   dismissRefusal(): void;
-  placeOrder(fields: Omit<CreateOrderInput, 'id'>): Promise<void>;
+  placeOrder(fields: Omit<CreateOrderInput, 'id'>, quote: Quote): Promise<void>;
   checkPendingOrder(): Promise<void>;
 }
 
@@ -63,6 +63,7 @@ export function useOrderSubmission(
   }
 
   async function showResult(request: Promise<CheckoutResult>): Promise<void> {
+    showToast(null);
     setIsSubmitting(true);
     const result = await request;
     setIsSubmitting(false);
@@ -95,7 +96,7 @@ export function useOrderSubmission(
     isSubmitting,
     refusal,
     dismissRefusal: () => setRefusal(null),
-    placeOrder: fields => showResult(dispatch(submitOrder(fields))),
+    placeOrder: (fields, quote) => showResult(dispatch(submitOrder(fields, quote))),
     checkPendingOrder,
   };
 }

@@ -79,6 +79,7 @@ export function ShoppingListScreen({
           hint={t('hint')}
           autoCorrect={false}
           multiline
+          numberOfLines={10}
         />
       </ScrollContent>
       <FooterBar>

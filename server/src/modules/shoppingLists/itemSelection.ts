@@ -5,6 +5,7 @@ import {
   type ConvertedQuantity,
 } from '@gallihaat/models/shoppingList/quantityConversion';
 import {tokenizeText} from '@gallihaat/models/shoppingList/tokens';
+import {normalizeWord, QUALITY_WORDS} from '@gallihaat/models/shoppingList/vocabulary';
 import {isFractionalUnit} from '@gallihaat/models/units';
 import {buildKeyVariants, buildSearchKey, TERM_SEPARATOR} from '../../search/searchKey';
 import type {PricedItem} from '../items/itemPrices.service';
@@ -14,10 +15,15 @@ export interface ItemSelection extends ConvertedQuantity {
   item: PricedItem;
 }
 
-/** Splits "Tomato (ripe ones)" into the name to search for and the remark. */
+/** Splits "Tomato (ripe ones)" or "fresh methi" into the name to search for and the remark. */
 export function splitRemark(name: string): {baseName: string; remark: string} {
-  const [, baseName = name, remark = ''] = /^([^(]+)\(([^)]*)\)$/.exec(name) ?? [];
-  return {baseName: baseName.trim(), remark};
+  const [, outerText = name, bracketedText = ''] = /^([^(]+)\(([^)]*)\)$/.exec(name) ?? [];
+  const words = outerText.trim().split(' ');
+  const qualityWords = words.filter(word => QUALITY_WORDS.has(normalizeWord(word)));
+  return {
+    baseName: words.filter(word => !qualityWords.includes(word)).join(' '),
+    remark: [...qualityWords, bracketedText].join(' ').trim(),
+  };
 }
 
 function sortWords(key: string): string {
@@ -69,10 +75,19 @@ function buildNameRanker(
   };
 }
 
-/**
- * The candidate that `entry` most likely means, among those whose unit can express its quantity.
- * It prefers an item in stock, then the closest name, an exact quantity and the fewest packs.
- */
+type RankedSelection = ItemSelection & {nameRank: number};
+
+/** Prefers an item in stock, then the closest name, an exact quantity and the fewest packs. */
+function compareSelections(first: RankedSelection, second: RankedSelection): number {
+  return (
+    Number(second.item.inStock) - Number(first.item.inStock) ||
+    first.nameRank - second.nameRank ||
+    Number(first.isAssumed) - Number(second.isAssumed) ||
+    first.qty - second.qty
+  );
+}
+
+/** The candidate that `entry` most likely means, among those whose unit can express its quantity. */
 export function selectItem(
   entry: ListEntry,
   product: ProductRow | undefined,
@@ -81,7 +96,7 @@ export function selectItem(
   const rankName = buildNameRanker(entry, product);
   const textKey = buildSearchKey(entry.text);
 
-  const [best] = candidates
+  const [best, secondBest] = candidates
     .flatMap(item => {
       const nameRank = rankName(item);
       // When the whole entry is the item's name, as in "Classmate 172", its number is no quantity.
@@ -89,12 +104,12 @@ export function selectItem(
       const quantity = isWholeName ? {qty: 1, isAssumed: false} : convertEntryQuantity(entry, item);
       return nameRank !== null && quantity ? {item, ...quantity, nameRank} : [];
     })
-    .sort(
-      (first, second) =>
-        Number(second.item.inStock) - Number(first.item.inStock) ||
-        first.nameRank - second.nameRank ||
-        Number(first.isAssumed) - Number(second.isAssumed) ||
-        first.qty - second.qty,
-    );
-  return best && {...best, isAssumed: best.isAssumed || best.nameRank === NAME_RANKS.brand};
+    .sort(compareSelections);
+  if (!best) {
+    return undefined;
+  }
+  const isTie = secondBest !== undefined && compareSelections(best, secondBest) === 0;
+  // A note holds a price or a fraction, which the item may not satisfy.
+  const isGuess = isTie || best.nameRank === NAME_RANKS.brand || entry.note !== '';
+  return {item: best.item, qty: best.qty, isAssumed: best.isAssumed || isGuess};
 }

@@ -69,6 +69,7 @@ test.each([
   ['namak 1 kilo', 'Tata Salt 1kg'],
   ['colgate', 'Colgate Strong Teeth'],
   ['kanda', 'Onion'],
+  ['Parle-G', 'Parle-G 100g'],
 ])('"%s" is assumed to be %s', async (text, name) => {
   expect(await matchEntry(text)).toMatchObject({item: {name}, qty: 1, isAssumed: true});
 });
@@ -93,9 +94,12 @@ test('an out-of-stock item becomes a request line that says so', async () => {
   expect(await matchEntry('sugar 1 kg')).toMatchObject({item: null, isOutOfStock: true});
 });
 
-test('a remark in brackets becomes the note', async () => {
-  expect(await matchEntry('tomato 1 kg (ripe)')).toMatchObject({name: 'Tomato', note: 'ripe'});
-});
+test.each(['tomato 1 kg (ripe)', '1 kg ripe tomatoes'])(
+  'the remark in "%s" is the note',
+  async text => {
+    expect(await matchEntry(text)).toMatchObject({name: 'Tomato', note: 'ripe'});
+  },
+);
 
 test("names an item in the caller's language", async () => {
   expect((await matchEntry('onion 1 kg', buyer.withLanguage('mr'))).name).toBe('कांदा');

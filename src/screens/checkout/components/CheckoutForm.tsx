@@ -30,11 +30,11 @@ interface CheckoutFormProps {
 }
 
 export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): React.JSX.Element {
-  const {t} = useTranslation('checkout');
+  const {t} = useTranslation(['checkout', 'terms']);
   const isOnline = useIsOnline();
   const checkUpiApp = useUpiAppCheck();
   const store = getDisplayableData(storeQuery);
-  const {query, quote, quotedLines, totals} = useCartQuote(storeId, cart.lines, store?.offers);
+  const {query, quote, quotedLines, totals} = useCartQuote(storeId, cart, store?.offers);
   const fulfilment = useFulfilmentForm(store);
   const submission = useOrderSubmission(cart.pendingOrder, quote);
   const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>('cash');
@@ -44,7 +44,7 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
   const requestLineCount = countRequestLines(cart.lines);
   const isPending = cart.pendingOrder !== null;
   const isUnconfirmed = isPending && !submission.isSubmitting;
-  const isEstimate = !isOnline || query.error !== undefined;
+  const isEstimate = !isPending && (!isOnline || query.error !== undefined);
 
   function refreshCart(): Promise<unknown> {
     return Promise.all([storeQuery.refetch(), query.refetch()]);
@@ -59,13 +59,14 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
 
   const placeOrder = fulfilment.form.handleSubmit(async destination => {
     if (quote && (paymentMethod !== 'upi' || (await checkUpiApp()))) {
-      await submission.placeOrder({
+      const fields = {
         storeId,
         lines: cart.lines.map(getLineInput),
         ...fulfilment.buildOrderFields(destination),
         paymentMethod,
         expectedTotalMinor: quote.totalMinor,
-      });
+      };
+      await submission.placeOrder(fields, quote);
     }
   });
 
@@ -130,12 +131,20 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
             {disabledReason}
           </AppText>
         ) : (
-          <ErrorBanner error={storeQuery.error ?? query.error} onRetry={refreshCart} />
+          <>
+            <ErrorBanner error={storeQuery.error ?? query.error} onRetry={refreshCart} />
+            <AppText variant="caption" tone="muted" className="-mb-1 -mt-1.5">
+              {t('choices', {
+                fulfilment: t(`terms:fulfilments.${fulfilment.mode}`),
+                payment: t(`terms:paymentMethods.${paymentMethod}`),
+              })}
+            </AppText>
+          </>
         )}
         <TotalActionRow
           lines={cart.lines}
-          totalMinor={cart.pendingOrder?.input.expectedTotalMinor ?? totals.totalMinor}
-          isEstimate={isEstimate && !isPending}
+          totalMinor={totals.totalMinor}
+          isEstimate={isEstimate}
           action={action}
         />
       </FooterBar>

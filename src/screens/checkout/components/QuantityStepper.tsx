@@ -23,10 +23,9 @@ export function QuantityStepper({storeId, line, onEdit}: QuantityStepperProps): 
   const previousQty = getPreviousQuantity(qty, unit);
 
   return (
-    <View className="flex-row items-center rounded-control bg-primary">
+    <View className="flex-row items-center rounded-control border border-accent bg-accent/10">
       <IconButton
         icon={previousQty > 0 ? 'minus' : 'trash-can-outline'}
-        tone="on-primary"
         label={t(previousQty > 0 ? 'line.decrease' : 'line.removeNamed', {name})}
         onPress={() =>
           previousQty > 0 ? replaceLine({...line, qty: previousQty}) : removeLines([line])
@@ -37,13 +36,12 @@ export function QuantityStepper({storeId, line, onEdit}: QuantityStepperProps): 
         aria-label={t('line.editQuantity', {name, quantity})}
         onPress={onEdit}
         className="min-h-12 min-w-12 shrink items-center justify-center active:opacity-60">
-        <AppText variant="heading" tone="on-primary" className="text-center underline">
+        <AppText variant="heading" tone="accent" className="text-center underline">
           {quantity}
         </AppText>
       </Pressable>
       <IconButton
         icon="plus"
-        tone="on-primary"
         label={t('line.increase', {name})}
         onPress={() => replaceLine({...line, qty: getNextQuantity(qty, unit)})}
       />

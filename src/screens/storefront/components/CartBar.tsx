@@ -2,7 +2,6 @@ import type {Offer} from '@gallihaat/models/offer';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
 import {selectCart} from '../../../features/cartsSlice';
 import {useAppSelector} from '../../../hooks/reduxHooks';
 import {OfferHint} from '../../checkout/components/OfferHint';
@@ -17,15 +16,16 @@ interface CartBarProps {
 export function CartBar({storeId, offers}: CartBarProps): React.JSX.Element | null {
   const {t} = useTranslation(['storefront', 'checkout']);
   const navigation = useNavigation();
-  const {lines, pendingOrder} = useAppSelector(state => selectCart(state, storeId));
-  const {query, totals} = useCartQuote(storeId, lines, offers);
+  const cart = useAppSelector(state => selectCart(state, storeId));
+  const {query, totals} = useCartQuote(storeId, cart, offers);
+  const {lines, pendingOrder} = cart;
   if (lines.length === 0) {
     return null;
   }
 
   return (
     <View className="absolute inset-x-3 bottom-3 rounded-card bg-surface shadow-lg shadow-black/40">
-      <Card className="">
+      <View className="overflow-hidden rounded-card border border-accent">
         {totals.nextOffer && <OfferHint {...totals.nextOffer} />}
         <View className="py-2 pl-4 pr-2">
           <TotalActionRow
@@ -41,7 +41,7 @@ export function CartBar({storeId, offers}: CartBarProps): React.JSX.Element | nu
             }}
           />
         </View>
-      </Card>
+      </View>
     </View>
   );
 }

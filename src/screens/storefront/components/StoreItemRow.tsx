@@ -41,7 +41,7 @@ export const StoreItemRow = memo(function StoreItemCard({
       {hasCategoryTitle && <SectionTitle title={t(`terms:itemCategories.${item.category}`)} />}
       <Card className="flex-row items-center gap-3 p-3">
         <Thumbnail photoUrl={item.photoUrl} icon={ITEM_CATEGORY_ICONS[item.category]} />
-        <View className="flex-1">
+        <View className="flex-1 gap-1">
           <View className="flex-row">
             <View className="flex-1">
               <AppText variant="heading" tone={tone}>
@@ -50,7 +50,7 @@ export const StoreItemRow = memo(function StoreItemCard({
               <PersonalPriceBadge {...item} listPriceMinor={item.priceMinor} />
             </View>
             {!isReadOnly && (
-              <View className="-mr-2 -mt-3">
+              <View className="-mb-1 -mr-2 -mt-3">
                 <IconButton
                   icon="chat-question-outline"
                   tone="muted"
