@@ -41,6 +41,10 @@ export function buildItemIdentity(
   product: ProductRow,
   languages: readonly Language[],
 ): ItemIdentity {
+  if (name === product.name) {
+    const {id: globalProductId, nameHi, nameMr, searchKey, searchTerms} = product;
+    return {globalProductId, name, nameHi, nameMr, searchKey, searchTerms};
+  }
   const nameKey = buildSearchKey(name);
   const isProductName =
     product.isDefault && listNames(product).map(buildSearchKey).includes(nameKey);

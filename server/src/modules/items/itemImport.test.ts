@@ -32,3 +32,15 @@ test('reports a draft that names the item of an earlier draft', async () => {
     duplicates: [{index: 2, firstIndex: 0}],
   });
 });
+
+test('a second import of several batches creates nothing', async () => {
+  const {store} = await createTestCatalog(server);
+  const names = Array.from({length: 1001}, (_, index) => `Screw ${index}`);
+  await importNames(store, names);
+
+  expect(await importNames(store, names)).toEqual({
+    createdCount: 0,
+    updatedCount: 1001,
+    duplicates: [],
+  });
+});

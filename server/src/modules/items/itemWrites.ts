@@ -2,15 +2,12 @@ import {LANGUAGES, type Language} from '@gallihaat/models/language';
 import {MAX_STORE_ITEM_COUNT} from '@gallihaat/models/limits';
 import type {CreateItemInput, PriceUpdate} from '@gallihaat/models/storeItem';
 import {sql} from 'kysely';
-import {setImmediate} from 'node:timers/promises';
+import {mapBatches} from '../../batches';
 import type {Database, Row} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import {findOrCreateProducts, findProductsByIds} from '../products/products.service';
 import type {VisibleStore} from '../stores/storeAccess.service';
 import {buildItemIdentity, getDuplicateKey} from './itemIdentity';
-
-// Bounds the parameters of one INSERT, and the time for which an import holds the event loop.
-const BATCH_SIZE = 500;
 
 export type ItemRow = Row<'storeItems'>;
 export type NewItem = Omit<ItemRow, 'id'>;
@@ -43,13 +40,13 @@ export async function buildNewItems(
     store.ownerId,
     drafts.filter(draft => !draft.globalProductId),
   );
-  const newItems: NewItem[] = [];
-  for (const {name, globalProductId, ...draft} of drafts) {
+
+  function buildNewItem({name, globalProductId, ...draft}: ItemDraft): NewItem {
     const product = globalProductId ? productsById.get(globalProductId) : productsByName.get(name);
     if (!product) {
       throw new ApiError('NOT_FOUND', `Product ${globalProductId} does not exist`);
     }
-    newItems.push({
+    return {
       ...buildItemIdentity(name, product, globalProductId ? LANGUAGES : languages),
       storeId: store.id,
       category: draft.category ?? product.category,
@@ -58,12 +55,10 @@ export async function buildNewItems(
       photoId: draft.photoId ?? null,
       inStock: draft.inStock ?? true,
       autoAdded: false,
-    });
-    if (newItems.length % BATCH_SIZE === 0) {
-      await setImmediate();
-    }
+    };
   }
-  return newItems;
+
+  return mapBatches(drafts, batch => batch.map(buildNewItem));
 }
 
 /** The items of `storeId` that share a search key with one of `items`, by `getDuplicateKey`. */
@@ -72,12 +67,14 @@ export async function findDuplicateItems(
   storeId: string,
   items: Pick<ItemRow, 'searchKey'>[],
 ): Promise<Map<string, ItemRow>> {
-  const existingItems = await transaction
-    .selectFrom('storeItems')
-    .selectAll()
-    .where('storeId', '=', storeId)
-    .where('searchKey', '=', sql<string>`ANY (${items.map(item => item.searchKey)})`)
-    .execute();
+  const existingItems = await mapBatches(items, batch =>
+    transaction
+      .selectFrom('storeItems')
+      .selectAll()
+      .where('storeId', '=', storeId)
+      .where('searchKey', '=', sql<string>`ANY (${batch.map(item => item.searchKey)})`)
+      .execute(),
+  );
   return new Map(existingItems.map(item => [getDuplicateKey(item), item]));
 }
 
@@ -108,12 +105,7 @@ export async function insertItems(
       {values: {limit: MAX_STORE_ITEM_COUNT.toLocaleString('en-IN')}},
     );
   }
-  for (let startIndex = 0; startIndex < newItems.length; startIndex += BATCH_SIZE) {
-    await transaction
-      .insertInto('storeItems')
-      .values(newItems.slice(startIndex, startIndex + BATCH_SIZE))
-      .execute();
-  }
+  await mapBatches(newItems, batch => transaction.insertInto('storeItems').values(batch).execute());
 }
 
 /** Custom and negotiated prices are per unit, so a change of `unit` removes them. */
@@ -151,5 +143,6 @@ export async function applyPriceUpdates(
       ${updates.map(update => update.inStock ?? null)}::boolean[]
     ) AS updates (id, price_minor, in_stock)
     WHERE store_items.id = updates.id AND store_items.store_id = ${storeId}
+      AND (updates.price_minor <> store_items.price_minor OR updates.in_stock <> store_items.in_stock)
   `.execute(transaction);
 }
