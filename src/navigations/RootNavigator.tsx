@@ -10,6 +10,7 @@ import {useIsOnline} from '../context/networkStatusContext';
 import {useAppSelector} from '../hooks/reduxHooks';
 import {ProfileSetupScreen} from '../screens/account/profileSetup.screen';
 import {SignInScreen} from '../screens/auth/signIn.screen';
+import {InterruptedPaymentRedirect} from '../screens/orders/components/InterruptedPaymentRedirect';
 import {useGetCurrentUserQuery, useUpdateCurrentUserMutation} from '../services/usersApi';
 import {LedgerWriteSync} from '../sync/LedgerWriteSync';
 import {RealtimeSync} from '../sync/RealtimeSync';
@@ -54,6 +55,7 @@ function SignedInContent(): React.JSX.Element {
   return (
     <CurrentUserContext value={user}>
       <MainDrawer />
+      <InterruptedPaymentRedirect />
       <RealtimeSync />
       <LedgerWriteSync />
     </CurrentUserContext>
