@@ -32,6 +32,8 @@ export function getDeviceRecords(page: Page): Promise<DeviceRecords> {
  * network, as an installed app's do, so this also works after `context.setOffline(true)`.
  */
 export async function restartApp(page: Page): Promise<void> {
+  // Chromium does not count a fulfilled document as loopback, and would block its calls to the API.
+  await page.context().grantPermissions(['local-network-access']);
   const urlPattern = `${new URL(page.url()).origin}/**`;
   await page.route(urlPattern, async route => route.fulfill({response: await route.fetch()}));
   await page.reload();

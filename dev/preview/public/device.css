@@ -108,3 +108,8 @@ textarea:focus,
     color: #062e6f;
   }
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

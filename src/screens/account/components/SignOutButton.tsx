@@ -6,6 +6,7 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {selectUnsentMessageCount} from '../../../features/outboxSlice';
 import {signOut} from '../../../features/sessionThunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/reduxHooks';
+import {useHasPendingLedgerWrite} from '../../../hooks/useLedgerWrite';
 
 export function SignOutButton({
   variant = 'danger',
@@ -13,6 +14,7 @@ export function SignOutButton({
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const unsentMessageCount = useAppSelector(selectUnsentMessageCount);
+  const hasPendingLedgerWrite = useHasPendingLedgerWrite();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -34,6 +36,9 @@ export function SignOutButton({
               tone="warning"
               message={t('signOut.unsentMessages', {count: unsentMessageCount})}
             />
+          )}
+          {hasPendingLedgerWrite && (
+            <AlertBanner tone="warning" message={t('signOut.pendingLedgerWrite')} />
           )}
         </ConfirmSheet>
       )}
