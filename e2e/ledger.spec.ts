@@ -1,4 +1,4 @@
-import {getDeviceRecords, restartApp} from '../dev/preview/playwrightDevice';
+import {getDeviceRecords} from '../dev/preview/playwrightDevice';
 import {
   fillField,
   getSheet,
@@ -109,7 +109,7 @@ test('a ₹300 khata order and a ₹200 payment leave ₹100, and a cancelled or
   await pressButton(sellerPage, 'Back');
   await expectBalanceDue(sellerPage, t, '₹100');
 
-  await restartApp(buyerPage);
+  await buyerPage.reload();
   await openTab(buyerPage, 'Khata');
   await expect(buyerPage.getByRole('button', {name: /Test Kirana.*₹100 Due/})).toBeVisible();
 });
@@ -132,7 +132,7 @@ test('a payment whose response was lost is recorded once after a restart', async
   await expect(page.getByRole('alert').filter({hasText: /Ramesh, ₹200.*Try again/})).toBeVisible();
 
   await page.unrouteAll({behavior: 'ignoreErrors'});
-  await restartApp(page);
+  await page.reload();
 
   await expect(getVisibleText(page, 'Saved in the khata: Ramesh, ₹200')).toBeVisible();
   await openLedger(page, t, /^Ramesh/);
