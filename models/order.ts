@@ -74,6 +74,10 @@ export const orderLineSchema = z.object({
   unit: unitSchema,
   unitPriceMinor: z.int().nullable(),
   lineTotalMinor: z.int().nullable(),
+  /** The line as the buyer placed it. Null until the seller first prices the order. */
+  originalQty: z.number().nullable(),
+  originalUnit: unitSchema.nullable(),
+  originalUnitPriceMinor: z.int().nullable(),
   note: z.string(),
   /** True when the buyer asked for something that the catalog did not list. */
   isRequest: z.boolean(),

@@ -40,8 +40,12 @@ async function createOrders(createSeller, createUser) {
     pincode: '411038',
   });
   const courierUrl = `/orders/${courier.id}/transitions`;
-  await seller.post(courierUrl, {action: 'set_prices', deliveryFeeMinor: 9000});
-  await buyer.post(courierUrl, {action: 'confirm_prices', expectedTotalMinor: 43_250});
+  await seller.post(courierUrl, {
+    action: 'set_prices',
+    deliveryFeeMinor: 9000,
+    lines: [{id: courier.lines[0].id, qty: 5.1, unitPriceMinor: 7000}],
+  });
+  await buyer.post(courierUrl, {action: 'confirm_prices', expectedTotalMinor: 44_700});
   await seller.post(courierUrl, {action: 'mark_ready'});
   await seller.post(courierUrl, {
     action: 'dispatch',

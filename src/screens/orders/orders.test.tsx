@@ -257,6 +257,14 @@ test.each([
   expect(screen.getByLabelText(`${label}: ${amount}`)).toBeVisible();
 });
 
+test('a repriced line shows the price that the buyer ordered at', async () => {
+  const line = buildOrderLine({originalQty: 1, originalUnit: 'kg', originalUnitPriceMinor: 9000});
+
+  await renderOrder({state: 'priced', lines: [line]});
+
+  expect(screen.getByText('Was ₹90 / kg')).toBeVisible();
+});
+
 test('an order from a deleted store has no action', async () => {
   await renderOrder({state: 'completed', isReadOnly: true});
 

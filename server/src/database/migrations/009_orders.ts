@@ -69,6 +69,10 @@ CREATE TABLE order_lines (
   unit unit NOT NULL,
   unit_price_minor bigint CHECK (unit_price_minor > 0),
   line_total_minor bigint,
+  -- The line as the buyer placed it. Null until the seller first prices the order.
+  original_qty numeric(8, 3),
+  original_unit unit,
+  original_unit_price_minor bigint,
   note text NOT NULL DEFAULT '',
   is_unavailable boolean NOT NULL DEFAULT false,
   PRIMARY KEY (order_id, line_index)

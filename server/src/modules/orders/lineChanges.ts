@@ -31,6 +31,11 @@ function applyLineChange(line: LineRow, change: LineChange): LineRow {
   const isUnavailable = change.isUnavailable ?? (line.isUnavailable && !change.unitPriceMinor);
   return {
     ...line,
+    ...(line.originalQty === null && {
+      originalQty: line.qty,
+      originalUnit: line.unit,
+      originalUnitPriceMinor: line.unitPriceMinor,
+    }),
     ...(isRenamed && {name, nameHi: null, nameMr: null, globalProductId: null}),
     qty,
     unit,

@@ -86,6 +86,15 @@ describe('totals', () => {
   });
 });
 
+test('a line keeps its original quantity and price through every repricing', async () => {
+  const fixture = await createTestOrder(server);
+  await setPrices(fixture, [{qty: 1.2, unitPriceMinor: 11_000}]);
+
+  const {body} = await setPrices(fixture, [{qty: 1.3}]);
+
+  expect(body.lines[0]).toMatchObject({originalQty: 1, originalUnitPriceMinor: 10_000});
+});
+
 describe('refusals', () => {
   test.each([
     ['ORDER_NOT_PRICED', [], {}],

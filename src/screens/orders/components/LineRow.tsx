@@ -16,6 +16,32 @@ export function LineNote({note}: {note: string}): React.JSX.Element | null {
   ) : null;
 }
 
+/** What the buyer ordered, when the seller has changed its quantity or an existing price. */
+function OriginalTerms({line}: {line: OrderLine}): React.JSX.Element | null {
+  const {t} = useTranslation('orders');
+  const {formatQuantity, formatUnitPrice} = useFormatters();
+  const {originalQty: qty, originalUnit: unit, originalUnitPriceMinor: priceMinor} = line;
+  if (qty === null || unit === null || line.isUnavailable) {
+    return null;
+  }
+  return (
+    <View className="flex-row flex-wrap gap-1">
+      {(qty !== line.qty || unit !== line.unit) && (
+        <StatusBadge
+          tone="warning"
+          label={t('lines.originalQuantity', {quantity: formatQuantity(qty, unit)})}
+        />
+      )}
+      {priceMinor !== null && priceMinor !== line.unitPriceMinor && (
+        <StatusBadge
+          tone="warning"
+          label={t('lines.originalPrice', {price: formatUnitPrice(priceMinor, unit)})}
+        />
+      )}
+    </View>
+  );
+}
+
 /** `children` go at the end of the row. */
 export function LineRow({line, children}: PropsWithChildren<{line: OrderLine}>): React.JSX.Element {
   const {t} = useTranslation('orders');
@@ -38,6 +64,7 @@ export function LineRow({line, children}: PropsWithChildren<{line: OrderLine}>):
             !line.isUnavailable &&
             ` × ${formatUnitPrice(line.unitPriceMinor, line.unit)}`}
         </AppText>
+        <OriginalTerms line={line} />
         <LineNote note={line.note} />
       </View>
       {line.isUnavailable && <StatusBadge label={t('lines.unavailable')} tone="danger" />}

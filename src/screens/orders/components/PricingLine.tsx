@@ -74,7 +74,12 @@ function LineEditor(props: PricingLineProps): React.JSX.Element {
         <View className="flex-1">
           <AppText variant="heading">{line.name}</AppText>
           <AppText variant="secondary" tone="muted">
-            {t('pricing.requested', {quantity: formatQuantity(line.qty, line.unit)})}
+            {t('lines.originalQuantity', {
+              quantity: formatQuantity(
+                line.originalQty ?? line.qty,
+                line.originalUnit ?? line.unit,
+              ),
+            })}
           </AppText>
           <LineNote note={line.note} />
         </View>
