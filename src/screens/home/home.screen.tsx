@@ -22,6 +22,11 @@ export function HomeScreen(): React.JSX.Element {
   const [category, setCategory] = useState<StoreCategory | null>(null);
   const [query, setQuery] = useState('');
 
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    setCategory(null);
+  }
+
   return (
     <Screen
       title={locality || t('location:currentLocation')}
@@ -35,7 +40,7 @@ export function HomeScreen(): React.JSX.Element {
       ]}>
       <View className="flex-row gap-2 px-4 pb-1 pt-3">
         <View className="flex-1">
-          <SearchField label={t('search.label')} onQueryChange={setQuery} />
+          <SearchField label={t('search.label')} onQueryChange={changeQuery} />
         </View>
         <RadiusSelector />
       </View>

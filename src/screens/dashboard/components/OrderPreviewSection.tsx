@@ -1,4 +1,4 @@
-import type {Order} from '@gallihaat/models/order';
+import type {OrderSummary} from '@gallihaat/models/order';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
 import {usePageItems, type PaginatedQuery} from '../../../components/PaginatedList';
@@ -7,7 +7,7 @@ import {OrderCard} from '../../orders/components/OrderCard';
 
 interface OrderPreviewSectionProps {
   title: string;
-  query: PaginatedQuery<Order>;
+  query: PaginatedQuery<OrderSummary>;
   onViewAll: () => void;
 }
 
