@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {restartApp} from '../dev/preview/playwrightDevice';
 import {getVisibleText, openTab, pressButton, pressRow} from './support/actions';
 import {getDeliveryMarks, sendChatPhoto, sendChatText, submitProposal} from './support/chatActions';
@@ -94,4 +95,27 @@ test('offline, the catalogue is readable, ordering is disabled, and chat queues 
     {type: 'photo'},
     {body: 'Do you deliver today?'},
   ]);
+});
+
+test("a khata reminder appears in the chat in the buyer's language", async ({
+  createSeller,
+  createUser,
+  openApp,
+  t,
+}) => {
+  const [seller, buyer] = await Promise.all([createSeller(), createUser({language: 'mr'})]);
+  const thread = await buyer.post('/threads', {storeId: seller.storeId});
+  const {customerId} = await seller.get(`/threads/${thread.id}`);
+  await seller.post(`/stores/${seller.storeId}/customers/${customerId}/ledger-entries`, {
+    id: randomUUID(),
+    type: 'credit',
+    amountMinor: 30_000,
+  });
+  const page = await openApp(seller);
+
+  await openTab(page, t('tabs.Customers'));
+  await pressRow(page, buyer.name);
+  await pressButton(page, t('chat:sendReminder'));
+
+  await expect(page.getByRole('button', {name: '₹300 उधारी बाकी आहे'})).toBeVisible();
 });

@@ -43,6 +43,10 @@ test('chat screens', async ({createSeller, createUser, openApp, server, t}) => {
   await expect(getButton(page, REPLY)).toBeVisible();
   await inspectScreen(page, 'chat-thread');
 
+  await pressButton(page, REPLY);
+  await inspectScreen(page, 'chat-message-options');
+  await pressButton(getSheet(page), t('close'));
+
   await pressButton(page, t('chat:proposal.counter'));
   await inspectScreen(page, 'chat-proposal-sheet');
   await pressButton(getSheet(page), t('cancel'));

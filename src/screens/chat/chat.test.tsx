@@ -158,6 +158,19 @@ describe('reading', () => {
   });
 });
 
+test("reports the peer's message", async () => {
+  const {api, input, pressButton} = await renderThread([buildMessage(1)]);
+
+  await pressButton('Text 1');
+  await pressButton('Report or block');
+  await input.press(screen.getByRole('radio', {name: 'Spam'}));
+  await pressButton('Send report');
+
+  expect(api.getRequests('POST /reports')).toMatchObject([
+    {body: {targetType: 'message', targetId: 'message-1'}},
+  ]);
+});
+
 describe('sending', () => {
   async function sendRefusedText() {
     const app = await renderThread();

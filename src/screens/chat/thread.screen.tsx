@@ -5,14 +5,18 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import type {IconAction} from '../../components/IconButton';
 import {getDisplayableData} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
+import {Sheet} from '../../components/Sheet';
 import {messageQueued} from '../../features/outboxSlice';
 import {useAppDispatch} from '../../hooks/reduxHooks';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {isRefusal} from '../../services/requestFailure';
+import {BlockUserRow} from '../moderation/components/BlockUserRow';
 import {BlockedPeerNotice} from './components/BlockedPeerNotice';
 import {MessageComposer} from './components/MessageComposer';
 import {MessageList} from './components/MessageList';
+import {MessageOptionsSheet} from './components/MessageOptionsSheet';
 import {ProposalSheet} from './components/ProposalSheet';
+import type {DisplayedMessage} from './deliveryStatus';
 import {ThreadContext, type ProposalSubject, type ThreadContextValue} from './threadContext';
 import {useThread} from './useThread';
 
@@ -24,6 +28,9 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
   const thread = getDisplayableData(threadQuery);
   const listRef = useRef<FlatList>(null);
   const [proposalSubject, setProposalSubject] = useState<ProposalSubject | null>(null);
+  const [selectedMessage, setSelectedMessage] = useState<DisplayedMessage | null>(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = (): void => setIsMenuOpen(false);
 
   const contextValue = useMemo((): ThreadContextValue => {
     const threadKey = {storeId, buyerId};
@@ -35,6 +42,7 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
         listRef.current?.scrollToOffset({offset: 0, animated: false});
       },
       startProposal: setProposalSubject,
+      selectMessage: setSelectedMessage,
     };
   }, [buyerId, dispatch, role, storeId]);
 
@@ -53,6 +61,9 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
       onPress: () => navigation.navigate('CustomerLedger', {customerId}, {pop: true}),
     });
   }
+  if (thread && !thread.hasBlockedPeer) {
+    actions.push({icon: 'dots-vertical', label: t('menu'), onPress: () => setIsMenuOpen(true)});
+  }
 
   return (
     <Screen title={peerName} actions={actions}>
@@ -69,6 +80,18 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
           <ProposalSheet subject={proposalSubject} onClose={() => setProposalSubject(null)} />
         )}
       </ThreadContext>
+      {selectedMessage && (
+        <MessageOptionsSheet
+          message={selectedMessage}
+          thread={thread}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+      {isMenuOpen && thread && (
+        <Sheet title={t('menu')} onClose={closeMenu}>
+          <BlockUserRow user={{id: thread.peerId, name: peerName}} onBlocked={closeMenu} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

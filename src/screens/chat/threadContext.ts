@@ -3,6 +3,7 @@ import type {Role} from '@gallihaat/models/primitives';
 import {createContext} from 'react';
 import {useRequiredContext} from '../../context/useRequiredContext';
 import type {OutgoingContent} from '../../features/outboxSlice';
+import type {DisplayedMessage} from './deliveryStatus';
 
 export interface ItemReference {
   storeItemId: string;
@@ -22,6 +23,8 @@ export interface ThreadContextValue {
   queueMessage: (content: OutgoingContent) => void;
   /** Opens the sheet that takes the price. */
   startProposal: (subject: ProposalSubject) => void;
+  /** Opens the sheet that copies or reports the message. */
+  selectMessage: (message: DisplayedMessage) => void;
 }
 
 export const ThreadContext = createContext<ThreadContextValue | null>(null);

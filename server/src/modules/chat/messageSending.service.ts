@@ -33,7 +33,7 @@ async function captureItemSnapshot(
     .forKeyShare()
     .executeTakeFirst();
   if (!item) {
-    throw new ApiError('NOT_FOUND', `Store ${storeId} has no item ${itemId}`);
+    throw new ApiError('MESSAGE_ITEM_NOT_FOUND', `Store ${storeId} has no item ${itemId}`);
   }
   return {
     names: {en: item.name, hi: getLocalizedName(item, 'hi'), mr: getLocalizedName(item, 'mr')},

@@ -170,7 +170,7 @@ describe('a product card', () => {
 
     const {error} = await buyer.send({type: 'product', storeItemId: otherItem.id});
 
-    expect(error.code).toBe('NOT_FOUND');
+    expect(error.code).toBe('MESSAGE_ITEM_NOT_FOUND');
   });
 });
 

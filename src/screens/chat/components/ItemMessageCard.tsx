@@ -49,7 +49,7 @@ export function ItemMessageCard({message, item, isOwn}: ItemMessageCardProps): R
           expiresAt={isOutboxEntry(message) ? null : message.expiresAt}
         />
       )}
-      {storeItemId !== null && (
+      {storeItemId !== null && !isOutboxEntry(message) && (
         <>
           {status === 'pending' && !isOwn && (
             <ProposalAnswerButtons

@@ -1,11 +1,10 @@
-import {useState} from 'react';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {getMessageTime, type DeliveryStatus, type DisplayedMessage} from '../deliveryStatus';
+import {useThreadContext} from '../threadContext';
 import {DeliveryMark} from './DeliveryMark';
 import {ItemMessageCard} from './ItemMessageCard';
-import {MessageOptionsSheet} from './MessageOptionsSheet';
 import {MessagePhoto} from './MessagePhoto';
 
 const OWN_BUBBLE_CLASS = 'self-end rounded-br border-primary bg-primary';
@@ -19,10 +18,10 @@ export interface MessageBubbleProps {
 
 export function MessageBubble({message, status}: MessageBubbleProps): React.JSX.Element {
   const {formatDate} = useFormatters();
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const {selectMessage} = useThreadContext();
   const isOwn = status !== null;
   const isPhoto = message.type === 'photo';
-  const openOptions = (): void => setAreOptionsOpen(true);
+  const openOptions = (): void => selectMessage(message);
 
   return (
     <View
@@ -47,13 +46,6 @@ export function MessageBubble({message, status}: MessageBubbleProps): React.JSX.
           {status && <DeliveryMark status={status} tone="on-primary" />}
         </View>
       </View>
-      {areOptionsOpen && (
-        <MessageOptionsSheet
-          message={message}
-          isOwn={isOwn}
-          onClose={() => setAreOptionsOpen(false)}
-        />
-      )}
     </View>
   );
 }
