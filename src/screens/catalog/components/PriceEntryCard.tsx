@@ -11,9 +11,12 @@ import type {PriceEntry} from '../usePriceEntries';
 
 const CURRENCY_SIGN = '₹';
 
-// At the default text size. Both grow with the text, which wraps the controls under the name.
+// At the default text size. All grow with the text, which wraps the controls under the name.
 const INPUT_WIDTH = 92;
+const WIDE_INPUT_WIDTH = 120;
 const MIN_NAME_WIDTH = 100;
+
+const INPUT_CHARACTER_COUNT = 6;
 
 export interface PriceEntryProps<Entry extends PriceEntry> {
   isValidated: boolean;
@@ -33,7 +36,7 @@ interface PriceEntryCardProps<Entry extends PriceEntry>
 /** A row with a price input. `children` go under the name. */
 export function PriceEntryCard<Entry extends PriceEntry>({
   entry,
-  placeholder,
+  placeholder = '',
   trailing,
   isValidated,
   isSaving,
@@ -47,6 +50,7 @@ export function PriceEntryCard<Entry extends PriceEntry>({
   const issue = isValidated
     ? optionalAmountFieldSchema.safeParse(entry.priceText).error?.issues[0]
     : undefined;
+  const isLongPrice = (entry.priceText || placeholder).length > INPUT_CHARACTER_COUNT;
   const borderClass = isFocused || entry.priceText ? 'border-accent' : 'border-muted';
 
   return (
@@ -58,10 +62,10 @@ export function PriceEntryCard<Entry extends PriceEntry>({
           </AppText>
           {children}
         </View>
-        <View className="flex-row items-center gap-2">
+        <View className="max-w-full flex-row items-center gap-2">
           <View
-            className={`min-h-12 flex-row items-center gap-1 rounded-control border px-2 ${issue ? 'border-danger' : borderClass} ${entry.priceText ? 'bg-accent/10' : 'bg-surface'}`}
-            style={{width: INPUT_WIDTH * fontScale}}>
+            className={`min-h-12 shrink flex-row items-center gap-1 rounded-control border px-2 ${issue ? 'border-danger' : borderClass} ${entry.priceText ? 'bg-accent/10' : 'bg-surface'}`}
+            style={{width: (isLongPrice ? WIDE_INPUT_WIDTH : INPUT_WIDTH) * fontScale}}>
             <AppText variant="strong">{CURRENCY_SIGN}</AppText>
             <AppTextInput
               ref={input => focusOrder.registerInput(entry.id, input)}
