@@ -2,6 +2,14 @@ import {z} from 'zod';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
+const fingerprintListSchema = z
+  .string()
+  .transform(text => text.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
+  .refine(
+    fingerprints => fingerprints.every(value => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(value)),
+    'must be comma-separated SHA-256 fingerprints, each 32 colon-separated bytes',
+  );
+
 const appSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
@@ -16,6 +24,13 @@ const appSettingsSchema = z.object({
   SMS_ORDER_ALERT_TEMPLATE: z.string().includes('{orderNumber}').optional(),
   SMS_DAILY_LIMIT: positiveIntegerSchema.default(10_000),
   SUPPORT_EMAIL: z.email(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 upper-case letters or digits')
+    .optional(),
+  PLAY_STORE_URL: z.url({protocol: /^https$/}).optional(),
+  APP_STORE_URL: z.url({protocol: /^https$/}).optional(),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
