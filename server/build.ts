@@ -11,7 +11,11 @@ const externalPackages = Object.keys(packageJson.dependencies).filter(
 
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
 await build({
-  entryPoints: ['src/main.ts', 'src/commands/*.command.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/commands/*.command.ts',
+    'src/modules/priceLists/sheetReader.process.js',
+  ],
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

@@ -1,0 +1,76 @@
+import {rankHeader, type ColumnRole} from './headers';
+import {parsePriceCell} from './priceCell';
+import {HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow} from './sheetReader';
+
+const SAMPLE_ROW_COUNT = 100;
+
+export interface DetectedTable {
+  /** Empty when the sheet has no recognizable header row. */
+  headers: string[];
+  dataRows: SheetRow[];
+  /** The indexes of the best columns for each role. More than one is a tie. */
+  candidates: Record<ColumnRole, number[]>;
+}
+
+function isPrice(cell: string): boolean {
+  return 'priceMinor' in parsePriceCell(cell);
+}
+
+const VALUE_TESTS: Record<ColumnRole, (cell: string) => boolean> = {
+  name: cell => cell !== '',
+  price: isPrice,
+  unit: cell => cell !== '',
+};
+
+function hasHeader({cells}: SheetRow, role: ColumnRole): boolean {
+  return cells.some(cell => rankHeader(cell, role) >= 0);
+}
+
+/** The first row with both a name and a price header, or else with one of them. -1 if none. */
+function findHeaderIndex(rows: SheetRow[]): number {
+  const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const index = leadingRows.findIndex(row => hasHeader(row, 'name') && hasHeader(row, 'price'));
+  if (index >= 0) {
+    return index;
+  }
+  return leadingRows.findIndex(
+    row =>
+      row.cells.filter(Boolean).length > 1 &&
+      !row.cells.some(isPrice) &&
+      (hasHeader(row, 'name') || hasHeader(row, 'price')),
+  );
+}
+
+function findCandidates(role: ColumnRole, headers: string[], sampleRows: SheetRow[]): number[] {
+  const columns = headers
+    .map((header, index) => ({index, rank: rankHeader(header, role)}))
+    .filter(({rank}) => rank >= 0)
+    .map(column => ({
+      ...column,
+      valueCount: sampleRows.filter(row => VALUE_TESTS[role](row.cells[column.index] ?? '')).length,
+    }));
+  // A mostly empty column, such as the optional sale_price of a Meta catalog, loses to a full one.
+  const maxValueCount = Math.max(...columns.map(column => column.valueCount));
+  const filledColumns = columns.filter(column => column.valueCount >= maxValueCount / 2);
+  const bestRank = Math.min(...filledColumns.map(column => column.rank));
+  return columns
+    .filter(column => column.rank === bestRank && (column.valueCount > 0 || maxValueCount === 0))
+    .map(column => column.index);
+}
+
+export function detectTable({rows}: Sheet): DetectedTable {
+  const headerIndex = findHeaderIndex(rows);
+  const headers = rows[headerIndex]?.cells ?? [];
+  const dataRows = rows.slice(headerIndex + 1);
+  const sampleInterval = Math.ceil(dataRows.length / SAMPLE_ROW_COUNT);
+  const sampleRows = dataRows.filter((_, index) => index % sampleInterval === 0);
+  return {
+    headers,
+    dataRows,
+    candidates: {
+      name: findCandidates('name', headers, sampleRows),
+      price: findCandidates('price', headers, sampleRows),
+      unit: findCandidates('unit', headers, sampleRows),
+    },
+  };
+}
