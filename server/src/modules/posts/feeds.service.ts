@@ -1,6 +1,7 @@
 import type {Page, PageQuery} from '@gallihaat/models/pagination';
 import type {Post} from '@gallihaat/models/post';
 import type {ServiceContext} from '../../context';
+import type {Database} from '../../database/database';
 import {buildPage} from '../../http/pagination';
 import {decodeSequenceCursor, getSequenceKey} from '../../http/sequenceCursor';
 import {hasBlockedUser} from '../blocks/blocks.service';
@@ -10,19 +11,30 @@ import {mapPost, requireReadablePost, selectPostRecords} from './postRecords';
 
 type FeedFilter = {groupId: string} | {groupId: null; storeId: string};
 
+/** Newest first, with the extra row that `buildPage` needs. */
+export function selectFeedPage(
+  database: Database,
+  viewerId: string,
+  feedFilter: FeedFilter,
+  {cursor, limit}: PageQuery,
+): ReturnType<typeof selectPostRecords> {
+  return selectPostRecords(database, viewerId)
+    .where(builder => builder.and(feedFilter))
+    .where('sequenceNumber', '<', decodeSequenceCursor(cursor) ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit + 1);
+}
+
 async function listFeedPosts(
   context: ServiceContext,
   viewerId: string,
   feedFilter: FeedFilter,
-  {cursor, limit}: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<Post>> {
-  const records = await selectPostRecords(context.database, viewerId)
-    .where(builder => builder.and(feedFilter))
-    .where('sequenceNumber', '<', decodeSequenceCursor(cursor) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(records, limit, getSequenceKey, record => mapPost(context, record, viewerId));
+  const records = await selectFeedPage(context.database, viewerId, feedFilter, pageQuery).execute();
+  return buildPage(records, pageQuery.limit, getSequenceKey, record =>
+    mapPost(context, record, viewerId),
+  );
 }
 
 export async function listStorePosts(
