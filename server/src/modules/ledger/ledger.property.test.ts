@@ -27,7 +27,7 @@ function pickElement(elements, randomIndex) {
 
 // A command is `{name, sendRequest, applyToModel}`. A builder returns none if it lacks a subject.
 
-function buildOrderCommand({buyer, item}, {randomIndex}) {
+function buildOrderCommand({buyer, item}, {randomIndex, amountMinor: repricedMinor}) {
   const paymentMethod = pickElement(['khata', 'khata', 'cash'], randomIndex);
   const input = {
     id: randomUUID(),
@@ -41,11 +41,11 @@ function buildOrderCommand({buyer, item}, {randomIndex}) {
     name: 'place',
     sendRequest: () => buyer.post('/orders', input),
     applyToModel: model =>
-      model.placeOrder({id: input.id, paymentMethod, amountMinor: ITEM_PRICE_MINOR}),
+      model.placeOrder({id: input.id, paymentMethod, amountMinor: ITEM_PRICE_MINOR, repricedMinor}),
   };
 }
 
-async function buildActionCommand({buyer, seller, model: {orders}}, {randomIndex, amountMinor}) {
+async function buildActionCommand({buyer, seller, model: {orders}}, {randomIndex}) {
   const order = Object.values(orders).find(({state, paymentMethod}) =>
     state === 'completed' ? paymentMethod === 'cash' : state in ACTIONS_BY_STATE,
   );
@@ -64,7 +64,8 @@ async function buildActionCommand({buyer, seller, model: {orders}}, {randomIndex
   const input = {action};
   if (action === 'set_prices') {
     const [line] = (await seller.get(`/orders/${order.id}`)).body.lines;
-    input.lines = [{id: line.id, unitPriceMinor: amountMinor}];
+    // One price for each order: statuses and balance cannot tell which of two prices came last.
+    input.lines = [{id: line.id, unitPriceMinor: order.repricedMinor}];
   } else if (action === 'confirm_prices') {
     input.expectedTotalMinor = order.amountMinor;
   }

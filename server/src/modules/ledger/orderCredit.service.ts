@@ -113,15 +113,18 @@ export async function reverseOrderCredit(
   order: OrderReference,
   createdAt: Timestamp,
 ): Promise<void> {
-  const entries = await transaction
+  const orderEntries = transaction
     .selectFrom('ledgerEntries')
     .selectAll()
-    .where('orderId', '=', order.id)
-    .execute();
-  const credit = entries.find(entry => entry.type === 'credit');
-  const isReversed = entries.some(entry => entry.source === 'reversal');
-  if (credit && !isReversed) {
-    const customer = await lockOrderCustomer(transaction, order);
+    .where('orderId', '=', order.id);
+  const credit = await orderEntries.where('type', '=', 'credit').executeTakeFirst();
+  if (!credit) {
+    return;
+  }
+  // The seller's own reversal holds only the customer lock, so it is looked up under that lock.
+  const customer = await lockOrderCustomer(transaction, order);
+  const reversal = await orderEntries.where('source', '=', 'reversal').executeTakeFirst();
+  if (!reversal) {
     await appendLedgerEntry(transaction, customer, buildReversal(credit, createdAt));
   }
 }

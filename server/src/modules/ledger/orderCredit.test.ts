@@ -1,8 +1,11 @@
+import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
 import {buildOrderInput} from '../../../test/checkoutFixtures';
 import {createTestLedger} from '../../../test/ledgerFixtures';
 import {createTestItem} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
+import {lockCustomer} from './customerAccess.service';
+import {appendLedgerEntry, buildReversal} from './entryWriter.service';
 import {recordOrderCredit} from './orderCredit.service';
 
 const server = setUpTestServer();
@@ -30,6 +33,13 @@ async function createAcceptedOrder() {
   const order = (await fixture.placeKhataOrder(3)).body;
   await fixture.transitionOrder(order, 'accept');
   return {...fixture, order};
+}
+
+async function countBlockedConnections() {
+  const {rows} = await sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+  `.execute(server.database);
+  return rows.length;
 }
 
 test.each([
@@ -102,6 +112,22 @@ describe("an accepted order's credit", () => {
     const response = await transitionOrder(order, 'cancel');
 
     expect(response.body.state).toBe('cancelled');
+    expect((await ledger.getCustomer()).balanceMinor).toBe(0);
+  });
+
+  test('is not reversed again by a cancellation that waited for a concurrent reversal', async () => {
+    const {ledger, order, transitionOrder} = await createAcceptedOrder();
+    const [credit] = await ledger.listEntries();
+    let cancellation;
+
+    await server.database.transaction().execute(async transaction => {
+      const customer = await lockCustomer(transaction, credit);
+      cancellation = transitionOrder(order, 'cancel');
+      await expect.poll(countBlockedConnections, {timeout: 10_000}).toBe(1);
+      await appendLedgerEntry(transaction, customer, buildReversal(credit, TEST_START_TIME));
+    });
+
+    expect((await cancellation).body.state).toBe('cancelled');
     expect((await ledger.getCustomer()).balanceMinor).toBe(0);
   });
 
