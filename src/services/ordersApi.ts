@@ -1,4 +1,4 @@
-import type {Order, OrderDetail, OrderFilter} from '@gallihaat/models/order';
+import type {OrderDetail, OrderFilter, OrderSummary} from '@gallihaat/models/order';
 import type {PaymentInput, TransitionInput} from '@gallihaat/models/orderRequests';
 import {ORDER_TRANSITIONS} from '@gallihaat/models/orderTransitions';
 import type {Page} from '@gallihaat/models/pagination';
@@ -9,11 +9,11 @@ export type OrderActionInput = TransitionInput | PaymentInput;
 
 export const ordersApi = api.injectEndpoints({
   endpoints: build => ({
-    listOrders: build.infiniteQuery<Page<Order>, OrderFilter & {limit?: number}, Cursor>({
+    listOrders: build.infiniteQuery<Page<OrderSummary>, OrderFilter & {limit?: number}, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({queryArg, pageParam}) => ({
         url: '/orders',
-        params: {...queryArg, state: queryArg.state?.join(','), cursor: pageParam},
+        params: {...queryArg, state: queryArg.state?.join(','), view: 'summary', cursor: pageParam},
       }),
       providesTags: ['Order'],
     }),

@@ -56,14 +56,16 @@ export function LineRow({line, children}: PropsWithChildren<{line: OrderLine}>):
           className={line.isUnavailable ? 'line-through' : ''}>
           {line.name}
         </AppText>
-        <AppText variant="secondary" tone="muted">
+        <View className="flex-row flex-wrap items-center gap-x-1">
           <AppText variant="heading" tone={line.isUnavailable ? 'muted' : 'accent'}>
             {formatQuantity(line.qty, line.unit)}
           </AppText>
-          {line.unitPriceMinor !== null &&
-            !line.isUnavailable &&
-            ` × ${formatUnitPrice(line.unitPriceMinor, line.unit)}`}
-        </AppText>
+          {line.unitPriceMinor !== null && !line.isUnavailable && (
+            <AppText
+              variant="secondary"
+              tone="muted">{`× ${formatUnitPrice(line.unitPriceMinor, line.unit)}`}</AppText>
+          )}
+        </View>
         <OriginalTerms line={line} />
         <LineNote note={line.note} />
       </View>
