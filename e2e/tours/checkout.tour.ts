@@ -1,3 +1,5 @@
+import {addDays} from 'date-fns/addDays';
+import {randomUUID} from 'node:crypto';
 import {
   fillField,
   getButton,
@@ -55,6 +57,17 @@ const test = base.extend({
     const [customer] = (await seller.get(`${storePath}/customers`)).items;
     await seller.put(`${storePath}/customers/${customer.id}/prices/${items.dal.id}`, {
       priceMinor: 13_200,
+    });
+    await seller.post('/posts', {
+      id: randomUUID(),
+      storeId: seller.storeId,
+      text: 'महिन्याच्या किराण्यावर खास सूट',
+      offer: {
+        kind: 'percent',
+        value: 10,
+        minOrderMinor: 75_000,
+        expiresAt: addDays(Date.now(), 7).toISOString(),
+      },
     });
     const updateItem = (item, fields) => seller.patch(`${storePath}/items/${item.id}`, fields);
     await provide({seller, buyer, items, order, updateItem});

@@ -180,7 +180,9 @@ describe('after a request without a response', () => {
     await pressButton('Back');
     await pressButton('Add Bread');
 
-    expect(screen.getByText('First open the cart and check your last order.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('You can change this cart once its order has been checked.'),
+    ).toBeOnTheScreen();
   });
 
   test('an hour later, an order that never arrived is not sent again', async () => {

@@ -12,6 +12,8 @@ import {useCurrentUser} from '../../context/currentUserContext';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {isRefusal} from '../../services/requestFailure';
 import {useGetStoreQuery} from '../../services/storesApi';
+import {ReportSheet} from '../moderation/components/ReportSheet';
+import {StoreFeedPreview} from '../posts/components/StoreFeedPreview';
 import {CartBar} from './components/CartBar';
 import {CategoryFilter} from './components/CategoryFilter';
 import {RequestItemSheet} from './components/RequestItemSheet';
@@ -23,13 +25,14 @@ export function StorefrontScreen({
   route,
 }: StackScreenProps<'Storefront'>): React.JSX.Element {
   const {storeId} = route.params;
-  const {t} = useTranslation('storefront');
+  const {t} = useTranslation(['storefront', 'moderation']);
   const user = useCurrentUser();
   const storeQuery = useGetStoreQuery(storeId);
   const [query, setQuery] = useState(route.params.query ?? '');
   const [category, setCategory] = useState<ItemCategory | null>(null);
   /** The initial text of the request sheet, which is closed while this is undefined. */
   const [requestText, setRequestText] = useState(route.params.requestText);
+  const [isReporting, setIsReporting] = useState(false);
   const store = storeQuery.currentData;
   const isOwner = user.storeId === storeId;
 
@@ -50,6 +53,11 @@ export function StorefrontScreen({
     icon: 'share-variant-outline',
     label: t('share'),
     onPress: () => navigation.navigate('ShareCatalog', {storeId}),
+  };
+  const reportAction: IconAction = {
+    icon: 'flag-outline',
+    label: t('moderation:report.titles.store'),
+    onPress: () => setIsReporting(true),
   };
 
   // No part waits for the store, so that every request of the page starts at once.
@@ -75,6 +83,7 @@ export function StorefrontScreen({
           />
         </View>
       )}
+      <StoreFeedPreview storeId={storeId} />
       <CategoryFilter storeId={storeId} value={category} onChange={setCategory} />
     </View>
   );
@@ -82,7 +91,7 @@ export function StorefrontScreen({
   return (
     <Screen
       title={store?.name ?? t('title')}
-      actions={isOwner ? [shareAction] : [chatAction, shareAction]}>
+      actions={isOwner ? [shareAction] : [chatAction, shareAction, reportAction]}>
       <View className="border-b border-border bg-surface px-4 py-2">
         <SearchField
           label={t('search')}
@@ -103,6 +112,14 @@ export function StorefrontScreen({
           storeCategory={store?.category}
           initialText={requestText}
           onClose={() => setRequestText(undefined)}
+        />
+      )}
+      {isReporting && store && (
+        <ReportSheet
+          targetType="store"
+          targetId={storeId}
+          author={{id: store.ownerId, name: store.name}}
+          onClose={() => setIsReporting(false)}
         />
       )}
     </Screen>

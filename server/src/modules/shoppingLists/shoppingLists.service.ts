@@ -1,12 +1,17 @@
+import type {Language} from '@gallihaat/models/language';
 import {MAX_ITEM_NAME_LENGTH, MAX_ORDER_LINE_COUNT} from '@gallihaat/models/limits';
 import type {ListEntry} from '@gallihaat/models/shoppingList/entryParser';
 import {parseShoppingList} from '@gallihaat/models/shoppingList/listParser';
 import type {EntryMatch, ShoppingListMatches} from '@gallihaat/models/shoppingList/matches';
-import {getRequestQuantity} from '@gallihaat/models/shoppingList/quantityConversion';
+import {
+  convertEntryQuantity,
+  getRequestQuantity,
+} from '@gallihaat/models/shoppingList/quantityConversion';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
+import {getLocalizedName} from '../../locales/localizedName';
 import {buildTextRank} from '../../search/textMatch';
 import {buildItemResponse, loadPricedItems, type PricedItem} from '../items/itemPrices.service';
 import {buildItemTextFilter} from '../items/itemTextFilter';
@@ -71,16 +76,25 @@ function getItemNote(entry: ListEntry, selection: ItemSelection): string {
   return entry.note || splitRemark(entry.productName).remark || unmatchedSize;
 }
 
-function buildRequestMatch(entry: ListEntry, product: ProductRow | undefined): EntryMatch {
+function buildRequestMatch(
+  entry: ListEntry,
+  product: ProductRow | undefined,
+  language: Language,
+): EntryMatch {
   const {text, name, note} = entry;
-  // A pack size or a remark exists only in the written name, so such a line stays free text.
+  const quantity = getRequestQuantity(entry, product);
+  // The product's name would lose a pack size or a remark, and "methi 100 g" is not a bunch of leaves.
   const isPlainName = name === splitRemark(entry.productName).baseName;
+  const isProduct =
+    product &&
+    isPlainName &&
+    convertEntryQuantity(entry, {...product, unit: product.defaultUnit}) !== null;
   return {
     text,
     item: null,
-    globalProductId: product && isPlainName ? product.id : null,
-    name,
-    ...getRequestQuantity(entry, product),
+    globalProductId: isProduct ? product.id : null,
+    name: isProduct ? getLocalizedName(product, language) : name,
+    ...quantity,
     note,
     isOutOfStock: false,
   };
@@ -110,7 +124,10 @@ export async function matchShoppingList(
     const items = [baseName, product?.name ?? baseName].flatMap(name => candidates.get(name) ?? []);
     const selection = selectItem(entry, product, [...new Set(items)]);
     if (!selection?.item.inStock) {
-      return {...buildRequestMatch(entry, product), isOutOfStock: selection !== undefined};
+      return {
+        ...buildRequestMatch(entry, product, caller.language),
+        isOutOfStock: selection !== undefined,
+      };
     }
     const item = buildItemResponse(context.settings, selection.item, caller.language);
     return {

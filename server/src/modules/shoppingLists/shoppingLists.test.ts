@@ -90,6 +90,10 @@ test('a request line names the default product that it means', async () => {
   expect((await matchEntry('batata 1 kg')).globalProductId).toBe(product.id);
 });
 
+test("a request line stays as written when its unit does not fit the product's", async () => {
+  expect(await matchEntry('methi 100 g')).toMatchObject({globalProductId: null, name: 'methi'});
+});
+
 test('an out-of-stock item becomes a request line that says so', async () => {
   expect(await matchEntry('sugar 1 kg')).toMatchObject({item: null, isOutOfStock: true});
 });

@@ -1,8 +1,10 @@
 import type {PaymentMethod} from '@gallihaat/models/order';
 import {getLineKey} from '@gallihaat/models/quote';
 import type {Store} from '@gallihaat/models/store';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FooterBar} from '../../../components/FooterBar';
@@ -31,6 +33,7 @@ interface CheckoutFormProps {
 
 export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): React.JSX.Element {
   const {t} = useTranslation(['checkout', 'terms']);
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const checkUpiApp = useUpiAppCheck();
   const store = getDisplayableData(storeQuery);
@@ -113,6 +116,13 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
           isEstimate={isEstimate}
           requestLineCount={requestLineCount}
         />
+        {store && isUnconfirmed && (
+          <AppButton
+            variant="secondary"
+            label={t('pending.viewOrders')}
+            onPress={() => navigation.navigate('StoreOrders', {storeId, storeName: store.name})}
+          />
+        )}
         {store && !isUnconfirmed && (
           <>
             <FulfilmentSection store={store} fulfilment={fulfilment} />

@@ -8,11 +8,17 @@ import {FooterBar} from '../../../components/FooterBar';
 import {QueryView} from '../../../components/QueryView';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {SectionTitle} from '../../../components/SectionTitle';
-import {buildRequestLine, getLineInput, type CartLine} from '../../../features/cartLines';
+import {
+  buildRequestLine,
+  countRequestLines,
+  getLineInput,
+  type CartLine,
+} from '../../../features/cartLines';
 import {useGetReorderQuoteQuery} from '../../../services/checkoutApi';
 import {getCurrentLine, matchQuoteLines, type QuotedLine} from '../quotedLines';
 import {useCartEditor} from '../useCartEditor';
 import {LineSummary} from './LineSummary';
+import {QuoteTotalsCard} from './QuoteTotalsCard';
 import {TotalActionRow} from './TotalActionRow';
 
 function convertToCartLine(line: OrderLine): CartLine {
@@ -79,17 +85,25 @@ export function ReorderReview({order, onAdded}: ReorderReviewProps): React.JSX.E
     const unavailableLines = quotedLines.filter(({quoteLine}) => quoteLine?.isUnavailable);
     const availableLines = quotedLines.filter(({quoteLine}) => !quoteLine?.isUnavailable);
     const cartLines = availableLines.map(getCurrentLine);
+    const isEstimate = quoteQuery.error !== undefined;
     return (
       <>
         <ScrollContent onRefresh={quoteQuery.refetch}>
           <ReorderSection title={t('reorder.unavailable')} quotedLines={unavailableLines} />
           <ReorderSection title={t('reorder.available')} quotedLines={availableLines} />
+          {cartLines.length > 0 && (
+            <QuoteTotalsCard
+              totals={quote}
+              isEstimate={isEstimate}
+              requestLineCount={countRequestLines(cartLines)}
+            />
+          )}
         </ScrollContent>
         <FooterBar>
           <TotalActionRow
             lines={cartLines}
             totalMinor={quote.totalMinor}
-            isEstimate={quoteQuery.error !== undefined}
+            isEstimate={isEstimate}
             action={{
               label: t('addLines', {lineCount: cartLines.length}),
               isDisabled: cartLines.length === 0,

@@ -75,7 +75,11 @@ export function StoreCover({storeQuery}: {storeQuery: QueryResult<Store>}): Reac
             label={t(isDeliveryAvailable ? 'cover.delivers' : 'cover.pickupOnly')}
           />
           {store.shipsByCourier && (
-            <StatusBadge tone="accent" icon="truck-outline" label={t('cover.courier')} />
+            <StatusBadge
+              tone="accent"
+              icon="truck-outline"
+              label={t('terms:fulfilments.courier')}
+            />
           )}
           {store.offers.map(offer => (
             <StatusBadge key={offer.id} tone="success" icon="sale" label={formatOffer(offer)} />
