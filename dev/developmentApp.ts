@@ -11,7 +11,7 @@ const DISPLAYED_CODE_COUNT = 3;
 export async function buildDevelopmentApp(
   dependencies: AppDependencies & {mailer: FakeMailer},
 ): ReturnType<typeof buildApp> {
-  const {app, context} = await buildApp(dependencies, async httpApp => {
+  const {app, context, socketServer} = await buildApp(dependencies, async httpApp => {
     await httpApp.register(cors, {
       origin: LOOPBACK_ORIGIN,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -27,5 +27,5 @@ export async function buildDevelopmentApp(
       .reverse()
       .map(({phone, code}) => ({phone, code})),
   }));
-  return {app, context};
+  return {app, context, socketServer};
 }

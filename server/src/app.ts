@@ -13,11 +13,11 @@ import type {HttpApp} from './http/httpApp';
 import {negotiateLanguage} from './http/language';
 import {registerOpenApi} from './http/openApi';
 import {createRateLimiters} from './http/rateLimits';
-import {registerRequestHooks} from './http/requestHooks';
+import {registerRequestHooks, REQUEST_ID_HEADER} from './http/requestHooks';
 import {createAccessTokenCodec} from './modules/auth/accessToken';
 import {createEventPublisher} from './realtime/eventPublisher';
 import {registerSocketAuthentication} from './realtime/socketAuthentication';
-import {createSocketServer} from './realtime/socketServer';
+import {createSocketServer, type SocketServer} from './realtime/socketServer';
 import {registerRoutes} from './routes';
 import type {Settings} from './settings';
 
@@ -35,7 +35,7 @@ function createHttpApp(settings: Settings): HttpApp {
     frameworkErrors: (error, request, reply: FastifyReply) => {
       const language = negotiateLanguage(request.headers['accept-language']);
       const {statusCode, body} = reportError(error, language, request.log);
-      reply.code(statusCode).send(body);
+      reply.code(statusCode).header(REQUEST_ID_HEADER, request.id).send(body);
     },
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -58,7 +58,7 @@ function createHttpApp(settings: Settings): HttpApp {
 export async function buildApp(
   dependencies: AppDependencies,
   registerPlugins?: (app: HttpApp) => Promise<void>,
-): Promise<{app: HttpApp; context: ServiceContext}> {
+): Promise<{app: HttpApp; context: ServiceContext; socketServer: SocketServer}> {
   const {settings, database, clock} = dependencies;
   const app = createHttpApp(settings);
   const socketServer = createSocketServer(app, settings.DATABASE_URL);
@@ -78,5 +78,5 @@ export async function buildApp(
   await registerOpenApi(app);
   registerSocketAuthentication(socketServer, context);
   registerRoutes(app, socketServer, context);
-  return {app, context};
+  return {app, context, socketServer};
 }

@@ -18,7 +18,11 @@ TYPE_PARSERS.setTypeParser(pg.types.builtins.NUMERIC, Number);
 TYPE_PARSERS.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
 TYPE_PARSERS.setTypeParser(pg.types.builtins.DATE, text => text);
 
-export function createPool(databaseUrl: string, maxConnectionCount: number): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxConnectionCount: number,
+  config: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnectionCount,
@@ -26,6 +30,7 @@ export function createPool(databaseUrl: string, maxConnectionCount: number): pg.
     types: TYPE_PARSERS,
     // Index probes on large tables get high cost estimates, and compiling takes longer than running.
     options: '-c jit=off',
+    ...config,
   });
   // A lost connection rejects its query and also emits "error", which is fatal without a listener.
   pool.on('error', () => {});
@@ -33,11 +38,16 @@ export function createPool(databaseUrl: string, maxConnectionCount: number): pg.
   return pool;
 }
 
-export function createDatabase(databaseUrl: string, maxConnectionCount: number): Database {
+export function createDatabaseFromPool(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool: createPool(databaseUrl, maxConnectionCount)}),
+    dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin()],
   });
+}
+
+/** Without statement timeouts, for migrations and commands. */
+export function createDatabase(databaseUrl: string, maxConnectionCount: number): Database {
+  return createDatabaseFromPool(createPool(databaseUrl, maxConnectionCount));
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

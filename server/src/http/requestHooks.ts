@@ -6,12 +6,16 @@ import type {HttpApp} from './httpApp';
 import {negotiateLanguage} from './language';
 import {consumeRateLimit} from './rateLimits';
 
+/** Holds the `reqId` of the request's log lines. */
+export const REQUEST_ID_HEADER = 'x-request-id';
+
 /** Sets `request.language` and `request.userId`, applies the rate limit, and translates errors. */
 export function registerRequestHooks(app: HttpApp, context: ServiceContext): void {
   app.decorateRequest('language', 'en');
   app.decorateRequest('userId', '');
 
-  app.addHook('onRequest', async request => {
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header(REQUEST_ID_HEADER, request.id);
     request.language = negotiateLanguage(request.headers['accept-language']);
     if (request.routeOptions.config.isPublic || request.is404) {
       return;
