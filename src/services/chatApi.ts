@@ -94,4 +94,5 @@ export const {
   useListThreadsInfiniteQuery,
   useLoadOlderMessagesMutation,
   useOpenThreadQuery,
+  useSendReminderMutation,
 } = chatApi;

@@ -4,21 +4,11 @@ import type {AppDispatch, AppThunk} from '../features/reduxStore';
 import {api} from '../services/api';
 import {chatApi, THREAD_LIST_TAG} from '../services/chatApi';
 import {hasSequenceGap, insertMessage} from '../services/messageHistory';
+import {ORDER_ACTION_TAGS} from '../services/orderTags';
 import type {RealtimeSocket} from './socketConnection';
 
 /** The queries that socket events keep current. */
 export const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Thread', 'Message'] as const;
-
-/** An order event can also write a ledger entry, a customer or an auto-added item. */
-const ORDER_EVENT_TAGS = [
-  'Order',
-  'Dashboard',
-  'Badge',
-  'Balance',
-  'Customer',
-  'LedgerEntry',
-  'Item',
-] as const;
 
 /** Adds `message` to its thread's history, and refetches the history if earlier ones are missing. */
 export function cacheMessage(message: Message): AppThunk {
@@ -68,7 +58,7 @@ export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispat
     }
   });
 
-  socket.on('order:state', () => dispatch(api.util.invalidateTags([...ORDER_EVENT_TAGS])));
+  socket.on('order:state', () => dispatch(api.util.invalidateTags([...ORDER_ACTION_TAGS])));
   socket.on('dashboard:tick', () => dispatch(api.util.invalidateTags(['Dashboard'])));
 
   socket.on('message:new', message => {

@@ -17,7 +17,7 @@ import {
   requireMessageRecord,
   type ItemSnapshot,
 } from './messageRecords';
-import {lockUsers, requireParticipant, type Participant} from './participants.service';
+import {lockParticipants, requireParticipant, type Participant} from './participants.service';
 import {rejectPendingProposals} from './proposals.service';
 
 async function captureItemSnapshot(
@@ -88,7 +88,7 @@ async function allocateSequenceNumber(
     .set('lastMessageAt', sentAt)
     .where('id', '=', threadId)
     .returning('lastSequenceNumber')
-    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `Thread ${threadId} is deleted`));
+    .executeTakeFirstOrThrow();
   return thread.lastSequenceNumber;
 }
 
@@ -104,7 +104,7 @@ async function createMessage(
   await assertNotBlocked(database, senderId, peerId);
 
   const rejectedProposalIds = await database.transaction().execute(async transaction => {
-    await lockUsers(transaction, [senderId, peerId]);
+    await lockParticipants(transaction, sender);
     const content = await buildContentColumns(transaction, settings, sender, input);
     const sentAt = clock.getTimestamp();
     const sequenceNumber = await allocateSequenceNumber(transaction, sender, sentAt);

@@ -81,6 +81,17 @@ test("never sends the buyer the seller's name for that customer", async () => {
   expect(peerNames).toEqual(['Test Kirana', 'Pays late']);
 });
 
+test("messages that race the store's deletion are stored or get NOT_FOUND", async () => {
+  const {buyer, seller, store, item} = await createTestThread(server);
+  const sends = Array.from({length: 5}, () => buyer.send({type: 'product', storeItemId: item.id}));
+
+  const deletion = await seller.delete(`/stores/${store.id}`);
+
+  const errors = (await Promise.all(sends)).flatMap(({error}) => error ?? []);
+  expect(deletion.status).toBe(204);
+  expect(errors.filter(({code}) => code !== 'NOT_FOUND')).toEqual([]);
+});
+
 describe('a repeated id', () => {
   test('returns the stored message', async () => {
     const {buyer} = await createTestThread(server);

@@ -2,6 +2,7 @@ import type {ThreadKey} from '@gallihaat/models/chat';
 import type {Role} from '@gallihaat/models/primitives';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
+import {lockUserAgainstDeletion} from '../users/userLock';
 
 /** One of the two users of a thread. */
 export interface Participant extends ThreadKey {
@@ -46,15 +47,22 @@ export async function requireParticipant(
     : {...thread, threadId, userId, role: 'seller', peerId: thread.buyerId, peerRole: 'buyer'};
 }
 
-/** Account deletion locks the user and then cascades to chat rows, so chat locks in that order. */
-export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
-  const users = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .forKeyShare()
-    .execute();
-  if (users.length < userIds.length) {
-    throw new ApiError('NOT_FOUND', `One of users ${userIds.join(', ')} is deleted`);
+/**
+ * Deleting an account or a store locks its row and then removes chat rows. A chat transaction takes
+ * these locks first, so that the two cannot deadlock.
+ */
+export async function lockParticipants(
+  transaction: Database,
+  {storeId, buyerId, userId}: ThreadKey & {userId: string},
+): Promise<void> {
+  for (const lockedUserId of new Set([buyerId, userId])) {
+    await lockUserAgainstDeletion(transaction, lockedUserId);
   }
+  await transaction
+    .selectFrom('stores')
+    .select('id')
+    .where('id', '=', storeId)
+    .where('hiddenAt', 'is', null)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `Store ${storeId} is hidden`));
 }

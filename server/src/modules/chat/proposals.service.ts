@@ -12,7 +12,7 @@ import {
   requireMessageRecord,
   type MessageRecord,
 } from './messageRecords';
-import {lockUsers, requireParticipant, type Participant} from './participants.service';
+import {lockParticipants, requireParticipant, type Participant} from './participants.service';
 
 const STATE_AFTER_ACTION = {accept: 'accepted', reject: 'rejected'} as const;
 
@@ -33,10 +33,10 @@ export async function rejectPendingProposals(
 /** Locks out a concurrent answer, counter-proposal or unit change, then rereads the proposal. */
 async function lockProposal(
   transaction: Database,
-  {userId, peerId}: Participant,
+  participant: Participant,
   {id, storeItemId}: MessageRecord,
 ): Promise<MessageRecord> {
-  await lockUsers(transaction, [userId, peerId]);
+  await lockParticipants(transaction, participant);
   await transaction
     .selectFrom('storeItems')
     .select('id')

@@ -20,7 +20,7 @@ import {getMediaUrl} from '../media/media.service';
 import {requireStore, type VisibleStore} from '../stores/storeAccess.service';
 import {getUser} from '../users/users.service';
 import {loadMessages} from './messageRecords';
-import {lockUsers} from './participants.service';
+import {lockParticipants} from './participants.service';
 
 const threadCursorSchema = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), idSchema]);
 
@@ -181,7 +181,7 @@ function createThread(
 ): Promise<{id: string}> {
   const threadKey = {storeId: store.id, buyerId};
   return database.transaction().execute(async transaction => {
-    await lockUsers(transaction, [buyerId]);
+    await lockParticipants(transaction, {...threadKey, userId});
     const customerId =
       userId === buyerId
         ? await ensureCustomer(
