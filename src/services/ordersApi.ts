@@ -3,6 +3,7 @@ import type {PaymentInput, TransitionInput} from '@gallihaat/models/orderRequest
 import {ORDER_TRANSITIONS} from '@gallihaat/models/orderTransitions';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
+import {ORDER_ACTION_TAGS} from './orderTags';
 import {CURSOR_PAGINATION, type Cursor} from './pagination';
 
 export type OrderActionInput = TransitionInput | PaymentInput;
@@ -35,15 +36,7 @@ export const ordersApi = api.injectEndpoints({
         }
       },
       // A failure invalidates too: the action may have committed, or the order may have changed.
-      invalidatesTags: [
-        'Order',
-        'Dashboard',
-        'Badge',
-        'Balance',
-        'Customer',
-        'LedgerEntry',
-        'Item',
-      ],
+      invalidatesTags: ORDER_ACTION_TAGS,
     }),
   }),
 });
