@@ -5,6 +5,7 @@ import {FakeClock} from '../fakes/server/fakeClock';
 import {FakeMailer} from '../fakes/server/fakeMailer';
 import {seedChats} from './seedChats';
 import {createSeedUser, setClockBack, type SeedServer} from './seedClient';
+import {seedCommunity} from './seedCommunity';
 import {seedLedger} from './seedLedger';
 import {HISTORY_DAY_COUNT, seedOrders} from './seedOrders';
 import {seedStores} from './seedStores';
@@ -26,6 +27,7 @@ async function seedNeighbourhood(server: SeedServer): Promise<void> {
   for (const store of stores.slice(0, 2)) {
     await seedLedger(server, store, buyer);
   }
+  await seedCommunity(server, stores, buyer, neighbours);
   await seedChats(server, stores, buyer);
 }
 
