@@ -22,7 +22,7 @@ interface JoinRequestRowProps {
   requester: GroupUser;
 }
 
-const JoinRequestRow = memo(function JoinRequestRow({
+const JoinRequestRow = memo(function JoinRequestRowContent({
   groupId,
   requester,
 }: JoinRequestRowProps): React.JSX.Element {

@@ -12,7 +12,7 @@ import {
   useUnblockUserMutation,
 } from '../../services/moderationApi';
 
-const BlockedUserRow = memo(function BlockedUserRow({
+const BlockedUserRow = memo(function BlockedUserRowContent({
   user,
 }: {
   user: BlockedUser;

@@ -11,7 +11,7 @@ import {useGroupSummary} from '../useGroupSummary';
 
 const MEMBERSHIP_TONES = {requested: 'warning', member: 'success', admin: 'accent'} as const;
 
-export const GroupRow = memo(function GroupRow({group}: {group: Group}): React.JSX.Element {
+export const GroupRow = memo(function GroupRowContent({group}: {group: Group}): React.JSX.Element {
   const {t} = useTranslation('groups');
   const navigation = useNavigation();
   const summary = useGroupSummary(group);

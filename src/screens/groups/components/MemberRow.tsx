@@ -17,7 +17,7 @@ interface MemberRowProps {
   member: GroupUser;
 }
 
-export const MemberRow = memo(function MemberRow({
+export const MemberRow = memo(function MemberRowContent({
   groupId,
   adminId,
   member,

@@ -43,6 +43,7 @@ export function ReportSheet({author, onClose, ...target}: ReportSheetProps): Rea
       action={{label: t('report.submit'), requiresNetwork: true, isLoading, onPress: submitReport}}
       error={error}
       onClose={onClose}>
+      {author && <BlockUserRow user={author} onBlocked={onClose} />}
       <AppText variant="secondary" tone="muted">
         {t('report.privacy')}
       </AppText>
@@ -57,7 +58,6 @@ export function ReportSheet({author, onClose, ...target}: ReportSheetProps): Rea
         />
       </FieldFrame>
       <FormTextField control={form.control} name="note" label={t('report.note')} />
-      {author && <BlockUserRow user={author} onBlocked={onClose} />}
     </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {ContentHeader} from './ContentHeader';
 
-export const CommentRow = memo(function CommentRow({
+export const CommentRow = memo(function CommentRowContent({
   comment,
 }: {
   comment: PostComment;

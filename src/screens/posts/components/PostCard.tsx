@@ -27,7 +27,7 @@ interface PostCardProps {
   onDeleted?: () => void;
 }
 
-export const PostCard = memo(function PostCard({
+export const PostCard = memo(function PostCardContent({
   post,
   isExpanded = false,
   onDeleted,

@@ -34,7 +34,10 @@ export function PostForm(options: PostFormOptions): React.JSX.Element {
     <>
       <ScrollContent>
         {/* An edit during the uploads would be missing from the post. */}
-        <View className={`gap-3 ${isSubmitting ? 'pointer-events-none opacity-60' : ''}`}>
+        <View
+          collapsable={false}
+          className={`gap-3 ${isSubmitting ? 'pointer-events-none opacity-60' : ''}`}>
+          <PostTargetField control={control} />
           {storeId !== null && <PostTypeTiles control={control} />}
           {offerKind !== 'none' && <OfferFields control={control} />}
           <FormTextField
@@ -48,7 +51,6 @@ export function PostForm(options: PostFormOptions): React.JSX.Element {
             hint={`${text.length} / ${MAX_POST_LENGTH}`}
           />
           <PostPhotosField control={control} />
-          <PostTargetField control={control} />
           {hasContent && (
             <AppButton
               variant="text"

@@ -25,7 +25,9 @@ export function PostPhotosField({control}: {control: PostFormControl}): React.JS
     <FieldFrame label={t('photos.label', {limit: MAX_POST_PHOTO_COUNT})}>
       <View className="flex-row flex-wrap gap-2">
         {photos.map((photo, index) => (
-          <View key={index} className="h-24 w-24 overflow-hidden rounded-control bg-surface-raised">
+          <View
+            key={index}
+            className="h-[76px] w-[76px] overflow-hidden rounded-control bg-surface-raised">
             <Image
               aria-hidden
               source={{uri: photo.file.uri}}
@@ -48,7 +50,7 @@ export function PostPhotosField({control}: {control: PostFormControl}): React.JS
             role="button"
             aria-label={t('common:photo.add')}
             onPress={() => setIsPicking(true)}
-            className="h-24 w-24 items-center justify-center rounded-control border border-dashed border-accent bg-accent/10 active:opacity-70">
+            className="h-[76px] w-[76px] items-center justify-center rounded-control border border-dashed border-accent bg-accent/10 active:opacity-70">
             <Icon name="camera-plus-outline" size={28} tone="accent" />
           </Pressable>
         )}
