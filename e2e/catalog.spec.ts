@@ -97,7 +97,8 @@ test.describe('bulk price update', () => {
     await page.getByRole('switch', {name: 'Tomato: in stock'}).click();
     await pressButton(page, 'Save 3 changes');
 
-    await expect(getButton(page, 'Share the card')).toBeVisible();
+    await pressButton(page, 'Share the card');
+    await expect(page.getByText('2 on the card')).toBeVisible();
     expect((await seller.get(`/stores/${seller.storeId}/items`)).items).toMatchObject([
       {name: 'Onion', priceMinor: 4500, inStock: true},
       {name: 'Potato', priceMinor: 2800, inStock: true},

@@ -50,3 +50,8 @@ export function rankHeader(header: string, role: ColumnRole): number {
     .replace(/[^\p{L}\p{M}%]/gu, '');
   return HEADER_PATTERNS[role].findIndex(pattern => pattern.test(letters));
 }
+
+/** True for "Description", which is the name in some files and extra text in others. */
+export function isDescriptionHeader(header: string): boolean {
+  return rankHeader(header, 'name') === HEADER_PATTERNS.name.length - 1;
+}

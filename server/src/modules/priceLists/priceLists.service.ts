@@ -1,28 +1,49 @@
 import type {Language} from '@gallihaat/models/language';
 import {formatMoney} from '@gallihaat/models/money';
 import type {
+  FileLayout,
   ImportOptions,
-  ImportPreview,
   ImportResult,
   ImportRow,
   SkippedRow,
 } from '@gallihaat/models/priceList';
+import {setImmediate} from 'node:timers/promises';
 import type {Database} from '../../database/database';
 import {upsertItems} from '../items/itemImport.service';
-import type {CatalogStore} from '../items/itemWrites';
-import {matchStoreItems} from './itemMatching.service';
+import {applyPriceUpdates, lockCatalog, type CatalogStore} from '../items/itemWrites';
+import {BATCH_SIZE, matchStoreItems, type MatchedRow} from './itemMatching.service';
 import {parseRow, type ParsedRow} from './rowParser';
 import {readSheets} from './sheetReader';
 import {selectTable} from './tableSelection';
-
-// Bounds the time for which parsing and matching hold the event loop.
-const BATCH_SIZE = 500;
 
 export interface PriceListUpload {
   store: CatalogStore;
   content: Buffer;
   options: ImportOptions;
   language: Language;
+}
+
+interface PriceList<ListRow> {
+  layout: FileLayout;
+  rows: ListRow[];
+  skippedRows: SkippedRow[];
+}
+
+async function parsePriceList({content, options}: PriceListUpload): Promise<PriceList<ParsedRow>> {
+  const table = selectTable(await readSheets(content), options);
+  const priceList: PriceList<ParsedRow> = {layout: table.layout, rows: [], skippedRows: []};
+  for (const [index, dataRow] of table.dataRows.entries()) {
+    if (index % BATCH_SIZE === 0) {
+      await setImmediate();
+    }
+    const row = parseRow(dataRow, table);
+    if ('reason' in row) {
+      priceList.skippedRows.push(row);
+    } else {
+      priceList.rows.push(row);
+    }
+  }
+  return priceList;
 }
 
 function describeRepeatedRow(row: ImportRow, firstRow: ImportRow): SkippedRow {
@@ -35,36 +56,37 @@ function describeRepeatedRow(row: ImportRow, firstRow: ImportRow): SkippedRow {
   };
 }
 
-/** What importing the file would do. Of several rows that name one item, the first applies. */
-export async function previewPriceList(
+/** Of several rows that name one item, keeps the first and skips the others. */
+async function matchPriceList(
   database: Database,
-  {store, content, options, language}: PriceListUpload,
-): Promise<ImportPreview> {
-  const table = selectTable(await readSheets(content), options);
-  const rowsByItemKey = new Map<string, ImportRow>();
-  const skippedRows: SkippedRow[] = [];
-
-  for (let startIndex = 0; startIndex < table.dataRows.length; startIndex += BATCH_SIZE) {
-    const results = table.dataRows
-      .slice(startIndex, startIndex + BATCH_SIZE)
-      .map(row => parseRow(row, table));
-    skippedRows.push(...results.filter(result => 'reason' in result));
-    const parsedRows = results.filter((result): result is ParsedRow => !('reason' in result));
-    for (const {itemKey, row} of await matchStoreItems(database, store.id, parsedRows, language)) {
-      const firstRow = rowsByItemKey.get(itemKey);
-      if (firstRow) {
-        skippedRows.push(describeRepeatedRow(row, firstRow));
-      } else {
-        rowsByItemKey.set(itemKey, row);
-      }
+  {store, language}: PriceListUpload,
+  {layout, rows, skippedRows}: PriceList<ParsedRow>,
+): Promise<PriceList<MatchedRow>> {
+  const rowsByItemKey = new Map<string, MatchedRow>();
+  const repeatedRows: SkippedRow[] = [];
+  for (const row of await matchStoreItems(database, store.id, rows, language)) {
+    const firstRow = rowsByItemKey.get(row.itemKey);
+    if (firstRow) {
+      repeatedRows.push(describeRepeatedRow(row, firstRow));
+    } else {
+      rowsByItemKey.set(row.itemKey, row);
     }
   }
-
   return {
-    layout: table.layout,
+    layout,
     rows: [...rowsByItemKey.values()],
-    skippedRows: skippedRows.sort((first, second) => first.rowNumber - second.rowNumber),
+    skippedRows: [...skippedRows, ...repeatedRows].sort(
+      (first, second) => first.rowNumber - second.rowNumber,
+    ),
   };
+}
+
+/** What importing the file would do. Writes nothing. */
+export async function previewPriceList(
+  database: Database,
+  upload: PriceListUpload,
+): Promise<PriceList<ImportRow>> {
+  return matchPriceList(database, upload, await parsePriceList(upload));
 }
 
 /** Saves every row of the preview in one transaction. */
@@ -72,9 +94,19 @@ export async function importPriceList(
   database: Database,
   upload: PriceListUpload,
 ): Promise<ImportResult> {
-  const {rows, skippedRows} = await previewPriceList(database, upload);
-  const {createdCount, updatedCount} = await database
-    .transaction()
-    .execute(transaction => upsertItems(transaction, upload.store, rows, upload.language));
-  return {createdCount, updatedCount, skippedRows};
+  const {store, language} = upload;
+  const parsedList = await parsePriceList(upload);
+
+  return database.transaction().execute(async transaction => {
+    await lockCatalog(transaction, store.id);
+    const {rows, skippedRows} = await matchPriceList(transaction, upload, parsedList);
+    // Updating by id spares upsertItems from loading the product and row of each existing item.
+    const priceUpdates = rows.flatMap(({itemId, priceMinor, currentPriceMinor}) =>
+      itemId && priceMinor !== currentPriceMinor ? {id: itemId, priceMinor} : [],
+    );
+    await applyPriceUpdates(transaction, store.id, priceUpdates);
+    const newRows = rows.filter(row => !row.itemId);
+    const {createdCount} = await upsertItems(transaction, store, newRows, language);
+    return {createdCount, updatedCount: rows.length - newRows.length, skippedRows};
+  });
 }

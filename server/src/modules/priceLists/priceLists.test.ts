@@ -165,6 +165,17 @@ describe('import', () => {
     expect(await listPrices()).toEqual(['Lace Border 2200/metre']);
   });
 
+  test.each([
+    ['loose goods', 'Sugar,44\nOnion,30', 'Almonds 11000/kg'],
+    ['branded goods', 'Hill Tea 100gm,52\nMint Drops 40g,10', 'Almonds 11000/piece'],
+  ])('a row without a unit among %s takes their kind of unit', async (_, lines, expectedItem) => {
+    const {importFile, listPrices} = await createImporter();
+
+    await importFile(`Item,Rate\nAlmonds,110\n${lines}`);
+
+    expect(await listPrices()).toContain(expectedItem);
+  });
+
   test('a name repeated at another price keeps the first price and is reported', async () => {
     const {importFile, listPrices} = await createImporter();
 

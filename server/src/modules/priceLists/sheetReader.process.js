@@ -101,9 +101,10 @@ async function readCsv(content) {
 
   // Papa Parse guesses from the first ten rows only, which title rows mislead.
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
-  const scores = DELIMITERS.map(delimiter =>
-    countUniformRows(Papa.parse(sample, {delimiter}).data),
-  );
+  const scores = DELIMITERS.map(delimiter => {
+    const {data, errors} = Papa.parse(sample, {delimiter});
+    return countUniformRows(data) - Math.sign(errors.length);
+  });
 
   /** @type {SheetRow[]} */
   const rows = [];

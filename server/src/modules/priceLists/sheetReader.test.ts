@@ -27,6 +27,12 @@ describe('CSV', () => {
     ]);
   });
 
+  test('ignores a delimiter that occurs only inside quotes', async () => {
+    expect(await readCells('Tea,"hot;""green"", loose",95')).toEqual([
+      ['Tea', 'hot;"green", loose', '95'],
+    ]);
+  });
+
   test('keeps an inch mark inside a name', async () => {
     expect(await readCells('Scale 12",25')).toEqual([['Scale 12"', '25']]);
   });

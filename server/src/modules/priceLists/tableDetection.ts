@@ -1,4 +1,4 @@
-import {rankHeader, type ColumnRole} from './headers';
+import {isDescriptionHeader, rankHeader, type ColumnRole} from './headers';
 import {parsePriceCell} from './priceCell';
 import {HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow} from './sheetReader';
 
@@ -58,6 +58,24 @@ function findCandidates(role: ColumnRole, headers: string[], sampleRows: SheetRo
     .map(column => column.index);
 }
 
+/** True when most cells of the column are distinct phrases, unlike codes and categories. */
+function hasDistinctPhrases(columnIndex: number, sampleRows: SheetRow[]): boolean {
+  const cells = sampleRows.map(row => row.cells[columnIndex] ?? '');
+  const phrases = new Set(cells.filter(cell => cell.includes(' ') && !isPrice(cell)));
+  return phrases.size > sampleRows.length / 2;
+}
+
+/** A description column ties with any earlier column that could hold the names. */
+function findNameCandidates(headers: string[], sampleRows: SheetRow[]): number[] {
+  const candidates = findCandidates('name', headers, sampleRows);
+  const [bestIndex = -1] = candidates;
+  if (!isDescriptionHeader(headers[bestIndex] ?? '')) {
+    return candidates;
+  }
+  const earlierIndexes = [...headers.slice(0, bestIndex).keys()];
+  return [...earlierIndexes.filter(index => hasDistinctPhrases(index, sampleRows)), ...candidates];
+}
+
 export function detectTable({rows}: Sheet): DetectedTable {
   const headerIndex = findHeaderIndex(rows);
   const headers = rows[headerIndex]?.cells ?? [];
@@ -68,7 +86,7 @@ export function detectTable({rows}: Sheet): DetectedTable {
     headers,
     dataRows,
     candidates: {
-      name: findCandidates('name', headers, sampleRows),
+      name: findNameCandidates(headers, sampleRows),
       price: findCandidates('price', headers, sampleRows),
       unit: findCandidates('unit', headers, sampleRows),
     },

@@ -48,6 +48,14 @@ test('refuses to choose between two equal price columns', () => {
   expectRefusal(['Item|Price 1|Price 2', 'Tea|80|95'], 'IMPORT_COLUMNS_AMBIGUOUS');
 });
 
+test('a description beside an item code is the name', () => {
+  expect(selectFromLines(['Code|Description|Rate', 'T1|Green tea|95']).columnMapping.name).toBe(1);
+});
+
+test('refuses to choose between a description and names under an unknown header', () => {
+  expectRefusal(['Blend|Description|Rate', 'Green tea|Mild taste|95'], 'IMPORT_COLUMNS_AMBIGUOUS');
+});
+
 test('refuses to guess the columns of a sheet without a header', () => {
   expectRefusal(['Tea|95', 'Salt|20'], 'IMPORT_NAME_COLUMN_MISSING');
 });

@@ -55,6 +55,9 @@ export function ImportReview({
         />
         <ErrorBanner error={previewError} />
         {preview && rowCount === 0 && <AlertBanner tone="warning" message={t('review.noRows')} />}
+        {rowCount > 0 && typeof layout?.columnMapping.unit !== 'number' && (
+          <AlertBanner tone="accent" message={t('review.noUnitColumn')} />
+        )}
         {conflictCount > 0 && (
           <AlertBanner tone="warning" message={t('review.conflicts', {count: conflictCount})} />
         )}
