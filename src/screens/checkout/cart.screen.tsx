@@ -53,7 +53,7 @@ export function CartScreen({navigation, route}: StackScreenProps<'Cart'>): React
           icon="cart-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{label: t('empty.action'), onPress: openStore}}
+          action={{label: t('goToStore'), onPress: openStore}}
         />
       ) : (
         <CheckoutForm storeId={storeId} storeQuery={storeQuery} cart={cart} />

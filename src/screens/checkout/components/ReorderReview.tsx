@@ -1,7 +1,9 @@
 import {formatMoney} from '@gallihaat/models/money';
 import type {Order, OrderLine} from '@gallihaat/models/order';
 import type {Quote} from '@gallihaat/models/quote';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {FooterBar} from '../../../components/FooterBar';
@@ -73,6 +75,7 @@ interface ReorderReviewProps {
 /** The lines of a past order at today's prices, with those that are gone listed first. */
 export function ReorderReview({order, onAdded}: ReorderReviewProps): React.JSX.Element {
   const {t} = useTranslation('checkout');
+  const navigation = useNavigation();
   const {addLines} = useCartEditor(order.storeId);
   const previousLines = order.lines.map(convertToCartLine);
   const quoteQuery = useGetReorderQuoteQuery({
@@ -98,6 +101,12 @@ export function ReorderReview({order, onAdded}: ReorderReviewProps): React.JSX.E
               requestLineCount={countRequestLines(cartLines)}
             />
           )}
+          <AppButton
+            variant="secondary"
+            icon="storefront-outline"
+            label={t('goToStore')}
+            onPress={() => navigation.navigate('Storefront', {storeId: order.storeId})}
+          />
         </ScrollContent>
         <FooterBar>
           <TotalActionRow
