@@ -13,7 +13,7 @@ export const TEST_START_TIME = '2027-03-10T06:30:00.000Z';
 
 /**
  * Gives the calling test file its own database and app. The returned object has `app`, `context`,
- * `database`, `url`, the fakes, and `anonymous`, an API client without a token.
+ * `database`, `url`, `routes`, the fakes, and `anonymous`, an API client without a token.
  */
 export function setUpTestServer(environment = {}) {
   const fakes = {
@@ -21,7 +21,7 @@ export function setUpTestServer(environment = {}) {
     mailer: new FakeMailer(),
     mediaStorage: new FakeMediaStorage(),
   };
-  const server = {...fakes};
+  const server = {...fakes, routes: []};
 
   beforeAll(async () => {
     const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
@@ -31,7 +31,11 @@ export function setUpTestServer(environment = {}) {
       ...environment,
     });
     const database = createDatabase(databaseUrl, settings.DATABASE_POOL_SIZE);
-    const {app, context} = await buildApp({settings, database, ...fakes});
+    const {app, context} = await buildApp({settings, database, ...fakes}, async httpApp => {
+      httpApp.addHook('onRoute', route => {
+        server.routes.push(route);
+      });
+    });
     const url = await app.listen({host: '127.0.0.1', port: 0});
     Object.assign(server, {app, context, database, url, anonymous: createApiClient(app)});
     server.clock.freezeAt(TEST_START_TIME);
