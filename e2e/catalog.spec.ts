@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {fillField, getButton, getSheet, pressButton, pressRow} from './support/actions';
+import {fillField, getSheet, pressButton, pressRow} from './support/actions';
 import {createItems, getPriceField, openCatalogAction} from './support/catalogActions';
 import {expect, test} from './support/fixtures';
 

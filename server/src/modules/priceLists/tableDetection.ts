@@ -16,12 +16,6 @@ function isPrice(cell: string): boolean {
   return 'priceMinor' in parsePriceCell(cell);
 }
 
-const VALUE_TESTS: Record<ColumnRole, (cell: string) => boolean> = {
-  name: cell => cell !== '',
-  price: isPrice,
-  unit: cell => cell !== '',
-};
-
 function hasHeader({cells}: SheetRow, role: ColumnRole): boolean {
   return cells.some(cell => rankHeader(cell, role) >= 0);
 }
@@ -47,7 +41,7 @@ function findCandidates(role: ColumnRole, headers: string[], sampleRows: SheetRo
     .filter(({rank}) => rank >= 0)
     .map(column => ({
       ...column,
-      valueCount: sampleRows.filter(row => VALUE_TESTS[role](row.cells[column.index] ?? '')).length,
+      valueCount: sampleRows.filter(row => row.cells[column.index]).length,
     }));
   // A mostly empty column, such as the optional sale_price of a Meta catalog, loses to a full one.
   const maxValueCount = Math.max(...columns.map(column => column.valueCount));

@@ -44,6 +44,12 @@ test.each(['Rate per kg', 'Price (Rs/kg)', 'Rate (kg)', 'Price (per kg)'])(
   header => expect(selectFromLines([`Item|${header}`, 'Tea|95']).headerUnitText).toBe('kg'),
 );
 
+test('keeps a sale price column with unreadable cells, so that MRP never replaces it', () => {
+  const lines = ['Item|MRP|Sale price', 'Figs|900|850 only', 'Dates|300|280 only'];
+
+  expect(selectFromLines(lines).columnMapping.price).toBe(2);
+});
+
 test('refuses to choose between two equal price columns', () => {
   expectRefusal(['Item|Price 1|Price 2', 'Tea|80|95'], 'IMPORT_COLUMNS_AMBIGUOUS');
 });
