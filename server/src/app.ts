@@ -1,20 +1,20 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import {MAX_JSON_BODY_BYTES} from '@gallihaat/models/limits';
 import Fastify, {LogController, type FastifyReply} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import {randomUUID} from 'node:crypto';
-import type {z} from 'zod';
 import type {AppDependencies, ServiceContext} from './context';
-import {InvalidInputError} from './http/apiError';
 import {reportError} from './http/errorResponse';
 import type {HttpApp} from './http/httpApp';
 import {negotiateLanguage} from './http/language';
 import {registerOpenApi} from './http/openApi';
 import {createRateLimiters} from './http/rateLimits';
 import {registerRequestHooks, REQUEST_ID_HEADER} from './http/requestHooks';
+import {registerSchemaCompilers} from './http/schemaCompilers';
 import {createAccessTokenCodec} from './modules/auth/accessToken';
+import {createSessionLookup} from './modules/auth/sessionLookup';
 import {createEventPublisher} from './realtime/eventPublisher';
 import {registerSocketAuthentication} from './realtime/socketAuthentication';
 import {createSocketServer, type SocketServer} from './realtime/socketServer';
@@ -39,19 +39,16 @@ function createHttpApp(settings: Settings): HttpApp {
     },
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler<z.ZodType>(({schema}) => input => {
-    const result = schema.safeParse(input);
-    return result.success
-      ? {value: result.data}
-      : {error: new InvalidInputError(result.error.issues)};
-  });
-  // Parsing drops every property that the response schema does not declare.
-  app.setSerializerCompiler<z.ZodType>(
-    ({schema}) =>
-      output =>
-        JSON.stringify(schema.parse(output)),
-  );
+  registerSchemaCompilers(app);
   return app;
+}
+
+/** Uses helmet directly, because its Fastify plugin rebuilds the middleware for each request. */
+function registerSecurityHeaders(app: HttpApp): void {
+  const setHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 /** `registerPlugins` lets an entry point add plugins whose hooks run before authentication. */
@@ -66,12 +63,13 @@ export async function buildApp(
     ...dependencies,
     accessTokens: createAccessTokenCodec(settings.JWT_SECRET, clock),
     events: createEventPublisher(socketServer),
+    isSessionActive: createSessionLookup(database),
     logger: app.log,
     rateLimiters: createRateLimiters(database, settings),
   };
 
   await registerPlugins?.(app);
-  await app.register(helmet);
+  registerSecurityHeaders(app);
   await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
   await app.register(multipart);
   registerRequestHooks(app, context);

@@ -5,6 +5,7 @@ import type {Mailer} from './gateways/mailer';
 import type {MediaStorage} from './gateways/mediaStorage';
 import type {RateLimiters} from './http/rateLimits';
 import type {AccessTokenCodec} from './modules/auth/accessToken';
+import type {SessionLookup} from './modules/auth/sessionLookup';
 import type {EventPublisher} from './realtime/eventPublisher';
 import type {Settings} from './settings';
 
@@ -21,6 +22,7 @@ export interface AppDependencies {
 export interface ServiceContext extends AppDependencies {
   accessTokens: AccessTokenCodec;
   events: EventPublisher;
+  isSessionActive: SessionLookup;
   logger: FastifyBaseLogger;
   rateLimiters: RateLimiters;
 }

@@ -1,5 +1,6 @@
 import {CamelCasePlugin, Kysely, PostgresDialect, type Selectable} from 'kysely';
 import pg from 'pg';
+import {addStatementNames} from './preparedQuery';
 import type {DB} from './tables.generated';
 
 export type Tables = DB;
@@ -29,7 +30,8 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: TYPE_PARSERS,
     // Index probes on large tables get high cost estimates, and compiling takes longer than running.
-    options: '-c jit=off',
+    // The default random_page_cost assumes a spinning disk.
+    options: '-c jit=off -c random_page_cost=1.1',
     ...config,
   });
   // A lost connection rejects its query and also emits "error", which is fatal without a listener.
@@ -40,7 +42,7 @@ export function createPool(
 
 export function createDatabaseFromPool(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: addStatementNames(pool)}),
     plugins: [new CamelCasePlugin()],
   });
 }

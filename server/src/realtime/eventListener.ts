@@ -22,7 +22,7 @@ export function createEventListener<Input, Result>(
   // One at a time, so that events commit in order even if the client awaits no acknowledgement.
   function enqueueEvent(input: Input): Promise<Result> {
     const result = Promise.allSettled([previousEvent]).then(async () => {
-      await assertSessionActive(context.database, sessionId);
+      await assertSessionActive(context, sessionId);
       return handleEvent(input);
     });
     previousEvent = result;

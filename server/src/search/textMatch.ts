@@ -1,5 +1,6 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {z} from 'zod';
+import type {Operand} from '../database/preparedQuery';
 import {buildKeyVariants, buildSearchKey, TERM_SEPARATOR} from './searchKey';
 import type {Replacement} from './transliteration';
 
@@ -43,10 +44,28 @@ export function buildTextFilter(column: string, query: string): RawBuilder<SqlBo
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }
 
+function buildExactKeyFilter(column: string, keys: Operand<string[]>): RawBuilder<SqlBool> {
+  return sql`(string_to_array(${sql.ref(column)}, ${sql.lit(TERM_SEPARATOR)}) && ${keys})`;
+}
+
 /** True when `query` is a whole name or alias in `column`. */
 export function buildExactTextFilter(column: string, query: string): RawBuilder<SqlBool> {
-  const terms = sql`string_to_array(${sql.ref(column)}, ${sql.lit(TERM_SEPARATOR)})`;
-  return sql`(${terms} && ${buildKeyVariants(query)})`;
+  return buildExactKeyFilter(column, buildKeyVariants(query));
+}
+
+/** `buildTextRank` for the query whose `buildKeyVariants` are `keys`. */
+export function buildKeyRank(column: string, keys: Operand<string[]>): RawBuilder<number> {
+  const separator = sql.lit(TERM_SEPARATOR);
+  const paddedTerms = sql`(${separator} || ${sql.ref(column)} || ' ')`;
+  const keyRows = sql`unnest(${keys}::text[]) AS key`;
+  const wordPatterns = sql`ARRAY(SELECT '% ' || key || ' %' FROM ${keyRows})`;
+  const prefixPatterns = sql`ARRAY(SELECT '%' || ${separator} || key || '%' FROM ${keyRows})`;
+  return sql`(CASE
+    WHEN ${buildExactKeyFilter(column, keys)} THEN 0
+    WHEN ${paddedTerms} LIKE ANY (${wordPatterns}) THEN 1
+    WHEN ${paddedTerms} LIKE ANY (${prefixPatterns}) THEN 2
+    ELSE 3
+  END)`;
 }
 
 /**
@@ -54,12 +73,5 @@ export function buildExactTextFilter(column: string, query: string): RawBuilder<
  * 1: it is whole words of one. 2: it is the start of one. 3: any other match.
  */
 export function buildTextRank(column: string, query: string): RawBuilder<number> {
-  const keys = buildKeyVariants(query);
-  const paddedTerms = sql`(${sql.lit(TERM_SEPARATOR)} || ${sql.ref(column)} || ' ')`;
-  return sql`(CASE
-    WHEN ${buildExactTextFilter(column, query)} THEN 0
-    WHEN ${paddedTerms} LIKE ANY (${keys.map(key => `% ${key} %`)}) THEN 1
-    WHEN ${paddedTerms} LIKE ANY (${keys.map(key => `%${TERM_SEPARATOR}${key}%`)}) THEN 2
-    ELSE 3
-  END)`;
+  return buildKeyRank(column, buildKeyVariants(query));
 }

@@ -103,13 +103,11 @@ export async function deleteUserSessions(database: Database, userId: string): Pr
   await database.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
-export async function assertSessionActive(database: Database, sessionId: string): Promise<void> {
-  const session = await database
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  if (!session) {
+export async function assertSessionActive(
+  context: ServiceContext,
+  sessionId: string,
+): Promise<void> {
+  if (!(await context.isSessionActive(sessionId))) {
     throw new ApiError('UNAUTHENTICATED', `Session ${sessionId} is revoked`);
   }
 }
@@ -120,6 +118,6 @@ export async function authenticateAccessToken(
   accessToken: string = '',
 ): Promise<SessionIdentity> {
   const identity = context.accessTokens.verifyToken(accessToken);
-  await assertSessionActive(context.database, identity.sessionId);
+  await assertSessionActive(context, identity.sessionId);
   return identity;
 }

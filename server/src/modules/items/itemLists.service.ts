@@ -2,17 +2,18 @@ import {itemCategorySchema} from '@gallihaat/models/categories';
 import type {Page} from '@gallihaat/models/pagination';
 import {idSchema} from '@gallihaat/models/primitives';
 import type {CategoryCount, ItemQuery, StoreItem} from '@gallihaat/models/storeItem';
-import {sql} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
-import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
-import {buildTextRank, textRankSchema} from '../../search/textMatch';
+import {buildPage, decodeCursor} from '../../http/pagination';
+import {buildKeyVariants} from '../../search/searchKey';
+import {textRankSchema} from '../../search/textMatch';
 import {requireStore} from '../stores/storeAccess.service';
-import {buildItemResponse, loadPricedItems, selectPricedItems} from './itemPrices.service';
-import {buildItemTextFilter, searchKeySchema} from './itemTextFilter';
+import {loadItemPage} from './itemPageQuery';
+import {buildItemResponse, loadPricedItems} from './itemPrices.service';
+import {buildWordTemplate, searchKeySchema} from './itemTextFilter';
 
 const categoryCursorSchema = z.tuple([itemCategorySchema, searchKeySchema, idSchema]);
 const rankCursorSchema = z.tuple([textRankSchema, searchKeySchema, idSchema]);
@@ -24,31 +25,21 @@ export async function listItems(
   storeId: string,
   {query, cursor, limit, ...columnFilters}: ItemQuery,
 ): Promise<Page<StoreItem>> {
-  const cursorKey = decodeCursor<CursorKey>(
-    cursor,
-    query ? rankCursorSchema : categoryCursorSchema,
-  );
-  const sortGroup = query
-    ? buildTextRank('storeItems.searchTerms', query)
-    : sql<string>`store_items.category`;
-  const tiebreaker = sql`store_items.search_key, store_items.id`;
-
-  let itemQuery = selectPricedItems(database, caller.userId, clock.getTimestamp())
-    .select(sql<string | number>`${sortGroup}`.as('sortGroup'))
-    .where(sql<boolean>`EXISTS (SELECT FROM stores WHERE id = ${storeId} AND hidden_at IS NULL)`)
-    .where(eb =>
-      query ? buildItemTextFilter(storeId, query) : eb('storeItems.storeId', '=', storeId),
-    )
-    .where(eb => eb.and(columnFilters));
-  if (cursorKey) {
-    itemQuery = itemQuery.where(
-      sql<boolean>`(${sortGroup}, ${tiebreaker}) > (${sql.join(cursorKey)})`,
-    );
-  }
-  const items = await itemQuery
-    .orderBy(sql`sort_group, ${tiebreaker}`)
-    .limit(limit + 1)
-    .execute();
+  const cursorKey = query
+    ? decodeCursor(cursor, rankCursorSchema)
+    : decodeCursor(cursor, categoryCursorSchema);
+  const [cursorGroup, cursorSearchKey, cursorId] = cursorKey ?? [];
+  const items = await loadItemPage(database, {
+    storeId,
+    buyerId: caller.userId,
+    timestamp: clock.getTimestamp(),
+    cursorGroup,
+    cursorSearchKey,
+    cursorId,
+    rowCount: limit + 1,
+    ...columnFilters,
+    ...(query && {wordTemplate: buildWordTemplate(query), queryKeys: buildKeyVariants(query)}),
+  });
 
   if (items.length === 0) {
     await requireStore(database, storeId);

@@ -3,6 +3,7 @@ import type {Timestamp} from '@gallihaat/models/primitives';
 import type {PriceSource, StoreItem} from '@gallihaat/models/storeItem';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import type {Database, Row, Tables} from '../../database/database';
+import {prepareQuery, type Operand, type Operands} from '../../database/preparedQuery';
 import {getLocalizedName} from '../../locales/localizedName';
 import type {Settings} from '../../settings';
 import {getMediaUrl} from '../media/media.service';
@@ -26,8 +27,8 @@ interface PricedItemsRequest {
  */
 export function selectPricedItems(
   database: Database,
-  buyerId: string,
-  timestamp: Timestamp,
+  buyerId: Operand<string>,
+  timestamp: Operand<Timestamp>,
 ): PricedItemQuery {
   return database
     .selectFrom('storeItems')
@@ -61,18 +62,19 @@ export function selectPricedItems(
     ]) as PricedItemQuery;
 }
 
+const findPricedItems = prepareQuery(
+  (database, {storeId, buyerId, itemIds, timestamp}: Operands<PricedItemsRequest>) =>
+    selectPricedItems(database, buyerId, timestamp)
+      .where('storeItems.storeId', '=', storeId)
+      .where('storeItems.id', '=', sql<string>`ANY (${itemIds})`),
+);
+
 /** Maps each of `itemIds` that `storeId` has to the item, priced for `buyerId`. */
 export async function loadPricedItems(
   database: Database,
-  {storeId, buyerId, itemIds, timestamp}: PricedItemsRequest,
+  request: PricedItemsRequest,
 ): Promise<Map<string, PricedItem>> {
-  if (itemIds.length === 0) {
-    return new Map();
-  }
-  const items = await selectPricedItems(database, buyerId, timestamp)
-    .where('storeItems.storeId', '=', storeId)
-    .where('storeItems.id', '=', sql<string>`ANY (${itemIds})`)
-    .execute();
+  const items = request.itemIds.length > 0 ? await findPricedItems(database, request) : [];
   return new Map(items.map(item => [item.id, item]));
 }
 

@@ -1,5 +1,6 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import {z} from 'zod';
+import type {Operand} from '../../database/preparedQuery';
 import {listWordPrefixes} from '../../search/textMatch';
 
 /** Bounds a search key in a cursor. */
@@ -8,20 +9,26 @@ export const searchKeySchema = z.string().regex(/^[ -~]*$/);
 // No search key contains this character, or a quote.
 const STORE_ID_PLACEHOLDER = '#';
 
-/**
- * Matches what `buildTextFilter` matches among the items of `storeId`, which is an id or a column
- * reference. The index `store_items_by_word` serves it without reading another store's entries.
- */
-export function buildItemTextFilter(
-  storeId: string | RawBuilder<unknown>,
-  query: string,
-): RawBuilder<SqlBool> {
-  const template = listWordPrefixes(query)
+/** The text of a tsquery for `query`, with a placeholder for the store's id before each word. */
+export function buildWordTemplate(query: string): string {
+  return listWordPrefixes(query)
     .map(prefixes => prefixes.map(prefix => `'${STORE_ID_PLACEHOLDER}${prefix}':*`))
     .map(alternatives => `(${alternatives.join(' | ')})`)
     .join(' & ');
+}
+
+/** The index `store_items_by_word` serves this without reading another store's entries. */
+export function buildItemWordFilter(
+  storeId: Operand<string>,
+  wordTemplate: Operand<string>,
+): RawBuilder<SqlBool> {
   return sql`
     build_item_words(store_items.store_id, store_items.search_terms)
-    @@ replace(${template}, ${STORE_ID_PLACEHOLDER}, ${storeId}::text)::tsquery
+    @@ replace(${wordTemplate}, ${STORE_ID_PLACEHOLDER}, ${storeId}::text)::tsquery
   `;
+}
+
+/** Matches what `buildTextFilter` matches, among the items of `storeId`. */
+export function buildItemTextFilter(storeId: Operand<string>, query: string): RawBuilder<SqlBool> {
+  return buildItemWordFilter(storeId, buildWordTemplate(query));
 }

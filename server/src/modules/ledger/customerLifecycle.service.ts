@@ -1,6 +1,7 @@
 import type {Timestamp} from '@gallihaat/models/primitives';
 import {sql} from 'kysely';
 import type {Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {buildSearchTerms} from '../../search/searchKey';
 import {getUser} from '../users/users.service';
 
@@ -13,18 +14,20 @@ interface BuyerContact {
   isPhoneShared: boolean;
 }
 
+const findCustomers = prepareQuery((database, key: Operands<{storeId: string; buyerId: string}>) =>
+  database
+    .selectFrom('customers')
+    .select(['id', 'phone'])
+    .where(eb => eb.and(key)),
+);
+
 /** Returns the id of the buyer's customer record at the store, which the first contact creates. */
 export async function ensureCustomer(
   database: Database,
   {storeId, buyerId, isPhoneShared}: BuyerContact,
   timestamp: Timestamp,
 ): Promise<string> {
-  const existing = await database
-    .selectFrom('customers')
-    .select(['id', 'phone'])
-    .where('buyerId', '=', buyerId)
-    .where('storeId', '=', storeId)
-    .executeTakeFirst();
+  const [existing] = await findCustomers(database, {storeId, buyerId});
   if (existing && (existing.phone !== null || !isPhoneShared)) {
     return existing.id;
   }

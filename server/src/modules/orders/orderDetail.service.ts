@@ -1,20 +1,17 @@
 import type {OrderDetail, OrderEvent} from '@gallihaat/models/order';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {ServiceContext} from '../../context';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {addStorePhotoUrl, selectFullOrders, selectOrderSummaries} from './orderQueries';
 import {buildUpiPayeeName} from './upiPayeeName';
 
-/** Reads an order as `caller` may see it, in one statement. Only its buyer and seller find it. */
-export async function getOrderDetail(
-  {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
-  caller: Caller,
-  orderId: string,
-): Promise<OrderDetail> {
+const findOrderRecords = prepareQuery((database, request: Operands<Caller & {orderId: string}>) => {
+  const {orderId, userId, language} = request;
   const orderRows = database.selectFrom('orders').where('id', '=', orderId);
-  const summaries = selectOrderSummaries(database, orderRows, caller.language);
-  const record = await selectFullOrders(summaries, caller.language)
+  const summaries = selectOrderSummaries(database, orderRows, language);
+  return selectFullOrders(summaries, language)
     .select(builder => [
       'stores.upiId',
       'stores.hiddenAt as storeHiddenAt',
@@ -40,15 +37,21 @@ export async function getOrderDetail(
           .orderBy('event.id'),
       ).as('events'),
     ])
-    .where(builder =>
-      builder('orders.buyerId', '=', caller.userId).or('stores.ownerId', '=', caller.userId),
-    )
-    .executeTakeFirst();
+    .where(builder => builder('orders.buyerId', '=', userId).or('stores.ownerId', '=', userId));
+});
+
+/** Reads an order as the caller may see it, in one statement. Only its buyer and seller find it. */
+export async function getOrderDetail(
+  {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
+  {userId, language}: Caller,
+  orderId: string,
+): Promise<OrderDetail> {
+  const [record] = await findOrderRecords(database, {orderId, userId, language});
   if (!record) {
-    throw new ApiError('NOT_FOUND', `Order ${orderId} does not exist for user ${caller.userId}`);
+    throw new ApiError('NOT_FOUND', `Order ${orderId} does not exist for user ${userId}`);
   }
 
-  const isSeller = record.buyerId !== caller.userId;
+  const isSeller = record.buyerId !== userId;
   const isReadOnly = record.storeHiddenAt !== null;
   const upiId = !isReadOnly && (isSeller || record.paymentMethod === 'upi') ? record.upiId : null;
   return {

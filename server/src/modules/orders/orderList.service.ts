@@ -4,14 +4,22 @@ import {
   type Order,
   type OrderListQuery,
   type OrderPage,
+  type OrderState,
+  type OrderSummary,
 } from '@gallihaat/models/order';
-import type {SelectQueryBuilder} from 'kysely';
+import {sql, type Compilable} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
-import type {Database, Tables} from '../../database/database';
+import type {Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import type {Caller} from '../../http/httpApp';
 import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
-import {addStorePhotoUrl, selectFullOrders, selectOrderSummaries} from './orderQueries';
+import {
+  addStorePhotoUrl,
+  selectFullOrders,
+  selectOrderSummaries,
+  type OrderQuery,
+} from './orderQueries';
 
 const orderCursorSchema = z.tuple([z.int()]);
 
@@ -19,54 +27,78 @@ function getSortKey(order: Pick<Order, 'number'>): CursorKey {
   return [order.number];
 }
 
-function selectPageRows(
+interface PageRequest {
+  buyerId?: string;
+  sellerId?: string;
+  storeId?: string;
+  /** Unlike `states`, this lets an index on the state return the orders already sorted. */
+  state?: OrderState;
+  states?: readonly OrderState[];
+  paymentStatus?: 'claimed';
+  isRefundDue?: true;
+  cursorNumber?: number;
+  rowCount: number;
+  language: Language;
+}
+
+function selectSummaryPage(
   database: Database,
-  userId: string,
-  {role, state: states, storeId, payment, cursor, limit}: OrderListQuery,
-): SelectQueryBuilder<Tables, 'orders', object> {
-  const cursorKey = decodeCursor(cursor, orderCursorSchema);
-  let query = database.selectFrom('orders');
-  if (role === 'buyer') {
-    query = query.where('buyerId', '=', userId);
-  } else {
-    const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', userId);
+  {sellerId, states, cursorNumber, rowCount, language, ...columnFilters}: Operands<PageRequest>,
+): OrderQuery<OrderSummary> {
+  let query = database.selectFrom('orders').where(builder => builder.and(columnFilters));
+  if (sellerId !== undefined) {
+    const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', sellerId);
     query = query.where('storeId', '=', ownStoreId);
   }
-  if (states) {
-    query = query.where('state', 'in', states);
+  if (states !== undefined) {
+    query = query.where('state', '=', sql<OrderState>`ANY (${states})`);
   }
-  if (storeId) {
-    query = query.where('storeId', '=', storeId);
+  if (cursorNumber !== undefined) {
+    query = query.where('number', '<', cursorNumber);
   }
-  if (payment === 'claimed') {
-    query = query.where('paymentStatus', '=', 'claimed');
-  }
-  if (payment === 'refund_due') {
-    query = query.where('isRefundDue', '=', true);
-  }
-  if (cursorKey) {
-    query = query.where('number', '<', cursorKey[0]);
-  }
-  return query.orderBy('number', 'desc').limit(limit + 1);
+  return selectOrderSummaries(database, query.orderBy('number', 'desc').limit(rowCount), language);
 }
+
+function selectFullPage(database: Database, request: Operands<PageRequest>): OrderQuery<Order> {
+  return selectFullOrders(selectSummaryPage(database, request), request.language);
+}
+
+/** A seller's page is planned for its values, because the best index depends on the filter. */
+function createPageLoader<Row>(
+  selectPage: (
+    database: Database,
+    request: Operands<PageRequest>,
+  ) => Compilable<Row> & {execute(): Promise<Row[]>},
+): (database: Database, request: PageRequest) => Promise<Row[]> {
+  const loadBuyerPage = prepareQuery(selectPage);
+  return (database, request) =>
+    request.buyerId ? loadBuyerPage(database, request) : selectPage(database, request).execute();
+}
+
+const loadSummaryPage = createPageLoader(selectSummaryPage);
+const loadFullPage = createPageLoader(selectFullPage);
 
 /** The caller's orders as a buyer or as a seller, newest first, in one statement. */
 export async function listOrders(
   {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
   {userId, language}: Caller,
-  query: OrderListQuery,
+  {role, state: states, storeId, payment, view, cursor, limit}: OrderListQuery,
 ): Promise<OrderPage> {
-  const {view, limit} = query;
-  const summaries = selectOrderSummaries(
-    database,
-    selectPageRows(database, userId, query),
+  const request: PageRequest = {
+    storeId,
+    cursorNumber: decodeCursor(cursor, orderCursorSchema)?.[0],
+    rowCount: limit + 1,
     language,
-  );
+    ...(role === 'buyer' ? {buyerId: userId} : {sellerId: userId}),
+    ...(states?.length === 1 ? {state: states[0]} : {states}),
+    ...(payment === 'claimed' && {paymentStatus: 'claimed'}),
+    ...(payment === 'refund_due' && {isRefundDue: true}),
+  };
   if (view === 'summary') {
-    const rows = await summaries.execute();
+    const rows = await loadSummaryPage(database, request);
     return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
   }
-  const rows = await selectFullOrders(summaries, language).execute();
+  const rows = await loadFullPage(database, request);
   return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
 }
 

@@ -3,6 +3,7 @@ import {PREVIEW_LINE_COUNT, type Order, type OrderSummary} from '@gallihaat/mode
 import {sql, type Nullable, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database, Tables} from '../../database/database';
+import type {Operand} from '../../database/preparedQuery';
 import type {Settings} from '../../settings';
 import {getMediaUrl} from '../media/media.service';
 
@@ -15,18 +16,19 @@ export type OrderQuery<Response> = SelectQueryBuilder<
   Omit<Response, 'storePhotoUrl'> & {storePhotoId: string | null}
 >;
 
-const LINE_NAMES: Record<Language, RawBuilder<string>> = {
-  en: sql`line.name`,
-  hi: sql`coalesce(line.name_hi, line.name)`,
-  mr: sql`coalesce(line.name_mr, line.name)`,
-};
+function buildLineName(language: Operand<Language>): RawBuilder<string> {
+  return sql`coalesce(
+    CASE ${language}::language WHEN 'hi' THEN line.name_hi WHEN 'mr' THEN line.name_mr END,
+    line.name
+  )`;
+}
 
-function buildLineSummary(language: Language): RawBuilder<LineSummary> {
+function buildLineSummary(language: Operand<Language>): RawBuilder<LineSummary> {
   return sql`(
     SELECT
       count(*) AS line_count,
       coalesce(
-        string_agg(${LINE_NAMES[language]}, ', ' ORDER BY line.line_index)
+        string_agg(${buildLineName(language)}, ', ' ORDER BY line.line_index)
           FILTER (WHERE line.line_index < ${PREVIEW_LINE_COUNT}),
         ''
       ) AS line_preview,
@@ -44,7 +46,7 @@ function buildLineSummary(language: Language): RawBuilder<LineSummary> {
 export function selectOrderSummaries(
   database: Database,
   orderRows: SelectQueryBuilder<Tables, 'orders', object>,
-  language: Language,
+  language: Operand<Language>,
 ): OrderQuery<OrderSummary> {
   return database
     .selectFrom(orderRows.selectAll('orders').as('orders'))
@@ -79,7 +81,7 @@ export function selectOrderSummaries(
 /** Adds the lines and the other columns that an `Order` has beyond its summary. */
 export function selectFullOrders(
   summaries: OrderQuery<OrderSummary>,
-  language: Language,
+  language: Operand<Language>,
 ): OrderQuery<Order> {
   return summaries.select(builder => [
     'orders.offerId',
@@ -98,7 +100,7 @@ export function selectFullOrders(
           'line.storeItemId',
           'line.globalProductId',
           'line.requestText',
-          LINE_NAMES[language].as('name'),
+          buildLineName(language).as('name'),
           'line.qty',
           'line.unit',
           'line.unitPriceMinor',
