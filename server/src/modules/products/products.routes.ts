@@ -3,6 +3,7 @@ import {globalProductSchema, productQuerySchema} from '@gallihaat/models/product
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
 import {searchProducts} from './productSearch.service';
+import {searchWithSpellingFallback} from './spelling.service';
 
 export function registerProductRoutes(app: HttpApp, {database}: ServiceContext): void {
   app.get(
@@ -13,6 +14,9 @@ export function registerProductRoutes(app: HttpApp, {database}: ServiceContext):
         response: {200: buildPageSchema(globalProductSchema)},
       },
     },
-    request => searchProducts(database, request, request.query),
+    request =>
+      searchWithSpellingFallback(database, request.query, input =>
+        searchProducts(database, request, input),
+      ),
   );
 }
