@@ -2,6 +2,22 @@ import {z} from 'zod';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    text => text.split(',').every(proxy => proxySchema.safeParse(proxy.trim()).success),
+    'must be comma-separated IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+  );
+
 const fingerprintListSchema = z
   .string()
   .transform(text => text.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
@@ -14,11 +30,11 @@ const appSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(20),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
   PUBLIC_URL: z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, '')),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxyListSchema.optional(),
   JWT_SECRET: z.string().min(32),
-  SMS_RECIPIENT_TEMPLATE: z.string().includes('{phone}'),
+  SMS_RECIPIENT_TEMPLATE: z.string().includes('{phone}').includes('@'),
   SMS_SUBJECT: z.string().default('GalliHaat'),
   SMS_CODE_TEMPLATE: z.string().includes('{code}').optional(),
   SMS_ORDER_ALERT_TEMPLATE: z.string().includes('{orderNumber}').optional(),
@@ -40,6 +56,8 @@ const productionSettingsSchema = appSettingsSchema.extend({
   SMTP_URL: z.url({protocol: /^smtps?$/}),
   SMS_SENDER: z.email(),
   MEDIA_DIRECTORY: z.string().min(1),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
 });
 export type ProductionSettings = z.infer<typeof productionSettingsSchema>;
 
@@ -69,4 +87,22 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
 
 export function readProductionSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
   return parseEnvironment(productionSettingsSchema, environment);
+}
+
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(appSettingsSchema.pick({DATABASE_URL: true}), environment).DATABASE_URL;
+}
+
+/** Awaits the first use of the setting `name`, and reports its failure under that name. */
+export async function checkSetting<Result>(
+  name: string,
+  firstUse: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await firstUse;
+  } catch (error) {
+    // A connection that failed on several addresses has a code and an empty message.
+    const {code, message} = error as NodeJS.ErrnoException;
+    throw new SettingsError(`${name} is unusable: ${message || code}`);
+  }
 }

@@ -1,12 +1,12 @@
 import {createTemporaryDatabase, dropDatabase} from '../../dev/databaseAdmin';
-import {createDatabase} from '../src/database/database';
+import {buildServer} from '../../dev/production/serverProcess';
+import {runWithDatabase} from '../src/database/maintenanceConnection';
 import {prepareDatabase} from '../src/prepareDatabase';
 
-/** Prepares the template database that each test file clones. */
-export default async function createTemplateDatabase(project) {
+/** Prepares the template database that each test file clones, and compiles the server. */
+export default async function setUpServerTests(project) {
   const templateUrl = await createTemporaryDatabase();
-  const database = createDatabase(templateUrl, 1);
-  await prepareDatabase(database).finally(() => database.destroy());
+  await Promise.all([runWithDatabase(templateUrl, prepareDatabase), buildServer()]);
   project.provide('templateUrl', templateUrl);
   return () => dropDatabase(templateUrl);
 }

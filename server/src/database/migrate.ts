@@ -21,23 +21,29 @@ function createMigration(statements: string): Migration {
 }
 
 // Append only: a released migration is never edited.
-const MIGRATIONS: Record<string, Migration> = {
-  '001_accounts': createMigration(ACCOUNTS_SQL),
-  '002_infrastructure': createMigration(INFRASTRUCTURE_SQL),
-  '003_localities': createMigration(LOCALITIES_SQL),
-  '004_stores': createMigration(STORES_SQL),
-  '005_products': createMigration(PRODUCTS_SQL),
-  '006_items': createMigration(ITEMS_SQL),
-  '007_customers': createMigration(CUSTOMERS_SQL),
-  '008_community': createMigration(COMMUNITY_SQL),
-  '009_orders': createMigration(ORDERS_SQL),
-  '010_ledger': createMigration(LEDGER_SQL),
-  '011_chat': createMigration(CHAT_SQL),
+export const MIGRATION_STATEMENTS: Record<string, string> = {
+  '001_accounts': ACCOUNTS_SQL,
+  '002_infrastructure': INFRASTRUCTURE_SQL,
+  '003_localities': LOCALITIES_SQL,
+  '004_stores': STORES_SQL,
+  '005_products': PRODUCTS_SQL,
+  '006_items': ITEMS_SQL,
+  '007_customers': CUSTOMERS_SQL,
+  '008_community': COMMUNITY_SQL,
+  '009_orders': ORDERS_SQL,
+  '010_ledger': LEDGER_SQL,
+  '011_chat': CHAT_SQL,
 };
 
 /** Kysely's migrator holds an advisory lock, so several processes can start at once. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const migrator = new Migrator({db: database, provider: {getMigrations: async () => MIGRATIONS}});
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATION_STATEMENTS).map(([name, statements]) => [
+      name,
+      createMigration(statements),
+    ]),
+  );
+  const migrator = new Migrator({db: database, provider: {getMigrations: async () => migrations}});
   const {error} = await migrator.migrateToLatest();
   if (error) {
     throw error;

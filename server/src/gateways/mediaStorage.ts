@@ -1,4 +1,4 @@
-import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {access, constants, mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 export interface MediaStorage {
@@ -6,6 +6,11 @@ export interface MediaStorage {
   /** Resolves to null when `fileName` does not exist. */
   readFile(fileName: string): Promise<Buffer | null>;
   deleteFile(fileName: string): Promise<void>;
+}
+
+export async function ensureWritableDirectory(directory: string): Promise<void> {
+  await mkdir(directory, {recursive: true});
+  await access(directory, constants.W_OK);
 }
 
 export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {

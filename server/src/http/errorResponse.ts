@@ -3,7 +3,7 @@ import {MAX_JSON_BODY_BYTES} from '@gallihaat/models/limits';
 import type {ErrorResponse} from '@gallihaat/models/primitives';
 import {describeIssue} from '@gallihaat/models/validation';
 import type {FastifyBaseLogger} from 'fastify';
-import {isConnectionFailure} from '../database/connectionFailure';
+import {isDatabaseUnavailable} from '../database/unavailability';
 import {getTranslator, translateErrorCode} from '../locales/translator';
 import {ApiError, InvalidInputError} from './apiError';
 import {ERROR_STATUSES} from './errorCodes';
@@ -14,8 +14,8 @@ function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (isConnectionFailure(error)) {
-    return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unreachable', {cause: error});
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unavailable', {cause: error});
   }
   // Fastify and its plugins mark a malformed request with a 4xx statusCode.
   const {statusCode = 500} = error as {statusCode?: number};

@@ -1,21 +1,8 @@
 import type {EventEmitter} from 'node:events';
 import type pg from 'pg';
-import {createPool} from '../database/database';
+import {createPoolWithTimeouts} from '../database/timeouts';
 
 const ADAPTER_POOL_SIZE = 3;
-
-export function createAdapterPool(databaseUrl: string): pg.Pool {
-  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
-  // The adapter never releases a listening client that has lost its connection.
-  pool.on('connect', client =>
-    client.once('error', error => {
-      if (client.listenerCount('notification') > 0 && !pool.ending) {
-        client.release(error);
-      }
-    }),
-  );
-  return pool;
-}
 
 /**
  * Calls `listener` each time the adapter has run LISTEN, which the adapter does not report. It adds
@@ -29,4 +16,35 @@ export function subscribeToListenStart(pool: pg.Pool, listener: () => void): voi
       }
     }),
   );
+}
+
+/**
+ * The listening client receives the adapter's own heartbeat every 5 s, so the pool's response
+ * timeout closes it only when notifications no longer arrive. The adapter then reconnects.
+ */
+export function createAdapterPool(databaseUrl: string): pg.Pool {
+  const pool = createPoolWithTimeouts(databaseUrl, ADAPTER_POOL_SIZE);
+  let isListening = false;
+  subscribeToListenStart(pool, () => {
+    isListening = true;
+  });
+
+  function discardListeningClient(client: pg.PoolClient, error: Error): void {
+    // A failed LISTEN and "end" each start a reconnection; two would deliver every event twice.
+    if (!isListening) {
+      client.removeAllListeners('end');
+    }
+    isListening = false;
+    // The adapter never releases a client that has lost its connection.
+    client.release(error);
+  }
+
+  pool.on('connect', client =>
+    client.once('error', error => {
+      if (client.listenerCount('notification') > 0 && !pool.ending) {
+        discardListeningClient(client, error);
+      }
+    }),
+  );
+  return pool;
 }

@@ -1,0 +1,26 @@
+import {expect, test} from 'vitest';
+import {createTestThread} from '../../test/chatFixtures';
+import {setUpTestServer} from '../../test/testServer';
+import {waitForSocketEvent} from '../../test/userFixtures';
+import {deleteUserSessions} from '../modules/auth/sessions.service';
+import {disconnectRevokedSockets} from './revokedSockets';
+
+const server = setUpTestServer();
+
+test('a socket whose session was revoked without an event is closed', async () => {
+  const {buyer} = await createTestThread(server);
+  const disconnection = waitForSocketEvent(buyer.socket, 'disconnect');
+  await deleteUserSessions(server.database, buyer.id);
+
+  await disconnectRevokedSockets(server.socketServer, server.database);
+
+  expect(await disconnection).toBe('io server disconnect');
+});
+
+test('a socket with an active session stays usable', async () => {
+  const {buyer} = await createTestThread(server);
+
+  await disconnectRevokedSockets(server.socketServer, server.database);
+
+  expect(await buyer.send()).toHaveProperty('message');
+});
