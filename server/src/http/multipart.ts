@@ -11,8 +11,10 @@ export interface Upload {
 
 const FORM_LIMITS = {files: 1, fields: 5, fieldSize: 1024};
 
-/** Reads a multipart form with one file. Throws `tooLargeCode` when it exceeds `maxByteCount`. */
-export async function readUpload(
+// The text fields, boundaries and part headers around the file.
+const MAX_FORM_OVERHEAD_BYTES = 16 * 1024;
+
+async function readForm(
   request: FastifyRequest,
   maxByteCount: number,
   tooLargeCode: ErrorCode,
@@ -37,4 +39,34 @@ export async function readUpload(
     throw new ApiError('INVALID_INPUT', 'Multipart form has no file');
   }
   return upload;
+}
+
+function rejectAfterByteCount(
+  request: FastifyRequest,
+  maxByteCount: number,
+  tooLargeCode: ErrorCode,
+): Promise<never> {
+  let byteCount = 0;
+  return new Promise((_, reject) => {
+    request.raw.on('data', function countBytes(chunk: Buffer) {
+      byteCount += chunk.length;
+      if (byteCount > maxByteCount) {
+        request.raw.off('data', countBytes);
+        reject(new ApiError(tooLargeCode, `Body exceeds ${maxByteCount} bytes`));
+      }
+    });
+  });
+}
+
+/** Reads a multipart form with one file. Throws `tooLargeCode` when it exceeds `maxByteCount`. */
+export function readUpload(
+  request: FastifyRequest,
+  maxByteCount: number,
+  tooLargeCode: ErrorCode,
+): Promise<Upload> {
+  // The parser discards the bytes past a limit, and reports it only when the body has ended.
+  return Promise.race([
+    readForm(request, maxByteCount, tooLargeCode),
+    rejectAfterByteCount(request, maxByteCount + MAX_FORM_OVERHEAD_BYTES, tooLargeCode),
+  ]);
 }

@@ -1,14 +1,31 @@
+import {MAX_SOCKET_PAYLOAD_BYTES} from '@gallihaat/models/limits';
 import type {ErrorResponse} from '@gallihaat/models/primitives';
 import type {z} from 'zod';
 import type {ServiceContext} from '../context';
-import {parseInput} from '../http/apiError';
+import {ApiError, parseInput} from '../http/apiError';
 import {reportError} from '../http/errorResponse';
 import {consumeRateLimit} from '../http/rateLimits';
 import {assertSessionActive} from '../modules/auth/sessions.service';
 import type {SocketCaller} from './socketServer';
 
+function getJsonByteCount(payload: unknown): number {
+  try {
+    return Buffer.byteLength(JSON.stringify(payload ?? null));
+  } catch (error) {
+    throw new ApiError('INVALID_INPUT', 'payload is nested too deeply', {cause: error});
+  }
+}
+
+function assertPayloadSize(payload: unknown): void {
+  if (getJsonByteCount(payload) > MAX_SOCKET_PAYLOAD_BYTES) {
+    throw new ApiError('PAYLOAD_TOO_LARGE', `payload exceeds ${MAX_SOCKET_PAYLOAD_BYTES} bytes`, {
+      values: {limitKb: MAX_SOCKET_PAYLOAD_BYTES / 1024},
+    });
+  }
+}
+
 /**
- * Gives a socket event what a route gets: the rate limit, validation, the session check and
+ * Gives a socket event what a route gets: rate and size limits, validation, the session check and
  * translated errors. The event is acknowledged with the result of `handleEvent`, or with `{error}`.
  */
 export function createEventListener<Input, Result>(
@@ -32,6 +49,7 @@ export function createEventListener<Input, Result>(
   async function processPayload(payload: unknown): Promise<Result | {error: ErrorResponse}> {
     try {
       await consumeRateLimit(context.rateLimiters.requestsPerUser, userId, 'RATE_LIMITED');
+      assertPayloadSize(payload);
       return await enqueueEvent(parseInput(schema, payload));
     } catch (error) {
       return {error: reportError(error, language, context.logger).body};

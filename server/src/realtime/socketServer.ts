@@ -1,4 +1,4 @@
-import {MAX_SOCKET_PAYLOAD_BYTES} from '@gallihaat/models/limits';
+import {MAX_JSON_BODY_BYTES} from '@gallihaat/models/limits';
 import type {ClientToServerEvents, ServerToClientEvents} from '@gallihaat/models/socketEvents';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server, type DefaultEventsMap} from 'socket.io';
@@ -23,7 +23,8 @@ export function createSocketServer(app: HttpApp, databaseUrl: string): SocketSer
   const socketServer: SocketServer = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
+    // A larger frame closes the connection unread. Below this, the event listener names its limit.
+    maxHttpBufferSize: MAX_JSON_BODY_BYTES,
     adapter: createAdapter(pool, {
       payloadThreshold: NOTIFY_PAYLOAD_BYTES,
       errorHandler: error => app.log.error({stack: error.stack}, 'Socket.IO adapter query failed'),

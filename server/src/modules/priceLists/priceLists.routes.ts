@@ -39,7 +39,7 @@ export function registerPriceListRoutes(app: HttpApp, context: ServiceContext): 
     storeId: string,
   ): Promise<PriceListUpload> {
     const store = await requireOwnedStore(database, storeId, request.userId);
-    await consumeRateLimit(rateLimiters.uploadsPerUser, request.userId, 'RATE_LIMITED');
+    await consumeRateLimit(rateLimiters.uploadsPerUser, request.userId, 'UPLOAD_LIMIT');
     const upload = await readUpload(request, MAX_IMPORT_FILE_BYTES, 'IMPORT_FILE_TOO_LARGE');
     const options = parseInput(importFieldsSchema, upload.fields);
     return {store, content: upload.content, options, language: request.language};
