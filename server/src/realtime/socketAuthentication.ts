@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {ServiceContext} from '../context';
 import {reportError} from '../http/errorResponse';
 import {consumeRateLimit} from '../http/rateLimits';
-import {authenticateAccessToken} from '../modules/auth/sessions.service';
+import {assertSessionActive, authenticateAccessToken} from '../modules/auth/sessions.service';
 import {getSessionRoom, getUserRoom} from './eventPublisher';
 import type {SocketServer} from './socketServer';
 
@@ -33,7 +33,10 @@ export function registerSocketAuthentication(
     }
   });
 
-  socketServer.on('connection', socket => {
+  socketServer.on('connection', async socket => {
     socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
+    // A revocation during the handshake found the socket in no room, so the session is read again.
+    // Closing the transport makes the client repeat the handshake, which reports the reason.
+    await assertSessionActive(context, socket.data.sessionId).catch(() => socket.conn.close());
   });
 }
