@@ -53,6 +53,8 @@ const joinedGroupSchema = publicGroupSchema.extend({
   adminId: idSchema,
   lat: z.number(),
   lng: z.number(),
+  /** In joining order. Lists omit it, so that a page does not grow with its groups. */
+  memberIds: z.array(idSchema).optional(),
   inviteCode: z.string(),
   inviteUrl: z.string(),
   /** Always 0 for a member who is not the admin. */

@@ -11,6 +11,8 @@ export const globalProductSchema = z.object({
   name: z.string(),
   category: itemCategorySchema,
   defaultUnit: unitSchema,
+  /** Null unless the caller created the product. */
+  createdBy: idSchema.nullable(),
   useCount: z.int(),
 });
 export type GlobalProduct = z.infer<typeof globalProductSchema>;

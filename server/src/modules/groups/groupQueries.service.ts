@@ -1,6 +1,7 @@
 import {calculateDistanceKm} from '@gallihaat/models/geo';
 import {
   GROUP_DISCOVERY_RADIUS_KM,
+  isJoinedGroup,
   type Group,
   type GroupOrigin,
   type NearbyGroupQuery,
@@ -92,7 +93,17 @@ export async function getGroup(
   groupId: string,
   origin: GroupOrigin = {},
 ): Promise<Group> {
-  return mapGroup(settings, await requireGroupRecord(database, groupId, viewerId), origin);
+  const group = mapGroup(settings, await requireGroupRecord(database, groupId, viewerId), origin);
+  if (!isJoinedGroup(group)) {
+    return group;
+  }
+  const members = await database
+    .selectFrom('groupMembers')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .orderBy('sequenceNumber')
+    .execute();
+  return {...group, memberIds: members.map(member => member.userId)};
 }
 
 /** Most recently joined first. */

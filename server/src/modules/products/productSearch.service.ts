@@ -92,6 +92,7 @@ export async function searchProducts(
       name: getLocalizedName(row, caller.language),
       category: row.category,
       defaultUnit: row.defaultUnit,
+      createdBy: row.createdBy === caller.userId ? row.createdBy : null,
       useCount: row.useCount,
     }),
   );
