@@ -4,6 +4,7 @@ import type {ErrorResponse} from '@gallihaat/models/primitives';
 import {describeIssue} from '@gallihaat/models/validation';
 import type {FastifyBaseLogger} from 'fastify';
 import {isDatabaseUnavailable} from '../database/unavailability';
+import {isDeadlock, isForeignKeyViolation} from '../database/writeConflicts';
 import {getTranslator, translateErrorCode} from '../locales/translator';
 import {ApiError, InvalidInputError} from './apiError';
 import {ERROR_STATUSES} from './errorCodes';
@@ -16,6 +17,13 @@ function convertToApiError(error: unknown): ApiError {
   }
   if (isDatabaseUnavailable(error)) {
     return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unavailable', {cause: error});
+  }
+  // Services read a row before they refer to it, so it was deleted between the two statements.
+  if (isForeignKeyViolation(error)) {
+    return new ApiError('CONCURRENT_DELETION', 'A foreign key was violated', {cause: error});
+  }
+  if (isDeadlock(error)) {
+    return new ApiError('CONCURRENT_UPDATE', 'A deadlock ended the transaction', {cause: error});
   }
   // Fastify and its plugins mark a malformed request with a 4xx statusCode.
   const {statusCode = 500} = error as {statusCode?: number};
@@ -51,10 +59,12 @@ export function reportError(
 ): {statusCode: number; body: ErrorResponse} {
   const apiError = convertToApiError(error);
   const statusCode = ERROR_STATUSES[apiError.code];
+  // Only the stack is logged: other properties of a database error can hold row values.
+  const stack = apiError.cause instanceof Error ? apiError.cause.stack : undefined;
   if (statusCode >= 500) {
-    // Only the stack is logged: other properties of a database error can hold row values.
-    const stack = apiError.cause instanceof Error ? apiError.cause.stack : undefined;
     logger.error({code: apiError.code, stack}, apiError.message);
+  } else if (isDeadlock(error) || isForeignKeyViolation(error)) {
+    logger.warn({code: apiError.code, stack}, apiError.message);
   } else {
     logger.debug({code: apiError.code}, apiError.message);
   }

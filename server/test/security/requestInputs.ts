@@ -142,6 +142,7 @@ export const REQUEST_INPUTS = {
   },
   [`POST ${CUSTOMER}/ledger-entries/:entryId/reversal`]: {body: {id: ':newId'}},
   [`PUT ${CUSTOMER}/prices/:itemId`]: {body: {priceMinor: 9000}},
+  [`DELETE ${CUSTOMER}/prices/:itemId`]: {params: {itemId: ':customPricedItemId'}},
 
   'POST /threads (as buyer)': {body: {storeId: ':storeId'}},
   'POST /threads (with buyerId)': {body: {storeId: ':storeId', buyerId: ':buyerId'}},

@@ -69,11 +69,15 @@ async function createScenario(server) {
 
 /**
  * Gives the calling test file a server with two unrelated stores and every kind of caller.
- * `restore` undoes every write since set-up; `trackWrites` is that of `createWriteTracker`.
+ * `restore` undoes every write since set-up, `settleOrders` lets a deletion proceed, and
+ * `trackWrites` is that of `createWriteTracker`.
  */
 export function setUpScenario(environment = {}) {
   const server = setUpTestServer({...ENVIRONMENT, ...environment});
-  const scenario = {server};
+  const scenario = {
+    server,
+    settleOrders: () => server.database.updateTable('orders').set({state: 'cancelled'}).execute(),
+  };
 
   beforeAll(async () => {
     Object.assign(scenario, await createScenario(server));

@@ -81,22 +81,20 @@ export async function refreshSession(
 /** Does nothing when `refreshToken` is unknown, so a retried sign-out succeeds. */
 export async function revokeSession(context: ServiceContext, refreshToken: string): Promise<void> {
   const presentedHash = hashRefreshToken(refreshToken);
-  const sessionId = await context.database.transaction().execute(async transaction => {
-    const session = await transaction
-      .deleteFrom('sessions')
-      .where(({or}) =>
-        or({refreshTokenHash: presentedHash, previousRefreshTokenHash: presentedHash}),
-      )
-      .returning(['id', 'userId'])
-      .executeTakeFirst();
-    if (session) {
-      await updateUser(transaction, session.userId, {pushToken: null});
-    }
-    return session?.id;
-  });
-  if (sessionId) {
-    context.events.disconnectSession(sessionId);
+  const session = await context.database
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where(({or}) => or({refreshTokenHash: presentedHash, previousRefreshTokenHash: presentedHash}))
+    .executeTakeFirst();
+  if (!session) {
+    return;
   }
+  await context.database.transaction().execute(async transaction => {
+    // Suspension and account deletion also lock the user before the session.
+    await updateUser(transaction, session.userId, {pushToken: null});
+    await transaction.deleteFrom('sessions').where('id', '=', session.id).execute();
+  });
+  context.events.disconnectSession(session.id);
 }
 
 export async function deleteUserSessions(database: Database, userId: string): Promise<void> {

@@ -2,6 +2,7 @@ import type {ThreadKey} from '@gallihaat/models/chat';
 import type {Role} from '@gallihaat/models/primitives';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
+import {lockStoreAgainstDeletion} from '../stores/storeLock';
 import {lockUserAgainstDeletion} from '../users/userLock';
 
 /** One of the two users of a thread. */
@@ -53,16 +54,8 @@ export async function requireParticipant(
  */
 export async function lockParticipants(
   transaction: Database,
-  {storeId, buyerId, userId}: ThreadKey & {userId: string},
+  {storeId, buyerId}: ThreadKey,
 ): Promise<void> {
-  for (const lockedUserId of new Set([buyerId, userId])) {
-    await lockUserAgainstDeletion(transaction, lockedUserId);
-  }
-  await transaction
-    .selectFrom('stores')
-    .select('id')
-    .where('id', '=', storeId)
-    .where('hiddenAt', 'is', null)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `Store ${storeId} is hidden`));
+  await lockUserAgainstDeletion(transaction, buyerId);
+  await lockStoreAgainstDeletion(transaction, storeId);
 }

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
-import {requireParticipant} from './participants.service';
+import {lockParticipants, requireParticipant} from './participants.service';
 
 export async function recountUnreadMessages(database: Database, threadId: string): Promise<void> {
   await sql`
@@ -32,6 +32,7 @@ export async function markThreadRead(
   const newMark = sql<number>`least(${sequenceNumber}, last_sequence_number)`;
 
   const updatedThread = await database.transaction().execute(async transaction => {
+    await lockParticipants(transaction, {storeId, buyerId});
     const thread = await transaction
       .updateTable('threads')
       .set(markColumn, newMark)

@@ -181,7 +181,7 @@ function createThread(
 ): Promise<{id: string}> {
   const threadKey = {storeId: store.id, buyerId};
   return database.transaction().execute(async transaction => {
-    await lockParticipants(transaction, {...threadKey, userId});
+    await lockParticipants(transaction, threadKey);
     const customerId =
       userId === buyerId
         ? await ensureCustomer(

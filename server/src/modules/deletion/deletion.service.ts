@@ -1,5 +1,6 @@
 import type {Language} from '@gallihaat/models/language';
 import type {Timestamp} from '@gallihaat/models/primitives';
+import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
@@ -16,7 +17,12 @@ import {markStoreDeleted} from '../stores/stores.service';
 import {deleteUser, getUser} from '../users/users.service';
 import {listBlockingOrders, type DeletionScope} from './deletionPreview.service';
 
-// Checkout and order actions hold key-share locks on both rows, so no order changes after this.
+// Two deletions can reach the same customers, threads and comments in opposite orders.
+async function waitForOtherDeletions(transaction: Database): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('deletion'))`.execute(transaction);
+}
+
+// Other writes begin with a key-share lock on these rows, so none of them runs after this.
 async function lockRow(
   transaction: Database,
   table: 'users' | 'stores',
@@ -58,6 +64,7 @@ export async function deleteStore(
 ): Promise<void> {
   await requireOwnedStore(database, storeId, userId);
   await database.transaction().execute(async transaction => {
+    await waitForOtherDeletions(transaction);
     await lockRow(transaction, 'stores', storeId);
     await assertNoBlockingOrders(
       {database: transaction, settings},
@@ -74,6 +81,7 @@ export async function deleteAccount(
 ): Promise<void> {
   const {clock, database, settings} = context;
   await database.transaction().execute(async transaction => {
+    await waitForOtherDeletions(transaction);
     await lockRow(transaction, 'users', userId);
     const {storeId} = await getUser(transaction, userId);
     if (storeId) {

@@ -7,6 +7,7 @@ import type {Database, Row} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import {findOrCreateProducts, findProductsByIds} from '../products/products.service';
 import type {VisibleStore} from '../stores/storeAccess.service';
+import {lockStoreAgainstDeletion} from '../stores/storeLock';
 import {buildItemIdentity, getDuplicateKey} from './itemIdentity';
 
 export type ItemRow = Row<'storeItems'>;
@@ -16,9 +17,10 @@ export type ItemDraft = Omit<CreateItemInput, 'photoUrl'> & {photoId?: string | 
 
 /**
  * Serializes writes to the items of `storeId` until `transaction` ends, which makes the duplicate
- * and limit checks safe. The store's row is not locked, because checkouts would wait for it.
+ * and limit checks safe. An exclusive lock on the store's row would make checkouts wait.
  */
 export async function lockCatalog(transaction: Database, storeId: string): Promise<void> {
+  await lockStoreAgainstDeletion(transaction, storeId);
   await sql`SELECT pg_advisory_xact_lock(hashtext('store_items'), hashtext(${storeId}))`.execute(
     transaction,
   );

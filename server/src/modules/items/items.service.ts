@@ -177,9 +177,8 @@ export function deleteItem(database: Database, storeId: string, itemId: string):
   });
 }
 
-/** Empties the catalog of a store that is being deleted. */
+/** For store deletion, whose lock on the store's row excludes every other write to the catalog. */
 export async function deleteStoreItems(transaction: Database, storeId: string): Promise<void> {
-  await lockCatalog(transaction, storeId);
   const items = await transaction
     .deleteFrom('storeItems')
     .where('storeId', '=', storeId)

@@ -116,7 +116,8 @@ export function deleteCustomPrice(
   language: Language,
 ): Promise<CustomPrice> {
   return database.transaction().execute(async transaction => {
-    const customer = await requireCustomer(transaction, params);
+    const customer = await lockCustomer(transaction, params);
+    assertNotArchived(customer);
     const item = await lockItem(transaction, params);
     await transaction
       .deleteFrom('customPrices')

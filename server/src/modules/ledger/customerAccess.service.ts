@@ -2,6 +2,7 @@ import type {CustomerParams} from '@gallihaat/models/customer';
 import type {SelectQueryBuilder} from 'kysely';
 import type {Database, Row, Tables} from '../../database/database';
 import {ApiError} from '../../http/apiError';
+import {lockStoreAgainstDeletion} from '../stores/storeLock';
 
 export type CustomerRow = Row<'customers'>;
 
@@ -41,7 +42,11 @@ export async function requireCustomer(
  * Serializes the writes to one ledger. It also returns an archived customer, so that a request
  * replayed after a merge still finds its result.
  */
-export function lockCustomer(transaction: Database, params: CustomerParams): Promise<CustomerRow> {
+export async function lockCustomer(
+  transaction: Database,
+  params: CustomerParams,
+): Promise<CustomerRow> {
+  await lockStoreAgainstDeletion(transaction, params.storeId);
   return selectCustomer(transaction, params)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => buildCustomerNotFoundError(params));

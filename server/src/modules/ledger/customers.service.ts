@@ -12,6 +12,7 @@ import {ApiError} from '../../http/apiError';
 import {assertSameRequest, hashRequest} from '../../http/idempotency';
 import {buildSearchTerms} from '../../search/searchKey';
 import type {VisibleStore} from '../stores/storeAccess.service';
+import {lockStoreAgainstDeletion} from '../stores/storeLock';
 import {assertNotArchived, lockCustomer, requireCustomer} from './customerAccess.service';
 import {getCustomer} from './customerList.service';
 import {appendLedgerEntry} from './entryWriter.service';
@@ -27,6 +28,7 @@ export function createUnregisteredCustomer(
   const createdAt = clock.getTimestamp();
 
   return database.transaction().execute(async transaction => {
+    await lockStoreAgainstDeletion(transaction, store.id);
     const inserted = await transaction
       .insertInto('customers')
       .values({

@@ -26,23 +26,22 @@ export interface ActionEffect {
 }
 
 /**
- * Locks the buyer, the store and the order, in that order, and returns the store's owner.
+ * Locks both parties, the store and the order, in that order, and returns the store's owner.
  * The key-share locks make account and store deletion wait for the action.
  */
 async function lockOrder(transaction: Database, orderId: string): Promise<string | undefined> {
   const orderQuery = transaction.selectFrom('orders').where('id', '=', orderId);
+  const ownerQuery = transaction
+    .selectFrom('stores')
+    .select('ownerId')
+    .where('id', '=', orderQuery.select('storeId'));
   await transaction
     .selectFrom('users')
     .select('id')
-    .where('id', '=', orderQuery.select('buyerId'))
+    .where('id', 'in', [orderQuery.select('buyerId'), ownerQuery])
     .forKeyShare()
     .execute();
-  const store = await transaction
-    .selectFrom('stores')
-    .select('ownerId')
-    .where('id', '=', orderQuery.select('storeId'))
-    .forKeyShare()
-    .executeTakeFirst();
+  const store = await ownerQuery.forKeyShare().executeTakeFirst();
   // FOR UPDATE would deadlock with a ledger write that holds the customer and references the order.
   await orderQuery.select('id').forNoKeyUpdate().execute();
   return store?.ownerId ?? undefined;
