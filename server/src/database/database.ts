@@ -59,3 +59,7 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
     error.constraint === constraintName
   );
 }
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23503';
+}

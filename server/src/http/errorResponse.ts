@@ -3,8 +3,8 @@ import {MAX_JSON_BODY_BYTES} from '@gallihaat/models/limits';
 import type {ErrorResponse} from '@gallihaat/models/primitives';
 import {describeIssue} from '@gallihaat/models/validation';
 import type {FastifyBaseLogger} from 'fastify';
+import {isForeignKeyViolation} from '../database/database';
 import {isDatabaseUnavailable} from '../database/unavailability';
-import {isDeadlock, isForeignKeyViolation} from '../database/writeConflicts';
 import {getTranslator, translateErrorCode} from '../locales/translator';
 import {ApiError, InvalidInputError} from './apiError';
 import {ERROR_STATUSES} from './errorCodes';
@@ -21,9 +21,6 @@ function convertToApiError(error: unknown): ApiError {
   // Services read a row before they refer to it, so it was deleted between the two statements.
   if (isForeignKeyViolation(error)) {
     return new ApiError('CONCURRENT_DELETION', 'A foreign key was violated', {cause: error});
-  }
-  if (isDeadlock(error)) {
-    return new ApiError('CONCURRENT_UPDATE', 'A deadlock ended the transaction', {cause: error});
   }
   // Fastify and its plugins mark a malformed request with a 4xx statusCode.
   const {statusCode = 500} = error as {statusCode?: number};
@@ -63,7 +60,7 @@ export function reportError(
   const stack = apiError.cause instanceof Error ? apiError.cause.stack : undefined;
   if (statusCode >= 500) {
     logger.error({code: apiError.code, stack}, apiError.message);
-  } else if (isDeadlock(error) || isForeignKeyViolation(error)) {
+  } else if (isForeignKeyViolation(error)) {
     logger.warn({code: apiError.code, stack}, apiError.message);
   } else {
     logger.debug({code: apiError.code}, apiError.message);

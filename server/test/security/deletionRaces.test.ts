@@ -20,11 +20,9 @@ function runRace(lockStatement, ...requestStarters) {
   return interleaveRequests(scenario.server.database, lockStatement, requestStarters);
 }
 
-/** The codes of unexpected errors and of deadlocks. */
+/** A deadlock returns 503, and an unexpected error 500. */
 function listFailures(responses) {
-  return responses
-    .map(({body}) => (body.error ?? body).code)
-    .filter(code => ['INTERNAL_ERROR', 'CONCURRENT_UPDATE'].includes(code));
+  return responses.filter(({status}) => status >= 500).map(({body}) => body);
 }
 
 /** The tables that still hold data of a deleted store. */

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
 import {buildOrderInput, createTestCart} from '../../../test/checkoutFixtures';
+import {countLockWaiters} from '../../../test/lockFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
 import {ensureCustomer} from '../ledger/customerLifecycle.service';
@@ -35,16 +35,10 @@ function listOrders(store) {
     .execute();
 }
 
-async function countLockWaiters() {
-  const {rows} = await sql`
-    SELECT pid FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length;
-}
-
 function waitForLockWaiters(expectedCount) {
-  return expect.poll(countLockWaiters, {timeout: 10_000}).toBe(expectedCount);
+  return expect
+    .poll(() => countLockWaiters(server.database), {timeout: 10_000})
+    .toBe(expectedCount);
 }
 
 /** Starts the checkout and suspends it inside its transaction, at the customer lock. */
