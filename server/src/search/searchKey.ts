@@ -46,12 +46,28 @@ function foldWord(word: string): string {
   return applyReplacements(word, SPELLING_FOLDS).replace(/\P{ASCII}/gu, escapeCharacter);
 }
 
+// An import folds the same few thousand words hundreds of thousands of times.
+const MAX_CACHED_WORD_COUNT = 5000;
+const foldedWordCache = new Map<string, string>();
+
+function getFoldedWord(word: string): string {
+  let foldedWord = foldedWordCache.get(word);
+  if (foldedWord === undefined) {
+    if (foldedWordCache.size >= MAX_CACHED_WORD_COUNT) {
+      foldedWordCache.clear();
+    }
+    foldedWord = foldWord(word);
+    foldedWordCache.set(word, foldedWord);
+  }
+  return foldedWord;
+}
+
 function buildKey(text: string, style: TransliterationStyle): string {
   const plainText = text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
   const latinText = transliterateDevanagari(convertToLatinDigits(plainText), style);
   const words = latinText.match(NUMBER_OR_WORD);
   const key = words
-    ? words.map(foldWord).join(' ')
+    ? words.map(getFoldedWord).join(' ')
     : text.replace(/\s/g, '').replace(/./gu, escapeCharacter);
   return key.slice(0, MAX_KEY_LENGTH).trimEnd();
 }
