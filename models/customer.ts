@@ -48,6 +48,8 @@ export const customerQuerySchema = pageQuerySchema.extend({
   sort: z.enum(CUSTOMER_SORTS).default('activity'),
   /** Lists the merge targets of this customer. */
   excludedCustomerId: idSchema.optional(),
+  /** Lists the archived records that were merged into this customer, in place of the active ones. */
+  mergedIntoCustomerId: idSchema.optional(),
 });
 export type CustomerQuery = z.infer<typeof customerQuerySchema>;
 

@@ -31,6 +31,8 @@ export interface ServerToClientEvents {
   'proposal:update': (message: Message, origin: ChatEventOrigin) => void;
   'thread:read': (event: ThreadReadEvent) => void;
   'order:state': (event: OrderStateEvent) => void;
+  /** A ledger entry that no order action wrote. */
+  'balance:update': (event: {storeId: string}) => void;
   'dashboard:tick': (event: {storeId: string}) => void;
 }
 

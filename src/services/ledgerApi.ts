@@ -11,11 +11,15 @@ import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
 import {CURSOR_PAGINATION, type Cursor} from './pagination';
 
+/** The queries that a ledger entry changes. */
+export const LEDGER_TAGS = ['Balance', 'Customer', 'LedgerEntry'] as const;
+
 interface CustomerListArguments {
   storeId: string;
   sort?: CustomerSort;
   query?: string;
   excludedCustomerId?: string;
+  mergedIntoCustomerId?: string;
 }
 
 export function getCustomerPath({storeId, customerId}: CustomerParams): string {
@@ -55,7 +59,7 @@ export const ledgerApi = api.injectEndpoints({
     }),
     updateCustomer: build.mutation<Customer, CustomerParams & {changes: UpdateCustomerInput}>({
       query: params => ({method: 'PATCH', url: getCustomerPath(params), data: params.changes}),
-      invalidatesTags: ['Customer', 'Order', 'Thread'],
+      invalidatesTags: ['Customer', 'Thread'],
     }),
     mergeCustomers: build.mutation<Customer, CustomerParams & {sourceCustomerId: string}>({
       query: ({sourceCustomerId, ...params}) => ({
@@ -63,7 +67,7 @@ export const ledgerApi = api.injectEndpoints({
         url: `${getCustomerPath(params)}/merge`,
         data: {sourceCustomerId},
       }),
-      invalidatesTags: ['Customer', 'Dashboard', 'LedgerEntry'],
+      invalidatesTags: LEDGER_TAGS,
     }),
     listLedgerEntries: build.infiniteQuery<Page<LedgerEntry>, CustomerParams, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

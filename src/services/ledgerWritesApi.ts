@@ -3,6 +3,7 @@ import type {CreateLedgerEntryRequest} from '@gallihaat/models/ledger';
 import {draftDiscarded, draftSaved} from '../features/draftsSlice';
 import type {AppThunk, ThunkServices} from '../features/reduxStore';
 import {api} from './api';
+import {LEDGER_TAGS} from './ledgerApi';
 import {isRefusal} from './requestFailure';
 
 /** A request that changes a balance. `data.id` makes it safe to send again. */
@@ -15,8 +16,6 @@ export interface LedgerWrite {
 
 /** Holds the write from before it is sent until the server has answered it. */
 export const LEDGER_WRITE_DRAFT_KEY = 'ledgerWrite';
-
-const LEDGER_TAGS = ['Customer', 'Dashboard', 'LedgerEntry'] as const;
 
 /** Does nothing if a later write has replaced `write`, which a delayed response must not remove. */
 export function discardLedgerWrite(write: LedgerWrite): AppThunk {

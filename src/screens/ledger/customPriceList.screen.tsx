@@ -38,8 +38,14 @@ const CustomPriceRow = memo(function CustomPriceRowCard({
           {formatMoney(price.priceMinor)}
         </AppText>
       }
-      onPress={() => onPress(price)}
-    />
+      onPress={() => onPress(price)}>
+      {/* A custom price does not follow the list price down. */}
+      {price.priceMinor > price.listPriceMinor && (
+        <AppText variant="caption" tone="warning">
+          {t('prices.aboveListPrice')}
+        </AppText>
+      )}
+    </RowCard>
   );
 });
 

@@ -19,6 +19,8 @@ CREATE TABLE customers (
   due_since timestamptz(3),
   last_activity_at timestamptz(3) NOT NULL,
   archived_at timestamptz(3),
+  -- Set on a record that a merge archived: the customer that now holds its balance.
+  merged_into_customer_id uuid REFERENCES customers,
   UNIQUE (buyer_id, store_id)
 );
 CREATE INDEX customers_by_store ON customers (store_id, id);
@@ -28,6 +30,8 @@ CREATE INDEX customers_by_activity ON customers (store_id, last_activity_at, id)
   WHERE archived_at IS NULL;
 CREATE INDEX customers_by_phone ON customers (store_id, phone, buyer_id)
   WHERE archived_at IS NULL;
+CREATE INDEX merged_customers_by_target ON customers (merged_into_customer_id)
+  WHERE merged_into_customer_id IS NOT NULL;
 
 CREATE TABLE custom_prices (
   customer_id uuid NOT NULL REFERENCES customers ON DELETE CASCADE,

@@ -27,13 +27,21 @@ export function assertNotArchived(customer: CustomerRow): void {
   }
 }
 
+/** An active customer, or a merged one, whose entries stay readable. */
+export function requireReadableCustomer(
+  database: Database,
+  params: CustomerParams,
+): Promise<CustomerRow> {
+  return selectCustomer(database, params)
+    .where(eb => eb('archivedAt', 'is', null).or('mergedIntoCustomerId', 'is not', null))
+    .executeTakeFirstOrThrow(() => buildCustomerNotFoundError(params));
+}
+
 export async function requireCustomer(
   database: Database,
   params: CustomerParams,
 ): Promise<CustomerRow> {
-  const customer = await selectCustomer(database, params).executeTakeFirstOrThrow(() =>
-    buildCustomerNotFoundError(params),
-  );
+  const customer = await requireReadableCustomer(database, params);
   assertNotArchived(customer);
   return customer;
 }

@@ -62,7 +62,8 @@ async function deleteCustomPrices(transaction: Database, customerIds: string[]):
 
 /**
  * For account deletion, before the user's row is deleted. A record with a balance at an existing
- * store becomes an unregistered customer; every other record is anonymized and archived.
+ * store becomes an unregistered customer; every other record is anonymized and archived, with
+ * the records that were merged into it.
  */
 export async function detachBuyerCustomers(
   transaction: Database,
@@ -78,13 +79,20 @@ export async function detachBuyerCustomers(
   const customerIds = customers.map(customer => customer.id);
 
   await deleteCustomPrices(transaction, customerIds);
-  await transaction
+  const anonymizedCustomers = await transaction
     .updateTable('customers')
     .from('stores')
     .set({...ANONYMOUS_COLUMNS, archivedAt: timestamp})
     .whereRef('stores.id', '=', 'customers.storeId')
     .where('customers.id', '=', sql<string>`ANY (${customerIds})`)
     .where(eb => eb.or([eb('customers.balanceMinor', '=', 0), eb('stores.ownerId', 'is', null)]))
+    .returning('customers.id')
+    .execute();
+  const anonymizedIds = anonymizedCustomers.map(customer => customer.id);
+  await transaction
+    .updateTable('customers')
+    .set(ANONYMOUS_COLUMNS)
+    .where('mergedIntoCustomerId', '=', sql<string>`ANY (${anonymizedIds})`)
     .execute();
 }
 

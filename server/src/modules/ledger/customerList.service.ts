@@ -19,7 +19,7 @@ const SORT_KEYS = {
   balance: {column: 'balanceMinor', cursorSchema: balanceCursorSchema},
 } as const;
 
-function selectActiveCustomers(
+function selectCustomers(
   database: Database,
   storeId: string,
 ): SelectQueryBuilder<Tables, 'customers', Customer> {
@@ -39,13 +39,13 @@ function selectActiveCustomers(
         .limit(1)
         .as('duplicateCustomerId'),
     )
-    .where('storeId', '=', storeId)
-    .where('archivedAt', 'is', null);
+    .where('storeId', '=', storeId);
 }
 
 export function getCustomer(database: Database, params: CustomerParams): Promise<Customer> {
-  return selectActiveCustomers(database, params.storeId)
+  return selectCustomers(database, params.storeId)
     .where('id', '=', params.customerId)
+    .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow(() => buildCustomerNotFoundError(params));
 }
 
@@ -60,11 +60,16 @@ function buildNameOrPhoneFilter(query: string): RawBuilder<SqlBool> {
 export async function listCustomers(
   database: Database,
   storeId: string,
-  {query, sort, excludedCustomerId, cursor, limit}: CustomerQuery,
+  {query, sort, excludedCustomerId, mergedIntoCustomerId, cursor, limit}: CustomerQuery,
 ): Promise<Page<Customer>> {
   const {column, cursorSchema} = SORT_KEYS[sort];
   const cursorKey = decodeCursor<CursorKey>(cursor, cursorSchema);
-  let statement = selectActiveCustomers(database, storeId)
+  let statement = selectCustomers(database, storeId)
+    .where(eb =>
+      mergedIntoCustomerId
+        ? eb('mergedIntoCustomerId', '=', mergedIntoCustomerId)
+        : eb('archivedAt', 'is', null),
+    )
     .orderBy(column, 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);

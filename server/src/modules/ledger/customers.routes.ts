@@ -15,7 +15,8 @@ import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
 import {requireOwnedStore} from '../stores/storeAccess.service';
 import {getCustomer, listCustomers} from './customerList.service';
-import {createUnregisteredCustomer, mergeCustomers, updateCustomer} from './customers.service';
+import {mergeCustomers} from './customerMerge.service';
+import {createUnregisteredCustomer, updateCustomer} from './customers.service';
 import {deleteCustomPrice, listCustomPrices, setCustomPrice} from './customPrices.service';
 
 export function registerCustomerRoutes(app: HttpApp, context: ServiceContext): void {
@@ -86,7 +87,7 @@ export function registerCustomerRoutes(app: HttpApp, context: ServiceContext): v
     },
     async ({body, params, userId}) => {
       await requireOwnedStore(database, params.storeId, userId);
-      return mergeCustomers(context, params, body.sourceCustomerId);
+      return mergeCustomers(context, userId, params, body.sourceCustomerId);
     },
   );
 

@@ -13,7 +13,7 @@ import {assertSameRequest, hashRequest} from '../../http/idempotency';
 import {buildSearchTerms} from '../../search/searchKey';
 import type {VisibleStore} from '../stores/storeAccess.service';
 import {lockStoreAgainstDeletion} from '../stores/storeLock';
-import {assertNotArchived, lockCustomer, requireCustomer} from './customerAccess.service';
+import {assertNotArchived, lockCustomer} from './customerAccess.service';
 import {getCustomer} from './customerList.service';
 import {appendLedgerEntry} from './entryWriter.service';
 
@@ -78,55 +78,6 @@ export function updateCustomer(
       .set({...input, searchKey: buildSearchTerms([input.name ?? customer.name])})
       .where('id', '=', customer.id)
       .execute();
-    return getCustomer(transaction, params);
-  });
-}
-
-/** Moves an unregistered customer's balance to the customer in `params`, and archives the source. */
-export function mergeCustomers(
-  {clock, database}: ServiceContext,
-  params: CustomerParams,
-  sourceCustomerId: string,
-): Promise<Customer> {
-  const {storeId} = params;
-
-  return database.transaction().execute(async transaction => {
-    // Locking in id order keeps two opposite merges from deadlocking.
-    for (const customerId of [params.customerId, sourceCustomerId].sort()) {
-      await lockCustomer(transaction, {storeId, customerId});
-    }
-    const target = await requireCustomer(transaction, params);
-    const source = await requireCustomer(transaction, {storeId, customerId: sourceCustomerId});
-    if (source.buyerId || source.id === target.id) {
-      throw new ApiError('INVALID_MERGE', `Source ${source.id} is registered or is the target`);
-    }
-
-    const createdAt = clock.getTimestamp();
-    if (source.balanceMinor !== 0) {
-      const adjustment = {type: 'adjustment', source: 'merge', createdAt} as const;
-      await appendLedgerEntry(transaction, source, {
-        ...adjustment,
-        ...buildBalanceChange(-source.balanceMinor),
-      });
-      await appendLedgerEntry(transaction, target, {
-        ...adjustment,
-        ...buildBalanceChange(source.balanceMinor),
-        mergedDueSince: source.dueSince,
-        note: source.name,
-      });
-    }
-    await transaction
-      .updateTable('customers')
-      .set({archivedAt: createdAt})
-      .where('id', '=', source.id)
-      .execute();
-    if (!target.buyerId && !target.phone) {
-      await transaction
-        .updateTable('customers')
-        .set({phone: source.phone})
-        .where('id', '=', target.id)
-        .execute();
-    }
     return getCustomer(transaction, params);
   });
 }

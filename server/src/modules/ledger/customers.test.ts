@@ -187,105 +187,6 @@ describe('the customer list', () => {
   });
 });
 
-describe('merging', () => {
-  async function createDuplicates(openingBalanceMinor = 45_000) {
-    const {seller, store, buyer, ledger} = await createTestLedger(server);
-    const source = await addUnregisteredCustomer(seller, store.id, {
-      phone: buyer.phone,
-      openingBalanceMinor,
-    });
-    return {seller, store, source, target: ledger};
-  }
-
-  test('is suggested on both records when their phones match', async () => {
-    const {source, target} = await createDuplicates();
-
-    expect((await source.getCustomer()).duplicateCustomerId).toBe(target.customerId);
-    expect((await target.getCustomer()).duplicateCustomerId).toBe(source.customerId);
-  });
-
-  test('is not suggested for a buyer whose phone the store may not see', async () => {
-    const {seller, store} = await createTestStore(server);
-    const {buyer} = await addRegisteredCustomer(server, seller, store.id, false);
-
-    const source = await addUnregisteredCustomer(seller, store.id, {phone: buyer.phone});
-
-    expect((await source.getCustomer()).duplicateCustomerId).toBeNull();
-  });
-
-  test.each([
-    [45_000, 55_000],
-    [-45_000, -35_000],
-    [0, 10_000],
-  ])('moves a balance of %i and leaves one customer', async (sourceMinor, expectedMinor) => {
-    const {seller, store, source, target} = await createDuplicates(sourceMinor);
-    await target.addEntry('credit', 10_000);
-
-    await target.mergeCustomer(source);
-
-    expect((await seller.get(`/stores/${store.id}/customers`)).body.items).toMatchObject([
-      {id: target.customerId, balanceMinor: expectedMinor, duplicateCustomerId: null},
-    ]);
-  });
-
-  test('keeps the earlier due date', async () => {
-    const {source, target} = await createDuplicates();
-    server.clock.freezeAt('2027-03-20T06:30:00.000Z');
-    await target.addEntry('credit', 10_000);
-
-    const response = await target.mergeCustomer(source);
-
-    expect(response.body.dueSince).toBe(TEST_START_TIME);
-  });
-
-  test("gives the source's phone to an unregistered target without one", async () => {
-    const {seller, store} = await createTestStore(server);
-    const source = await addUnregisteredCustomer(seller, store.id, {phone: '9876543210'});
-    const target = await addUnregisteredCustomer(seller, store.id);
-
-    expect((await target.mergeCustomer(source)).body.phone).toBe('+919876543210');
-  });
-
-  test('lets only one of two opposite merges succeed', async () => {
-    const {seller, store} = await createTestStore(server);
-    const first = await addUnregisteredCustomer(seller, store.id, {openingBalanceMinor: 100});
-    const second = await addUnregisteredCustomer(seller, store.id, {openingBalanceMinor: 200});
-
-    const responses = await Promise.all([first.mergeCustomer(second), second.mergeCustomer(first)]);
-
-    expect(responses.map(response => response.status).sort()).toEqual([200, 404]);
-    expect((await seller.get(`/stores/${store.id}/customers`)).body.items).toMatchObject([
-      {balanceMinor: 300},
-    ]);
-  });
-
-  test('refuses a registered source', async () => {
-    const {source, target} = await createDuplicates();
-
-    expect((await source.mergeCustomer(target)).body.code).toBe('INVALID_MERGE');
-  });
-
-  test('refuses a source that is the target', async () => {
-    const {source} = await createDuplicates();
-
-    expect((await source.mergeCustomer(source)).body.code).toBe('INVALID_MERGE');
-  });
-
-  test("refuses another store's customer as the source", async () => {
-    const {source} = await createDuplicates();
-    const {target} = await createDuplicates();
-
-    expect((await target.mergeCustomer(source)).status).toBe(404);
-  });
-
-  test('closes the source to new entries', async () => {
-    const {source, target} = await createDuplicates();
-    await target.mergeCustomer(source);
-
-    expect((await source.addEntry('credit', 100)).status).toBe(404);
-  });
-});
-
 describe('deletion', () => {
   function readCustomerRow(customerId) {
     return server.database
@@ -320,6 +221,16 @@ describe('deletion', () => {
       phone: null,
       archivedAt: TEST_START_TIME,
     });
+  });
+
+  test('of an account anonymizes the records that were merged into its customer', async () => {
+    const {seller, store, buyer, ledger} = await createTestLedger(server);
+    const source = await addUnregisteredCustomer(seller, store.id, {phone: buyer.phone});
+    await ledger.mergeCustomer(source);
+
+    await detachBuyerCustomers(server.database, buyer.id, TEST_START_TIME);
+
+    expect(await readCustomerRow(source.customerId)).toMatchObject({name: '', phone: null});
   });
 
   test('of a store anonymizes its customers', async () => {

@@ -13,10 +13,11 @@ import {isUniqueViolation, type Database, type Row, type Tables} from '../../dat
 import {ApiError} from '../../http/apiError';
 import {assertSameRequest, hashRequest} from '../../http/idempotency';
 import {buildPage, decodeCursor} from '../../http/pagination';
+import {publishBalanceEvent} from './balanceEvents.service';
 import {
   assertNotArchived,
   lockCustomer,
-  requireCustomer,
+  requireReadableCustomer,
   type CustomerRow,
 } from './customerAccess.service';
 import {appendLedgerEntry, buildReversal, type NewLedgerEntry} from './entryWriter.service';
@@ -65,7 +66,7 @@ export async function listLedgerEntries(
   {cursor, limit}: PageQuery,
 ): Promise<Page<LedgerEntry>> {
   const cursorKey = decodeCursor(cursor, entryCursorSchema);
-  const customer = await requireCustomer(database, params);
+  const customer = await requireReadableCustomer(database, params);
   // Sequence numbers have no gaps, so a page is a fixed index range.
   const lastSequenceNumber = cursorKey ? cursorKey[0] - 1 : customer.entryCount;
   const records = await selectEntries(database, customer.id)
@@ -112,32 +113,34 @@ async function appendEntryOnce(
 }
 
 /** The credit switch and the credit limit do not apply to the seller's own entries. */
-export function createLedgerEntry(
-  {clock, database}: ServiceContext,
+export async function createLedgerEntry(
+  {clock, database, events}: ServiceContext,
   sellerId: string,
   params: CustomerParams,
   input: CreateLedgerEntryInput,
 ): Promise<LedgerEntry> {
   const request = {id: input.id, requestHash: hashRequest(sellerId, [params, input])};
 
-  return database.transaction().execute(async transaction => {
+  const entry = await database.transaction().execute(async transaction => {
     const customer = await lockCustomer(transaction, params);
     return appendEntryOnce(transaction, customer, request, async () => ({
       ...input,
       createdAt: clock.getTimestamp(),
     }));
   });
+  publishBalanceEvent(events, sellerId, entry);
+  return entry;
 }
 
-export function reverseLedgerEntry(
-  {clock, database}: ServiceContext,
+export async function reverseLedgerEntry(
+  {clock, database, events}: ServiceContext,
   sellerId: string,
   params: LedgerEntryParams,
   reversalId: string,
 ): Promise<LedgerEntry> {
   const request = {id: reversalId, requestHash: hashRequest(sellerId, params)};
 
-  return database.transaction().execute(async transaction => {
+  const reversal = await database.transaction().execute(async transaction => {
     const customer = await lockCustomer(transaction, params);
 
     return appendEntryOnce(transaction, customer, request, async () => {
@@ -151,4 +154,6 @@ export function reverseLedgerEntry(
       return buildReversal(entry, clock.getTimestamp());
     });
   });
+  publishBalanceEvent(events, sellerId, reversal);
+  return reversal;
 }

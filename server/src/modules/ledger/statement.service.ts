@@ -4,7 +4,7 @@ import type {Timestamp} from '@gallihaat/models/primitives';
 import type {ServiceContext} from '../../context';
 import {ApiError} from '../../http/apiError';
 import type {VisibleStore} from '../stores/storeAccess.service';
-import {requireCustomer} from './customerAccess.service';
+import {requireReadableCustomer} from './customerAccess.service';
 import {selectEntries, type EntryRecord} from './entries.service';
 
 export interface Statement {
@@ -34,7 +34,7 @@ export async function getStatement(
   customerId: string,
   {startDate, endDate, includeNotes}: StatementQuery,
 ): Promise<Statement> {
-  const customer = await requireCustomer(database, {storeId: store.id, customerId});
+  const customer = await requireReadableCustomer(database, {storeId: store.id, customerId});
   const startsAt = getStartOfDay(startDate);
   const endsAt = getEndOfDay(endDate);
 

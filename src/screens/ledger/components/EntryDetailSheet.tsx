@@ -12,6 +12,7 @@ import {useHasPendingLedgerWrite, useLedgerWriteForm} from '../../../hooks/useLe
 import {getCustomerPath} from '../../../services/ledgerApi';
 import {useLedgerLabels} from '../useLedgerLabels';
 import {EntryRow} from './EntryRow';
+import {MergedLedgerLinks} from './MergedLedgerLinks';
 
 interface EntryDetailSheetProps {
   customer: Customer;
@@ -52,6 +53,7 @@ export function EntryDetailSheet({
   return (
     <Sheet title={t('entry.title')} onClose={onClose}>
       <EntryRow entry={entry} />
+      {entry.source === 'merge' && <MergedLedgerLinks customer={customer} onOpen={onClose} />}
       {orderId !== null && (
         <AppButton
           variant="secondary"

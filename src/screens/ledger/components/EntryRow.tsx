@@ -40,7 +40,12 @@ export const EntryRow = memo(function EntryRowCard({
       onPress={onPress && (() => onPress(entry))}
       trailing={
         <View className="max-w-[40%] items-end">
-          <AppText variant="heading" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="heading"
+            tone={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className={entry.isReversed ? 'line-through' : ''}>
             {formatBalanceChange(entry)}
           </AppText>
           <AppText variant="caption" tone="muted" className="text-right">

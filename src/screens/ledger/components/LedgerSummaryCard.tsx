@@ -8,6 +8,7 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {StatusBadge} from '../../../components/StatusBadge';
+import {getCustomerParams} from '../../../services/ledgerApi';
 import {ChatReminderButton} from '../../chat/components/ChatReminderButton';
 import {BALANCE_TONES, useLedgerLabels} from '../useLedgerLabels';
 import {ShareReminderButton} from './ShareReminderButton';
@@ -71,7 +72,11 @@ export function LedgerSummaryCard({customer}: {customer: Customer}): React.JSX.E
         />
       </View>
       {isStatementOpen && (
-        <StatementSheet customer={customer} onClose={() => setIsStatementOpen(false)} />
+        <StatementSheet
+          customerParams={getCustomerParams(customer)}
+          customerName={customer.name}
+          onClose={() => setIsStatementOpen(false)}
+        />
       )}
     </Card>
   );
