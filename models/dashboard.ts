@@ -32,6 +32,7 @@ export const dashboardSchema = z.object({
   /** Orders that the seller has yet to accept, price or reject. */
   placedOrderCount: z.int(),
   claimedPaymentCount: z.int(),
+  refundDueCount: z.int(),
   /** What customers owe on the ledger; advances are not subtracted. */
   dueMinor: z.int(),
   hasItems: z.boolean(),

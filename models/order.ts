@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {storeCategorySchema} from './categories';
+import {customerSchema} from './customer';
 import {mediaUrlSchema} from './media';
 import {buildPageSchema, pageQuerySchema} from './pagination';
 import {idSchema, roleSchema, timestampSchema} from './primitives';
@@ -90,6 +91,8 @@ export const orderEventSchema = z.object({
   role: roleSchema,
   state: orderStateSchema,
   amountMinor: z.int().nullable(),
+  /** Tells a client that lost a response that its request was applied. */
+  requestId: idSchema.nullable(),
   createdAt: timestampSchema,
 });
 export type OrderEvent = z.infer<typeof orderEventSchema>;
@@ -144,6 +147,8 @@ export const orderDetailSchema = orderSchema.extend({
   role: roleSchema,
   /** Only the seller receives it. */
   buyerPhone: z.string().nullable(),
+  /** The store's record of the buyer. Only the seller receives it. */
+  customer: customerSchema.pick({id: true, balanceMinor: true}).nullable(),
   /** The store's UPI ID. A buyer receives it on UPI orders only. */
   upiId: z.string().nullable(),
   /** The store's name in ASCII. Set together with `upiId`. */
@@ -151,6 +156,8 @@ export const orderDetailSchema = orderSchema.extend({
   /** Whether the store has a UPI ID. */
   isUpiAccepted: z.boolean(),
   hasLedgerCredit: z.boolean(),
+  /** True after a cancellation or a return, or after the seller reversed the ledger entry. */
+  isLedgerCreditReversed: z.boolean(),
   /** True once the store is deleted or removed. No action applies to such an order. */
   isReadOnly: z.boolean(),
 });

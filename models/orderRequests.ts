@@ -25,6 +25,8 @@ export const trackingRefSchema = buildTextSchema(1, 200);
 const actionRequestSchema = z.object({
   /** A repeat of a request with the same `requestId` and content returns the order unchanged. */
   requestId: idSchema.optional(),
+  /** The amount due on the caller's screen, negative for an excess. Any other refuses the action. */
+  expectedDueMinor: z.int().optional(),
 });
 
 const lineChangeSchema = z.object({

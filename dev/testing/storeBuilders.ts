@@ -40,6 +40,7 @@ export function buildDashboard(fields = {}) {
     pendingOrderCount: 0,
     placedOrderCount: 0,
     claimedPaymentCount: 0,
+    refundDueCount: 0,
     dueMinor: 0,
     hasItems: false,
     hasOrders: false,

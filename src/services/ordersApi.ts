@@ -3,7 +3,7 @@ import type {PaymentInput, TransitionInput} from '@gallihaat/models/orderRequest
 import {ORDER_TRANSITIONS} from '@gallihaat/models/orderTransitions';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
-import {ORDER_ACTION_TAGS} from './orderTags';
+import {listOrderActionTags} from './orderTags';
 import {CURSOR_PAGINATION, type Cursor} from './pagination';
 
 export type OrderActionInput = TransitionInput | PaymentInput;
@@ -20,7 +20,7 @@ export const ordersApi = api.injectEndpoints({
     }),
     getOrder: build.query<OrderDetail, string>({
       query: orderId => ({url: `/orders/${orderId}`}),
-      providesTags: ['Order'],
+      providesTags: ['Order', 'Balance'],
     }),
     performOrderAction: build.mutation<OrderDetail, {orderId: string; input: OrderActionInput}>({
       query: ({orderId, input}) => ({
@@ -36,7 +36,7 @@ export const ordersApi = api.injectEndpoints({
         }
       },
       // A failure invalidates too: the action may have committed, or the order may have changed.
-      invalidatesTags: ORDER_ACTION_TAGS,
+      invalidatesTags: (_order, _error, {input}) => listOrderActionTags(input.action),
     }),
   }),
 });

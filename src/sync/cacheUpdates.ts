@@ -3,12 +3,13 @@ import type {ThreadReadEvent} from '@gallihaat/models/socketEvents';
 import type {AppDispatch, AppThunk} from '../features/reduxStore';
 import {api} from '../services/api';
 import {chatApi, THREAD_LIST_TAG} from '../services/chatApi';
+import {LEDGER_TAGS} from '../services/ledgerApi';
 import {hasSequenceGap, insertMessage} from '../services/messageHistory';
-import {ORDER_ACTION_TAGS} from '../services/orderTags';
+import {listOrderActionTags} from '../services/orderTags';
 import type {RealtimeSocket} from './socketConnection';
 
 /** The queries that socket events keep current. */
-export const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Thread', 'Message'] as const;
+export const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Balance', 'Thread', 'Message'] as const;
 
 /** Adds `message` to its thread's history, and refetches the history if earlier ones are missing. */
 export function cacheMessage(message: Message): AppThunk {
@@ -58,7 +59,10 @@ export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispat
     }
   });
 
-  socket.on('order:state', () => dispatch(api.util.invalidateTags([...ORDER_ACTION_TAGS])));
+  socket.on('order:state', ({action}) =>
+    dispatch(api.util.invalidateTags(listOrderActionTags(action))),
+  );
+  socket.on('balance:update', () => dispatch(api.util.invalidateTags([...LEDGER_TAGS])));
   socket.on('dashboard:tick', () => dispatch(api.util.invalidateTags(['Dashboard'])));
 
   socket.on('message:new', message => {

@@ -34,6 +34,21 @@ async function loadNextPage() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('grid', () => {
+  test.each([
+    ['place', 0],
+    ['accept', 0],
+    ['set_prices', 1],
+  ])('an order event with action %s causes %i refetches', async (action, expectedCount) => {
+    const {api, socketServer} = await renderCatalog();
+    await findOnionSwitch();
+    const initialCount = api.getRequests(LIST_ROUTE).length;
+
+    await act(async () => socketServer.emitEvent('order:state', {action}));
+    await flushTimers();
+
+    expect(api.getRequests(LIST_ROUTE).length - initialCount).toBe(expectedCount);
+  });
+
   test('mounts a bounded number of cards for 5,000 items', async () => {
     const items = Array.from({length: 5000}, (_, index) => buildCatalogItem(index));
     await renderCatalog({[LIST_ROUTE]: buildPage(items)});

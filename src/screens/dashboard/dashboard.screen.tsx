@@ -15,6 +15,7 @@ import {useIsOnline} from '../../context/networkStatusContext';
 import {useGetStoreDashboardQuery} from '../../services/dashboardApi';
 import {useListOrdersInfiniteQuery} from '../../services/ordersApi';
 import {useGetStoreQuery} from '../../services/storesApi';
+import type {OrderFilterName} from '../orders/orderFilters';
 import {StoreOpenSwitch} from '../stores/components/StoreOpenSwitch';
 import {DailySalesCard} from './components/DailySalesCard';
 import {OnboardingChecklist} from './components/OnboardingChecklist';
@@ -46,8 +47,8 @@ export function SalesDashboardScreen(): React.JSX.Element {
     return Promise.all(queries.map(query => query.refetch()));
   }
 
-  function openOrders(): void {
-    navigation.navigate('Tabs', {screen: 'Orders'});
+  function openOrders(filterName: OrderFilterName): void {
+    navigation.navigate('FilteredOrders', {filterName});
   }
 
   return (
@@ -76,7 +77,15 @@ export function SalesDashboardScreen(): React.JSX.Element {
                 tone="warning"
                 icon="bell-ring-outline"
                 message={t('newOrders', {count: dashboard.placedOrderCount})}
-                action={{label: t('viewOrders'), onPress: openOrders}}
+                action={{label: t('viewOrders'), onPress: () => openOrders('new')}}
+              />
+            )}
+            {dashboard.refundDueCount > 0 && (
+              <AlertBanner
+                tone="danger"
+                icon="cash-refund"
+                message={t('refundsDue', {count: dashboard.refundDueCount})}
+                action={{label: t('viewOrders'), onPress: () => openOrders('refundDue')}}
               />
             )}
             <SalesTotalsCard dashboard={dashboard} />
@@ -92,12 +101,12 @@ export function SalesDashboardScreen(): React.JSX.Element {
             <OrderPreviewSection
               title={t('paymentsToConfirm', {total: dashboard.claimedPaymentCount})}
               query={claimedQuery}
-              onViewAll={openOrders}
+              onViewAll={() => openOrders('claimed')}
             />
             <OrderPreviewSection
               title={t('pendingOrders', {total: dashboard.pendingOrderCount})}
               query={pendingQuery}
-              onViewAll={openOrders}
+              onViewAll={() => openOrders('inProgress')}
             />
             {dashboard.hasSales && <DailySalesCard dailySales={dashboard.dailySales} />}
             {dashboard.topItems.length > 0 && <TopItemsCard dashboard={dashboard} />}

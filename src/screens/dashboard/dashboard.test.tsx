@@ -41,6 +41,17 @@ test('the other requests start before the dashboard responds', async () => {
   expect(api.getRequests('GET /orders')).toHaveLength(2);
 });
 
+test.each([
+  [{placedOrderCount: 2}, {state: 'placed'}],
+  [{refundDueCount: 1}, {payment: 'refund_due'}],
+])('the banner for %j lists the orders with %j', async (counts, expectedParams) => {
+  const {api, input} = await renderDashboard(buildDashboard(counts));
+
+  await input.press(await screen.findByRole('button', {name: 'View'}));
+
+  expect(api.getRequests('GET /orders').at(-1).params).toMatchObject(expectedParams);
+});
+
 test("pressing a bar shows that day's sales", async () => {
   const {input} = await renderDashboard(buildDashboardWithSales('2027-02-12'));
   await input.press(await screen.findByRole('radio', {name: '30 days'}));

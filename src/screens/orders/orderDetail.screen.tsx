@@ -1,10 +1,12 @@
 import type {OrderDetail} from '@gallihaat/models/order';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ErrorBanner} from '../../components/ErrorBanner';
 import {getDisplayableData} from '../../components/QueryFallback';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {useIsOnline} from '../../context/networkStatusContext';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useGetOrderQuery} from '../../services/ordersApi';
 import {BillCard} from './components/BillCard';
@@ -20,18 +22,23 @@ import {getTransitionLayout} from './transitionLayout';
 interface OrderContentProps {
   order: OrderDetail;
   shouldStartPayment: boolean;
+  /** Set while `order` is a cached copy that could not be refetched. */
+  refetchError: unknown;
   onRefresh: () => unknown;
 }
 
 function OrderContent({
   order,
   shouldStartPayment,
+  refetchError,
   onRefresh,
 }: OrderContentProps): React.JSX.Element {
+  const isOnline = useIsOnline();
   const {primaryAction, canChangePrices, otherActions} = getTransitionLayout(order);
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
+        {isOnline && <ErrorBanner error={refetchError} onRetry={onRefresh} />}
         <StateCard order={order} />
         <PaymentCard order={order} />
         <BillCard order={order}>
@@ -79,6 +86,7 @@ export function OrderDetailScreen({
           <OrderContent
             order={loadedOrder}
             shouldStartPayment={shouldStartPayment}
+            refetchError={orderQuery.error}
             onRefresh={orderQuery.refetch}
           />
         )}

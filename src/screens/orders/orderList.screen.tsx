@@ -1,4 +1,3 @@
-import {OPEN_ORDER_STATES, VOID_ORDER_STATES, type OrderFilter} from '@gallihaat/models/order';
 import type {Role} from '@gallihaat/models/primitives';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
@@ -9,19 +8,9 @@ import {Screen} from '../../components/Screen';
 import {useCurrentUser, useMode} from '../../context/currentUserContext';
 import {NoOrders} from './components/NoOrders';
 import {OrderList} from './components/OrderList';
+import {ORDER_FILTERS, type OrderFilterName} from './orderFilters';
 
-const FILTERS = {
-  all: {},
-  new: {state: ['placed']},
-  inProgress: {state: OPEN_ORDER_STATES},
-  claimed: {payment: 'claimed'},
-  refundDue: {payment: 'refund_due'},
-  completed: {state: ['completed']},
-  void: {state: VOID_ORDER_STATES},
-} satisfies Record<string, Omit<OrderFilter, 'role'>>;
-type FilterName = keyof typeof FILTERS;
-
-const FILTER_NAMES: Record<Role, FilterName[]> = {
+const FILTER_NAMES: Record<Role, OrderFilterName[]> = {
   buyer: ['all', 'inProgress', 'completed', 'void'],
   seller: ['all', 'new', 'inProgress', 'claimed', 'refundDue', 'completed', 'void'],
 };
@@ -30,7 +19,7 @@ function FilteredOrderList({role}: {role: Role}): React.JSX.Element {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
   const {storeId} = useCurrentUser();
-  const [filterName, setFilterName] = useState<FilterName>('all');
+  const [filterName, setFilterName] = useState<OrderFilterName>('all');
 
   function openFirstStep(): void {
     if (role === 'seller' && storeId) {
@@ -53,7 +42,7 @@ function FilteredOrderList({role}: {role: Role}): React.JSX.Element {
       </View>
       <OrderList
         key={filterName}
-        filter={{role, ...FILTERS[filterName]}}
+        filter={{role, ...ORDER_FILTERS[filterName]}}
         emptyState={
           filterName === 'all' ? (
             <NoOrders scope={role} onPress={openFirstStep} />

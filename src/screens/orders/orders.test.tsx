@@ -1,14 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildErrorResponse, buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
-import {buildOrderDetail, buildOrderLine, ORDER_ID} from '../../../dev/testing/orderResponses';
+import {buildPage} from '../../../dev/testing/fakeApi';
+import {buildOrderDetail, buildOrderLine} from '../../../dev/testing/orderResponses';
 import {BUYER, renderApp, SELLER, STORE_ID} from '../../../dev/testing/renderApp';
-import {openScreen} from '../../navigations/navigationRef';
+import {
+  GET_ORDER,
+  POST_PAYMENT,
+  POST_TRANSITION,
+  renderOrder,
+  UPI_FIELDS,
+} from '../../../dev/testing/renderOrder';
+import {navigationRef} from '../../navigations/navigationRef';
 
-const GET_ORDER = `GET /orders/${ORDER_ID}`;
-const POST_TRANSITION = `POST /orders/${ORDER_ID}/transitions`;
-const POST_PAYMENT = `POST /orders/${ORDER_ID}/payment`;
-
-const UPI_FIELDS = {paymentMethod: 'upi', upiId: 'kirana@okbank', upiPayeeName: 'Test Kirana'};
 const REQUEST_LINE = buildOrderLine({
   storeItemId: null,
   requestText: 'Toor dal',
@@ -17,38 +19,6 @@ const REQUEST_LINE = buildOrderLine({
   unitPriceMinor: null,
   lineTotalMinor: null,
 });
-
-/** Opens the order screen. A restart does not reopen it. */
-async function renderOrder(fields, params = {}) {
-  const order = buildOrderDetail(fields);
-  const app = await renderApp({
-    user: order.role === 'seller' ? SELLER : BUYER,
-    routes: {[GET_ORDER]: order, [POST_TRANSITION]: order, [POST_PAYMENT]: order},
-  });
-  await act(async () => openScreen('OrderDetail', {orderId: ORDER_ID, ...params}));
-  await screen.findByText('Order #1001');
-
-  return {
-    ...app,
-    /** Presses the last button named `name`, which is the sheet's when one is open. */
-    pressButton: async name =>
-      app.input.press((await screen.findAllByRole('button', {name})).at(-1)),
-    getBodies: route => app.api.getRequests(route).map(request => request.body),
-    changeOrder: async changes => {
-      app.api.routes[GET_ORDER] = {...order, ...changes};
-      await act(async () => {
-        app.socketServer.emitEvent('order:state', {
-          orderId: ORDER_ID,
-          storeId: STORE_ID,
-          state: 'placed',
-          action: 'place',
-          actorId: BUYER.id,
-        });
-        await jest.advanceTimersByTimeAsync(1000);
-      });
-    },
-  };
-}
 
 describe('lists', () => {
   test("the seller's tab filters by payments to check", async () => {
@@ -75,45 +45,6 @@ describe('lists', () => {
     });
 
     expect(await screen.findByText('Check the prices')).toBeVisible();
-  });
-});
-
-describe('a failed action', () => {
-  test('is retried with the same requestId', async () => {
-    const {api, pressButton, getBodies} = await renderOrder({role: 'seller'});
-    api.routes[POST_TRANSITION] = NETWORK_FAILURE;
-
-    await pressButton('Accept order');
-    await pressButton('Try again');
-
-    const [firstBody, secondBody] = getBodies(POST_TRANSITION);
-    expect(firstBody.requestId).toBeDefined();
-    expect(secondBody).toEqual({
-      action: 'accept',
-      requestId: firstBody.requestId,
-    });
-  });
-
-  test('shows no error when only its response was lost', async () => {
-    const {api, pressButton} = await renderOrder({role: 'seller'});
-    api.routes[POST_TRANSITION] = NETWORK_FAILURE;
-    api.routes[GET_ORDER] = buildOrderDetail({role: 'seller', state: 'accepted'});
-
-    await pressButton('Accept order');
-    await screen.findByRole('button', {name: 'Mark ready'});
-
-    expect(screen.queryByText(/Couldn't reach/)).toBeNull();
-  });
-
-  test('is explained when the other party acted first', async () => {
-    const {api, pressButton} = await renderOrder({role: 'seller'});
-    api.routes[POST_TRANSITION] = buildErrorResponse(409, 'INVALID_ORDER_STATE', 'Too late.');
-    api.routes[GET_ORDER] = buildOrderDetail({role: 'seller', state: 'cancelled'});
-
-    await pressButton('Accept order');
-    await screen.findByRole('heading', {name: 'Cancelled'});
-
-    expect(screen.getByText('Too late.')).toBeOnTheScreen();
   });
 });
 
@@ -246,6 +177,72 @@ describe('paying by UPI', () => {
 
     expect(device.clipboardText).toBe('kirana@okbank');
   });
+});
+
+describe("the seller's links to the buyer", () => {
+  const SELLER_FIELDS = {
+    role: 'seller',
+    buyerPhone: BUYER.phone,
+    customer: {id: 'customer-1', balanceMinor: 84_000},
+  };
+
+  test('call dials their phone', async () => {
+    const {device, pressButton} = await renderOrder(SELLER_FIELDS);
+
+    await pressButton('Call');
+
+    expect(device.openedUrls).toEqual(['tel:+919100000001']);
+  });
+
+  test('call copies their phone on a device without a dialler', async () => {
+    const {device, platformServices, pressButton} = await renderOrder(SELLER_FIELDS);
+    jest.spyOn(platformServices.urlOpener, 'openUrl').mockResolvedValue(false);
+
+    await pressButton('Call');
+
+    expect(device.clipboardText).toBe('+919100000001');
+  });
+
+  test('chat opens their thread', async () => {
+    const {pressButton} = await renderOrder(SELLER_FIELDS);
+
+    await pressButton('Chat');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Thread',
+      params: {storeId: STORE_ID, buyerId: BUYER.id},
+    });
+  });
+
+  test('the balance opens their ledger', async () => {
+    const {pressButton} = await renderOrder(SELLER_FIELDS);
+
+    await pressButton(/₹840 due/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'CustomerLedger',
+      params: {customerId: 'customer-1'},
+    });
+  });
+});
+
+test('a tracking ref is copied as entered', async () => {
+  const {device, pressButton} = await renderOrder({courierName: 'DTDC', trackingRef: 'd 00-12/a'});
+
+  await pressButton('Copy tracking number');
+
+  expect(device.clipboardText).toBe('d 00-12/a');
+});
+
+test('a credit that the seller reversed shows as taken off the khata', async () => {
+  await renderOrder({
+    state: 'completed',
+    paymentMethod: 'khata',
+    hasLedgerCredit: true,
+    isLedgerCreditReversed: true,
+  });
+
+  expect(screen.getByLabelText('Taken off the khata: ₹100')).toBeVisible();
 });
 
 test.each([

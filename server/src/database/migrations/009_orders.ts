@@ -81,7 +81,8 @@ CREATE TABLE order_lines (
 CREATE TABLE order_events (
   order_id uuid NOT NULL REFERENCES orders,
   id bigint GENERATED ALWAYS AS IDENTITY,
-  -- Set when the request carried a requestId, so that its retry is recognized.
+  -- Both are set when the request carried a requestId, so that its retry is recognized.
+  request_id uuid,
   request_hash text,
   action text NOT NULL,
   role order_role NOT NULL,

@@ -13,6 +13,7 @@ type StoreActivity = Pick<
   | 'pendingOrderCount'
   | 'placedOrderCount'
   | 'claimedPaymentCount'
+  | 'refundDueCount'
   | 'hasItems'
   | 'hasOrders'
   | 'hasSales'
@@ -27,6 +28,7 @@ function getStoreActivity(database: Database, storeId: string): Promise<StoreAct
       orderCount.where('state', 'in', OPEN_ORDER_STATES).as('pendingOrderCount'),
       orderCount.where('state', '=', 'placed').as('placedOrderCount'),
       orderCount.where('paymentStatus', '=', 'claimed').as('claimedPaymentCount'),
+      orderCount.where('isRefundDue', '=', true).as('refundDueCount'),
       exists(items.select('id')).as('hasItems'),
       // max() reads one index entry. For a large store, EXISTS is planned as a table scan.
       orders.select(sql`max(number) IS NOT NULL`.as('value')).as('hasOrders'),

@@ -162,6 +162,16 @@ test('counts a payment claim on a rejected order', async () => {
   expect((await getDashboard(cart)).claimedPaymentCount).toBe(1);
 });
 
+test('counts a paid order that was cancelled as a refund due', async () => {
+  const cart = await createTestCart(server);
+  const order = await createOrder(cart, ['accept']);
+  await cart.seller.post(`/orders/${order.id}/payment`, {action: 'confirm'});
+
+  await applyActions(cart.seller, order.id, ['cancel']);
+
+  expect((await getDashboard(cart)).refundDueCount).toBe(1);
+});
+
 test("one customer's advance does not reduce dueMinor", async () => {
   const cart = await createTestCart(server);
   await recordLedgerEntry(cart, 'credit', 30_000);

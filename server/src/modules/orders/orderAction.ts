@@ -1,4 +1,5 @@
 import type {OrderDetail, OrderEvent} from '@gallihaat/models/order';
+import {getAmountDueMinor} from '@gallihaat/models/orderPayment';
 import type {PaymentInput, TransitionInput} from '@gallihaat/models/orderRequests';
 import type {OrderRefusal} from '@gallihaat/models/orderRules';
 import type {Timestamp} from '@gallihaat/models/primitives';
@@ -15,6 +16,7 @@ import {publishOrderEvent} from './orderEvents.service';
 export interface ActionContext {
   transaction: Database;
   timestamp: Timestamp;
+  requestId: string | null;
   requestHash: string | null;
   readOrder: () => Promise<OrderDetail>;
 }
@@ -61,6 +63,17 @@ async function hasAppliedRequest(
   return event !== undefined;
 }
 
+/** Keeps a seller from settling an amount that the buyer's claim or cancellation has changed. */
+function assertExpectedAmountDue(order: OrderDetail, expectedDueMinor: number | undefined): void {
+  const dueMinor = getAmountDueMinor(order);
+  if (expectedDueMinor !== undefined && expectedDueMinor !== dueMinor) {
+    throw new ApiError(
+      'AMOUNT_DUE_MISMATCH',
+      `Order ${order.id}: expectedDueMinor ${expectedDueMinor} differs from dueMinor ${dueMinor}`,
+    );
+  }
+}
+
 export function buildRefusalError(
   refusal: OrderRefusal,
   order: OrderDetail,
@@ -75,7 +88,7 @@ export function buildRefusalError(
 
 /** Writes `effect` with its timeline event, and returns the changed order. */
 export async function saveActionEffect(
-  {transaction, timestamp, requestHash, readOrder}: ActionContext,
+  {transaction, timestamp, requestId, requestHash, readOrder}: ActionContext,
   order: OrderDetail,
   action: OrderEvent['action'],
   {changes, amountMinor}: ActionEffect,
@@ -89,6 +102,7 @@ export async function saveActionEffect(
     .insertInto('orderEvents')
     .values({
       orderId: order.id,
+      requestId,
       requestHash,
       action,
       role: order.role,
@@ -111,7 +125,8 @@ export async function performOrderAction<Input extends TransitionInput | Payment
   input: Input,
   applyAction: (context: ActionContext, order: OrderDetail, input: Input) => Promise<OrderDetail>,
 ): Promise<OrderDetail> {
-  const requestHash = input.requestId ? hashRequest(caller.userId, input) : null;
+  const {requestId = null} = input;
+  const requestHash = requestId && hashRequest(caller.userId, input);
 
   const {order, sellerId, isRetry} = await database.transaction().execute(async transaction => {
     const readOrder = (): Promise<OrderDetail> =>
@@ -121,7 +136,9 @@ export async function performOrderAction<Input extends TransitionInput | Payment
     if (requestHash && (await hasAppliedRequest(transaction, orderId, requestHash))) {
       return {order: lockedOrder, sellerId: ownerId, isRetry: true};
     }
-    const actionContext = {transaction, timestamp: clock.getTimestamp(), requestHash, readOrder};
+    assertExpectedAmountDue(lockedOrder, input.expectedDueMinor);
+    const timestamp = clock.getTimestamp();
+    const actionContext = {transaction, timestamp, requestId, requestHash, readOrder};
     const changedOrder = await applyAction(actionContext, lockedOrder, input);
     return {order: changedOrder, sellerId: ownerId, isRetry: false};
   });

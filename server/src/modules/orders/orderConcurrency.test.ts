@@ -44,6 +44,43 @@ describe('racing actions', {repeats: 5}, () => {
   });
 });
 
+describe('an action from an outdated screen', () => {
+  test('records no refund larger than the seller saw', async () => {
+    const {buyer, seller, sendTransition, sendPayment} = await createTestOrder(server);
+    await sendPayment(seller, 'confirm', {paidMinor: 12_000});
+    await sendTransition(buyer, 'cancel');
+
+    const response = await sendPayment(seller, 'refund', {expectedDueMinor: -2000});
+
+    expect(response.body.code).toBe('AMOUNT_DUE_MISMATCH');
+  });
+
+  test('does not replace an unseen claim with a ledger credit', async () => {
+    const {buyer, seller, sendTransition, sendPayment, getOrder} = await createTestOrder(server, {
+      state: 'ready',
+      paymentMethod: 'upi',
+    });
+    await sendPayment(buyer, 'claim', {paidMinor: 10_000});
+
+    await sendTransition(seller, 'complete', {
+      paidMinor: 4000,
+      shouldChargeToLedger: true,
+      expectedDueMinor: 10_000,
+    });
+
+    expect(await getOrder()).toMatchObject({paymentStatus: 'claimed', hasLedgerCredit: false});
+  });
+});
+
+test('a timeline event has the requestId that caused it', async () => {
+  const {seller, sendTransition} = await createTestOrder(server);
+  const requestId = randomUUID();
+
+  const response = await sendTransition(seller, 'accept', {requestId});
+
+  expect(response.body.events.at(-1).requestId).toBe(requestId);
+});
+
 describe('a repeated requestId', () => {
   test('succeeds each time, also concurrently', async () => {
     const {seller, sendTransition} = await createTestOrder(server, {paymentMethod: 'khata'});
@@ -54,6 +91,14 @@ describe('a repeated requestId', () => {
     );
 
     expect(responses.map(response => response.status)).toEqual([200, 200, 200]);
+  });
+
+  test('succeeds although its first attempt changed the amount due', async () => {
+    const {seller, sendPayment} = await createTestOrder(server);
+    const body = {requestId: randomUUID(), paidMinor: 4000, expectedDueMinor: 10_000};
+    await sendPayment(seller, 'confirm', body);
+
+    expect((await sendPayment(seller, 'confirm', body)).body.paidMinor).toBe(4000);
   });
 
   test('adds no second timeline event', async () => {

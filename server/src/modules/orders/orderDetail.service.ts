@@ -1,5 +1,5 @@
 import type {OrderDetail, OrderEvent} from '@gallihaat/models/order';
-import {jsonArrayFrom} from 'kysely/helpers/postgres';
+import {jsonArrayFrom, jsonObjectFrom} from 'kysely/helpers/postgres';
 import type {ServiceContext} from '../../context';
 import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
@@ -16,12 +16,19 @@ const findOrderRecords = prepareQuery((database, request: Operands<Caller & {ord
       'stores.upiId',
       'stores.hiddenAt as storeHiddenAt',
       'users.phone as buyerPhone',
-      builder
-        .selectFrom('ledgerEntries')
-        .select('ledgerEntries.id')
-        .whereRef('ledgerEntries.orderId', '=', 'orders.id')
-        .where('ledgerEntries.type', '=', 'credit')
-        .as('ledgerCreditId'),
+      jsonObjectFrom(
+        builder
+          .selectFrom('customers')
+          .select(['customers.id', 'customers.balanceMinor'])
+          .whereRef('customers.buyerId', '=', 'orders.buyerId')
+          .whereRef('customers.storeId', '=', 'orders.storeId'),
+      ).as('customer'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('ledgerEntries')
+          .select('ledgerEntries.source')
+          .whereRef('ledgerEntries.orderId', '=', 'orders.id'),
+      ).as('ledgerEntries'),
       jsonArrayFrom(
         builder
           .selectFrom('orderEvents as event')
@@ -30,6 +37,7 @@ const findOrderRecords = prepareQuery((database, request: Operands<Caller & {ord
             'event.role',
             'event.state',
             'event.amountMinor',
+            'event.requestId',
             'event.createdAt',
           ])
           .$narrowType<Pick<OrderEvent, 'action'>>()
@@ -63,10 +71,12 @@ export async function getOrderDetail(
     })),
     role: isSeller ? 'seller' : 'buyer',
     buyerPhone: isSeller ? record.buyerPhone : null,
+    customer: isSeller ? record.customer : null,
     upiId,
     upiPayeeName: upiId && buildUpiPayeeName(record.storeName, upiId),
     isUpiAccepted: record.upiId !== null,
-    hasLedgerCredit: record.ledgerCreditId !== null,
+    hasLedgerCredit: record.ledgerEntries.some(entry => entry.source === 'order'),
+    isLedgerCreditReversed: record.ledgerEntries.some(entry => entry.source === 'reversal'),
     isReadOnly,
   };
 }

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {createLedgerClient} from '../../../test/ledgerFixtures';
 import {createTestOrder, REQUEST_LINE, updateRow} from '../../../test/orderFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 
@@ -144,4 +145,29 @@ test.each([
   const response = await fixture.sendPayment(fixture[role], action, body);
 
   expect(response.body.code).toBe('ORDER_NOT_PRICED');
+});
+
+test.each([
+  ['seller', {id: expect.any(String), balanceMinor: 10_000}],
+  ['buyer', null],
+])(
+  "a khata order's customer record is returned only to the seller: %s",
+  async (role, expectedCustomer) => {
+    const fixture = await createTestOrder(server, {state: 'accepted', paymentMethod: 'khata'});
+
+    expect((await fixture.getOrder(fixture[role])).customer).toEqual(expectedCustomer);
+  },
+);
+
+test('an order shows that the seller reversed its ledger credit', async () => {
+  const {seller, store, getOrder} = await createTestOrder(server, {
+    state: 'accepted',
+    paymentMethod: 'khata',
+  });
+  const ledger = createLedgerClient(seller, store.id, (await getOrder(seller)).customer.id);
+  const [credit] = await ledger.listEntries();
+
+  await ledger.reverseEntry(credit.id);
+
+  expect((await getOrder()).isLedgerCreditReversed).toBe(true);
 });

@@ -22,6 +22,7 @@ test('a transition adds a timeline event with its role and time', async () => {
     role: 'seller',
     state: 'accepted',
     amountMinor: null,
+    requestId: null,
     createdAt: '2027-03-10T06:35:00.000Z',
   });
 });

@@ -1,21 +1,23 @@
+import type {OrderDetail} from '@gallihaat/models/order';
 import {AppButton, type AppButtonProps} from '../../../components/AppButton';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import type {OrderActionInput} from '../../../services/ordersApi';
 import {useOrderAction} from '../useOrderAction';
 
-export interface ActionButtonProps extends Omit<AppButtonProps, 'onPress'> {
-  orderId: string;
+interface ActionButtonProps extends Omit<AppButtonProps, 'onPress'> {
+  order: OrderDetail;
   input: OrderActionInput;
+  onSuccess?: () => void;
 }
 
 /** Performs an order action with one press. A failure shows above the button. */
 export function ActionButton({
-  orderId,
+  order,
   input,
   onSuccess,
   ...buttonProps
-}: ActionButtonProps & {onSuccess?: () => void}): React.JSX.Element {
-  const {sendAction, error, isLoading} = useOrderAction(orderId, onSuccess);
+}: ActionButtonProps): React.JSX.Element {
+  const {sendAction, error, isLoading} = useOrderAction(order, onSuccess);
   return (
     <>
       <ErrorBanner error={error} onRetry={() => sendAction(input)} />

@@ -9,23 +9,23 @@ import {discardUpiAttempt, selectAttemptedAmountMinor} from '../upiAttempts';
 import {ActionButton} from './ActionButton';
 
 interface MethodChangeButtonProps {
-  orderId: string;
+  order: OrderDetail;
   paymentMethod: 'cash' | 'upi';
 }
 
 export function MethodChangeButton({
-  orderId,
+  order,
   paymentMethod,
 }: MethodChangeButtonProps): React.JSX.Element {
   const {t} = useTranslation('orders');
   const dispatch = useAppDispatch();
   return (
     <ActionButton
-      orderId={orderId}
+      order={order}
       input={{action: 'change_method', paymentMethod}}
       variant="neutral"
       label={t(`actions.change_method.${paymentMethod}`)}
-      onSuccess={() => dispatch(discardUpiAttempt(orderId))}
+      onSuccess={() => dispatch(discardUpiAttempt(order.id))}
     />
   );
 }
@@ -33,12 +33,11 @@ export function MethodChangeButton({
 export function BuyerPaymentActions({order}: {order: OrderDetail}): React.JSX.Element | null {
   const {t} = useTranslation('orders');
   const dispatch = useAppDispatch();
-  const orderId = order.id;
-  const attemptedMinor = useAppSelector(state => selectAttemptedAmountMinor(state, orderId));
+  const attemptedMinor = useAppSelector(state => selectAttemptedAmountMinor(state, order.id));
   const actions = listPaymentActions(order);
 
   function discardAttempt(): void {
-    dispatch(discardUpiAttempt(orderId));
+    dispatch(discardUpiAttempt(order.id));
   }
 
   if (attemptedMinor !== null && actions.includes('claim')) {
@@ -47,7 +46,7 @@ export function BuyerPaymentActions({order}: {order: OrderDetail}): React.JSX.El
       <>
         <AlertBanner tone="warning" message={t('payment.attemptQuestion', {amount})} />
         <ActionButton
-          orderId={orderId}
+          order={order}
           input={{action: 'claim', paidMinor: attemptedMinor}}
           label={t('actions.claim', {amount})}
           onSuccess={discardAttempt}
@@ -62,11 +61,9 @@ export function BuyerPaymentActions({order}: {order: OrderDetail}): React.JSX.El
   return (
     <>
       {order.paymentMethod !== 'upi' && order.isUpiAccepted && (
-        <MethodChangeButton orderId={orderId} paymentMethod="upi" />
+        <MethodChangeButton order={order} paymentMethod="upi" />
       )}
-      {order.paymentMethod !== 'cash' && (
-        <MethodChangeButton orderId={orderId} paymentMethod="cash" />
-      )}
+      {order.paymentMethod !== 'cash' && <MethodChangeButton order={order} paymentMethod="cash" />}
     </>
   );
 }

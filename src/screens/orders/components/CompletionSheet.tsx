@@ -29,7 +29,7 @@ export function CompletionSheet({order, onClose}: OrderSheetProps): React.JSX.El
   const [isLedgerChosen, setIsLedgerChosen] = useState(true);
   const form = useReceivedAmountForm(order.paidMinor);
   const amountText = useWatch({control: form.control, name: 'paidMinor'});
-  const {sendAction, error, isLoading} = useOrderAction(order.id, onClose);
+  const {sendAction, error, isLoading} = useOrderAction(order, onClose);
 
   const paidMinor = {
     // A claim above the total is confirmed whole, so that the excess shows as a refund due.

@@ -1,4 +1,5 @@
 import {formatMoney} from '@gallihaat/models/money';
+import type {OrderDetail} from '@gallihaat/models/order';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppButtonProps} from '../../../components/AppButton';
@@ -7,7 +8,7 @@ import {useOrderAction} from '../useOrderAction';
 import {SheetButton} from './SheetButton';
 
 interface ConfirmedActionProps extends PropsWithChildren, Pick<AppButtonProps, 'className'> {
-  orderId: string;
+  order: OrderDetail;
   action: 'cancel' | 'reject' | 'mark_returned' | 'dispute' | 'refund' | 'charge_to_ledger';
   variant: 'primary' | 'danger';
   /** The amount that the label and the question name. */
@@ -15,7 +16,7 @@ interface ConfirmedActionProps extends PropsWithChildren, Pick<AppButtonProps, '
 }
 
 function ActionConfirmSheet({
-  orderId,
+  order,
   action,
   variant,
   amountMinor = 0,
@@ -24,7 +25,7 @@ function ActionConfirmSheet({
   children,
 }: ConfirmedActionProps & {label: string; onClose: () => void}): React.JSX.Element {
   const {t} = useTranslation('orders');
-  const {sendAction, error, isLoading} = useOrderAction(orderId, onClose);
+  const {sendAction, error, isLoading} = useOrderAction(order, onClose);
   return (
     <ConfirmSheet
       title={t(`confirmations.${action}.title`)}

@@ -5,8 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {Card} from '../../../components/Card';
-import {usePlatformServices} from '../../../context/platformContext';
-import {useCopyText} from '../../../hooks/useCopyText';
+import {useCallPhone} from '../../../hooks/useCallPhone';
 import {CopyableRow} from './CopyableRow';
 import {Counterparty} from './Counterparty';
 
@@ -22,33 +21,11 @@ export function AddressRow({order}: {order: OrderDetail}): React.JSX.Element | n
   ) : null;
 }
 
-function CallButton({phone}: {phone: string}): React.JSX.Element {
-  const {t} = useTranslation('orders');
-  const {urlOpener} = usePlatformServices();
-  const copyText = useCopyText();
-
-  async function callPhone(): Promise<void> {
-    // A tablet may have no dialler.
-    if (!(await urlOpener.openUrl(`tel:${phone}`))) {
-      copyText(phone);
-    }
-  }
-
-  return (
-    <AppButton
-      variant="secondary"
-      icon="phone-outline"
-      label={t('actions.call')}
-      onPress={callPhone}
-      className="flex-1"
-    />
-  );
-}
-
 /** The other party, where the order goes, and the ways to reach them. */
 export function ContactCard({order}: {order: OrderDetail}): React.JSX.Element {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
+  const callPhone = useCallPhone();
   const {storeId, buyerId, buyerPhone} = order;
 
   return (
@@ -62,7 +39,13 @@ export function ContactCard({order}: {order: OrderDetail}): React.JSX.Element {
       {buyerId !== null && !order.isReadOnly && (
         <View className="flex-row gap-3">
           {buyerPhone ? (
-            <CallButton phone={buyerPhone} />
+            <AppButton
+              variant="secondary"
+              icon="phone-outline"
+              label={t('actions.call')}
+              onPress={() => callPhone(buyerPhone)}
+              className="flex-1"
+            />
           ) : (
             <AppButton
               variant="secondary"

@@ -23,7 +23,7 @@ export function DispatchSheet({order, onClose}: OrderSheetProps): React.JSX.Elem
   const [method, setMethod] = useState(isCourierOrder(order) ? 'courier' : 'own');
   const {control, formState, handleSubmit} = useSchemaForm(courierFormSchema, {trackingRef: ''});
   const courier = useController({control, name: 'courierName'});
-  const {sendAction, error, isLoading} = useOrderAction(order.id, onClose);
+  const {sendAction, error, isLoading} = useOrderAction(order, onClose);
 
   const submitDispatch =
     method === 'courier'

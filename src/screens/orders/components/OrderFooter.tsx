@@ -2,8 +2,10 @@ import {OPEN_ORDER_STATES, type OrderDetail, type TransitionAction} from '@galli
 import {getDueUpiPayment} from '@gallihaat/models/upi';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {FooterBar} from '../../../components/FooterBar';
+import {useHasJustChanged} from '../useHasJustChanged';
 import {TransitionButton} from './TransitionButton';
 import {UpiPaymentButton} from './UpiPaymentButton';
 
@@ -21,16 +23,20 @@ export function OrderFooter({
 }: OrderFooterProps): React.JSX.Element | null {
   const {t} = useTranslation('orders');
   const navigation = useNavigation();
+  // A tap that was aimed at the previous step, or at the previous total, must not apply to this one.
+  const hasJustChanged = useHasJustChanged(`${primaryAction} ${order.totalMinor}`);
 
   if (primaryAction) {
     return (
       <FooterBar>
-        <TransitionButton
-          key={primaryAction}
-          order={order}
-          action={primaryAction}
-          variant="primary"
-        />
+        <View pointerEvents={hasJustChanged ? 'box-only' : 'auto'}>
+          <TransitionButton
+            key={primaryAction}
+            order={order}
+            action={primaryAction}
+            variant="primary"
+          />
+        </View>
       </FooterBar>
     );
   }

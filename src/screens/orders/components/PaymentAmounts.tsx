@@ -1,4 +1,4 @@
-import {OPEN_ORDER_STATES, type OrderDetail} from '@gallihaat/models/order';
+import type {OrderDetail} from '@gallihaat/models/order';
 import {getAmountDueMinor} from '@gallihaat/models/orderPayment';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
@@ -38,11 +38,12 @@ export function PaymentDifference({order}: {order: OrderDetail}): React.JSX.Elem
     );
   }
   if (order.hasLedgerCredit) {
-    return dueMinor > 0 ? (
-      <AmountRow label={t('payment.ledgerAmount')} amountMinor={dueMinor} />
-    ) : null;
+    const label = t(
+      order.isLedgerCreditReversed ? 'payment.reversedAmount' : 'payment.ledgerAmount',
+    );
+    return dueMinor > 0 ? <AmountRow label={label} amountMinor={dueMinor} /> : null;
   }
-  if (order.paymentMethod === 'khata' && OPEN_ORDER_STATES.includes(order.state)) {
+  if (order.paymentMethod === 'khata' && ['placed', 'priced'].includes(order.state)) {
     return <AppText tone="muted">{t('payment.ledgerPending')}</AppText>;
   }
   // Until something is paid or the order is completed, the amount due is just the bill's total.

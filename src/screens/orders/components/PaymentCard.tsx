@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {BuyerPaymentActions} from './BuyerPaymentActions';
+import {CustomerLedgerRow} from './CustomerLedgerRow';
 import {PaymentBadge} from './OrderBadges';
 import {PaidAmount, PaymentDifference} from './PaymentAmounts';
 import {SellerPaymentActions} from './SellerPaymentActions';
@@ -25,6 +26,7 @@ export function PaymentCard({order}: {order: OrderDetail}): React.JSX.Element {
       ) : (
         <SellerPaymentActions order={order} />
       )}
+      <CustomerLedgerRow order={order} />
     </Card>
   );
 }

@@ -16,7 +16,7 @@ export function PaymentQrSheet({
   onClose,
 }: OrderSheetProps & {payment: UpiPayment}): React.JSX.Element {
   const {t} = useTranslation(['orders', 'common']);
-  const {sendAction, error, isLoading} = useOrderAction(order.id, onClose);
+  const {sendAction, error, isLoading} = useOrderAction(order, onClose);
   const amount = formatMoney(payment.amountMinor);
 
   return (

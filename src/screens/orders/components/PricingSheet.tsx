@@ -23,7 +23,7 @@ export function PricingSheet({order, onClose}: OrderSheetProps): React.JSX.Eleme
     pricingFormSchema,
     buildPricingFields(order),
   );
-  const {sendAction, error, isLoading} = useOrderAction(order.id, onClose);
+  const {sendAction, error, isLoading} = useOrderAction(order, onClose);
   const submitPrices = handleSubmit(output => sendAction({action: 'set_prices', ...output}));
   const linesMessage = formState.errors.lines?.root?.message;
 

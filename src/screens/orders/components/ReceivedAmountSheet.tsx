@@ -8,7 +8,7 @@ import type {OrderSheetProps} from './SheetButton';
 export function ReceivedAmountSheet({order, onClose}: OrderSheetProps): React.JSX.Element {
   const {t} = useTranslation(['orders', 'common']);
   const form = useReceivedAmountForm(order.paidMinor || order.totalMinor);
-  const {sendAction, error, isLoading} = useOrderAction(order.id, onClose);
+  const {sendAction, error, isLoading} = useOrderAction(order, onClose);
   const submitAmount = form.handleSubmit(output => sendAction({action: 'confirm', ...output}));
 
   return (

@@ -12,7 +12,7 @@ import {SheetButton} from './SheetButton';
 
 export function SellerPaymentActions({order}: {order: OrderDetail}): React.JSX.Element {
   const {t} = useTranslation('orders');
-  const {id: orderId, paidMinor} = order;
+  const {paidMinor} = order;
   const actions = listPaymentActions(order);
   const dueMinor = getAmountDueMinor(order);
   const isClaimed = order.paymentStatus === 'claimed';
@@ -25,7 +25,7 @@ export function SellerPaymentActions({order}: {order: OrderDetail}): React.JSX.E
     <>
       {actions.includes('confirm') && isClaimed && (
         <ActionButton
-          orderId={orderId}
+          order={order}
           input={{action: 'confirm', paidMinor}}
           variant="success"
           icon="check"
@@ -34,7 +34,7 @@ export function SellerPaymentActions({order}: {order: OrderDetail}): React.JSX.E
       )}
       {actions.includes('refund') && (
         <ConfirmedActionButton
-          orderId={orderId}
+          order={order}
           action="refund"
           variant="primary"
           amountMinor={-dueMinor}
@@ -42,7 +42,7 @@ export function SellerPaymentActions({order}: {order: OrderDetail}): React.JSX.E
       )}
       {actions.includes('charge_to_ledger') && (
         <ConfirmedActionButton
-          orderId={orderId}
+          order={order}
           action="charge_to_ledger"
           variant="primary"
           amountMinor={dueMinor}
@@ -58,7 +58,7 @@ export function SellerPaymentActions({order}: {order: OrderDetail}): React.JSX.E
           </SheetButton>
           {actions.includes('dispute') && paidMinor > 0 && (
             <ConfirmedActionButton
-              orderId={orderId}
+              order={order}
               action="dispute"
               variant="danger"
               amountMinor={paidMinor}

@@ -13,7 +13,7 @@ import {SheetButton} from './SheetButton';
 /** What ending `order` without a sale does to money that was already paid or owed. */
 function ReversalNotice({order}: {order: OrderDetail}): React.JSX.Element | null {
   const {t} = useTranslation('orders');
-  if (order.hasLedgerCredit) {
+  if (order.hasLedgerCredit && !order.isLedgerCreditReversed) {
     const amount = formatMoney(order.totalMinor);
     return <AlertBanner tone="accent" message={t('confirmations.reversalNote', {amount})} />;
   }
@@ -44,7 +44,6 @@ export function TransitionButton({
   variant,
 }: TransitionButtonProps): React.JSX.Element {
   const {t} = useTranslation('orders');
-  const orderId = order.id;
   const labelKey = action === 'set_prices' && !isAwaitingPrices(order) ? 'changePrices' : action;
   const buttonProps = {
     variant,
@@ -54,10 +53,10 @@ export function TransitionButton({
   switch (action) {
     case 'accept':
     case 'mark_ready':
-      return <ActionButton orderId={orderId} input={{action}} {...buttonProps} />;
+      return <ActionButton order={order} input={{action}} {...buttonProps} />;
     case 'confirm_prices': {
       const input = {action, expectedTotalMinor: order.totalMinor};
-      return <ActionButton orderId={orderId} input={input} {...buttonProps} />;
+      return <ActionButton order={order} input={input} {...buttonProps} />;
     }
     case 'set_prices':
       return (
@@ -77,13 +76,13 @@ export function TransitionButton({
           {closeSheet => <CompletionSheet order={order} onClose={closeSheet} />}
         </SheetButton>
       ) : (
-        <ActionButton orderId={orderId} input={{action}} {...buttonProps} />
+        <ActionButton order={order} input={{action}} {...buttonProps} />
       );
     case 'mark_returned':
     case 'reject':
     case 'cancel':
       return (
-        <ConfirmedActionButton orderId={orderId} action={action} variant="danger">
+        <ConfirmedActionButton order={order} action={action} variant="danger">
           <ReversalNotice order={order} />
         </ConfirmedActionButton>
       );

@@ -30,7 +30,7 @@ export function UpiPaymentSheet({
 }: UpiPaymentSheetProps): React.JSX.Element {
   const {t} = useTranslation(['orders', 'common']);
   const dispatch = useAppDispatch();
-  const {sendAction, error, isLoading} = useOrderAction(order.id, () =>
+  const {sendAction, error, isLoading} = useOrderAction(order, () =>
     dispatch(discardUpiAttempt(order.id)),
   );
   const paidMinor = attemptedMinor ?? payment.amountMinor;
@@ -89,7 +89,7 @@ export function UpiPaymentSheet({
         copyLabel={t('upi.copyAmount')}
         onCopy={startManualPayment}
       />
-      <MethodChangeButton orderId={order.id} paymentMethod="cash" />
+      <MethodChangeButton order={order} paymentMethod="cash" />
     </Sheet>
   );
 }
