@@ -2,6 +2,7 @@ import {addMinutes} from 'date-fns/addMinutes';
 import {z} from 'zod';
 import {getLocaleTag, type Language} from './language';
 import type {Timestamp} from './primitives';
+import {convertToLatinDigits} from './text';
 import {withMessage} from './validation';
 
 // Asia/Kolkata has no daylight saving time, so a fixed offset is exact.
@@ -62,10 +63,10 @@ export function formatTimestamp(
   if (!formatter) {
     formatter = new Intl.DateTimeFormat(getLocaleTag(language), {
       ...DATE_STYLES[style],
-      numberingSystem: 'latn',
-      timeZone: 'Asia/Kolkata',
+      timeZone: 'UTC',
     });
     formatterCache.set(cacheKey, formatter);
   }
-  return formatter.format(new Date(timestamp));
+  // Hermes on iOS can reject the zone name Asia/Kolkata, and ignores the numberingSystem option.
+  return convertToLatinDigits(formatter.format(addMinutes(timestamp, IST_OFFSET_MINUTES)));
 }
