@@ -1,8 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import {Platform, Vibration} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 import {AndroidDatePicker} from './AndroidDatePicker';
+import {clipboard} from './clipboard';
 import {createCrashReporter} from './crashReporter';
 import {filePicker} from './filePicker';
 import {fileStorage} from './fileStorage';
@@ -35,10 +35,7 @@ export function createNativePlatformServices(sentryDsn: string | undefined): Pla
     filePicker,
     viewCapture: {captureView: view => captureRef(view, {format: 'png', result: 'data-uri'})},
     shareSheet: createShareSheet(),
-    clipboard: {
-      copyText: text => Clipboard.setString(text),
-      readText: () => Clipboard.getString(),
-    },
+    clipboard,
     urlOpener,
     incomingLinks,
     secureStorage: createSecureStorage(crashReporter),
