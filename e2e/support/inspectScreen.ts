@@ -22,8 +22,6 @@ async function waitUntilRendered(page) {
 async function assertAccessible(page, screenName) {
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
-    // A sheet under another one: react-native-web removes its role but leaves aria-modal.
-    .exclude('[aria-modal]:not([role])')
     .options({resultTypes: ['violations']})
     .analyze();
   const findings = violations

@@ -1,15 +1,13 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ThemeScope} from '../context/colorSchemeContext';
 import {AppButton, type AppButtonProps} from './AppButton';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
 import {ErrorBanner} from './ErrorBanner';
 import {IconButton} from './IconButton';
 import {OfflineBanner} from './OfflineBanner';
-import {ToastHost} from './ToastHost';
+import {SheetLayer} from './SheetLayer';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -41,56 +39,49 @@ export function Sheet({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}>
-      <ThemeScope className="flex-1 bg-black/60">
-        <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-          <View className="flex-1 justify-end" style={{paddingTop: insets.top + 24}}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-            <View
-              className={`shrink rounded-t-sheet bg-surface ${hasList ? 'grow' : ''}`}
-              style={{paddingBottom: insets.bottom}}>
-              <View className="mt-2 h-1 w-10 self-center rounded-full bg-muted/40" />
-              <View className="flex-row items-center pl-4 pr-1">
-                <AppText role="heading" variant="title" className="flex-1 py-2">
-                  {title}
-                </AppText>
-                <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
-              </View>
-              {action?.requiresNetwork && <OfflineBanner />}
-              {hasList ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-3 px-4 pb-4 pt-1">
-                  {children}
-                </ScrollView>
-              )}
-              {action && (
-                <View className="gap-3 border-t border-border px-4 py-3">
-                  <ErrorBanner error={error} onRetry={action.onPress} />
-                  <View className="flex-row gap-3">
-                    <AppButton
-                      variant="neutral"
-                      label={cancelLabel ?? t('cancel')}
-                      onPress={onClose}
-                      className="flex-1"
-                    />
-                    <AppButton {...action} className="flex-[2]" />
-                  </View>
-                </View>
-              )}
-            </View>
+    <SheetLayer label={title} onClose={onClose}>
+      <View className="flex-1 justify-end" style={{paddingTop: insets.top + 24}}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        <View
+          className={`shrink rounded-t-sheet bg-surface ${hasList ? 'grow' : ''}`}
+          style={{paddingBottom: insets.bottom}}>
+          <View className="mt-2 h-1 w-10 self-center rounded-full bg-muted/40" />
+          <View className="flex-row items-center pl-4 pr-1">
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="flex-1 py-2">
+              {title}
+            </AppText>
+            <IconButton icon="close" tone="muted" label={t('close')} onPress={onClose} />
           </View>
-        </KeyboardAvoidingView>
-        <ToastHost />
-      </ThemeScope>
-    </Modal>
+          {action?.requiresNetwork && <OfflineBanner />}
+          {hasList ? (
+            <View className="flex-1">{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+              {children}
+            </ScrollView>
+          )}
+          {action && (
+            <View className="gap-3 border-t border-border px-4 py-3">
+              <ErrorBanner error={error} onRetry={action.onPress} />
+              <View className="flex-row gap-3">
+                <AppButton
+                  variant="neutral"
+                  label={cancelLabel ?? t('cancel')}
+                  onPress={onClose}
+                  className="flex-1"
+                />
+                <AppButton {...action} className="flex-[2]" />
+              </View>
+            </View>
+          )}
+        </View>
+      </View>
+    </SheetLayer>
   );
 }
