@@ -1,4 +1,11 @@
-import {getSheet, getVisibleText, openDrawerItem, pressButton, pressRow} from '../support/actions';
+import {
+  getButton,
+  getSheet,
+  getVisibleText,
+  openDrawerItem,
+  pressButton,
+  pressRow,
+} from '../support/actions';
 import {placeOrderByApi} from '../support/checkoutActions';
 import {expect, generatePhone, test} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
@@ -33,4 +40,13 @@ test('settings screens', async ({createSeller, createUser, openApp, t}) => {
     await inspectScreen(page, screenName);
     await pressButton(page, t('back'));
   }
+
+  await pressButton(page, t('back'));
+  await pressButton(page, t('openMenu'));
+  await expect(page.getByRole('radiogroup', {name: t('mode.label')})).toBeInViewport({ratio: 1});
+  await inspectScreen(page, 'drawer-seller');
+
+  await getButton(page, t('drawer.storeSettings')).last().click();
+  await pressRow(page, t('stores:settings.delete'));
+  await inspectScreen(page, 'account-delete-store');
 });

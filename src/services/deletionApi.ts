@@ -12,7 +12,9 @@ const deletionApi = api.injectEndpoints({
     }),
     deleteResource: build.mutation<void, DeletionPath>({
       query: path => ({method: 'DELETE', url: path}),
-      invalidatesTags: (_result, _error, path) => (path === '/me' ? [] : ['CurrentUser']),
+      // After a failure, the preview may have a new blocking order.
+      invalidatesTags: (_result, error, path) =>
+        path === '/me' && !error ? [] : ['CurrentUser', 'Order'],
     }),
   }),
 });

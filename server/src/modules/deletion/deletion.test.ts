@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {createTestThread} from '../../../test/chatFixtures';
 import {buildOrderInput, createTestCart, placeTestOrder} from '../../../test/checkoutFixtures';
 import {ALWAYS_OPEN_HOURS} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
@@ -150,6 +151,20 @@ describe('account deletion', () => {
     await buyer.delete('/me');
 
     expect((await server.anonymous.get(new URL(photoUrl).pathname)).status).toBe(404);
+  });
+
+  test.each(['buyer', 'seller'])("deletes the %s's messages", async role => {
+    const chat = await createTestThread(server);
+    await chat[role].send();
+    const query = server.database
+      .selectFrom('messages')
+      .select('id')
+      .where('threadId', '=', chat.thread.id);
+    expect(await query.execute()).toHaveLength(1);
+
+    await chat[role].delete('/me');
+
+    expect(await query.execute()).toEqual([]);
   });
 
   test("deletes the user's store", async () => {

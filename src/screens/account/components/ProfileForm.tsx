@@ -34,7 +34,8 @@ export function ProfileForm({
 }: ProfileFormProps): React.JSX.Element {
   const {t} = useTranslation('account');
   const {name, lat, lng, locality} = user;
-  const {form, discardDraft} = useDraftForm('profile', profileFormSchema, {
+  // The key includes the location, so that an abandoned draft cannot undo a later move on Home.
+  const {form, discardDraft} = useDraftForm(`profile:${lat}:${lng}`, profileFormSchema, {
     name,
     location: lat === null || lng === null ? null : {lat, lng, locality},
   });
