@@ -1,14 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {DrawerActions, useNavigation} from '@react-navigation/native';
+import {DrawerActions, NavigationRouteContext, useNavigation} from '@react-navigation/native';
 import {useContext, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
 import {IconButton, type IconAction} from './IconButton';
 import {OfflineBanner} from './OfflineBanner';
-
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -22,6 +20,8 @@ export function Screen({title, subtitle, actions = [], children}: ScreenProps): 
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  // navigation.canGoBack() is still false in the first render of a screen that the drawer opens.
+  const isPushed = useContext(NavigationRouteContext) !== undefined && !isTab;
 
   return (
     <View
@@ -37,7 +37,7 @@ export function Screen({title, subtitle, actions = [], children}: ScreenProps): 
               onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
             />
           )}
-          {!isTab && navigation.canGoBack() && (
+          {isPushed && (
             <IconButton
               icon="arrow-left"
               tone="on-primary"
@@ -51,7 +51,7 @@ export function Screen({title, subtitle, actions = [], children}: ScreenProps): 
               variant="title"
               tone="on-primary"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {title}
             </AppText>
             {subtitle ? (
@@ -59,7 +59,7 @@ export function Screen({title, subtitle, actions = [], children}: ScreenProps): 
                 variant="secondary"
                 tone="on-primary"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 className="-mt-1.5 pb-1">
                 {subtitle}
               </AppText>

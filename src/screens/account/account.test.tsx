@@ -119,6 +119,15 @@ describe('settings', () => {
     expect(await screen.findByRole('switch', {name: /^SMS/, checked: false})).toBeVisible();
   });
 
+  test('the header has a back button when the drawer opens it', async () => {
+    const {input} = await renderApp();
+    await input.press(await findButton('Open menu'));
+
+    await input.press(await findButton('Settings'));
+
+    expect(await findButton('Back')).toBeVisible();
+  });
+
   test('an edited name shows after saving', async () => {
     const {input} = await renderSettings();
     await input.press(await findButton(/Test Buyer/));
