@@ -1,9 +1,12 @@
 import type {PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {TINT_CLASSES, type StatusTone} from '../utils/theme';
 import {AppButton} from './AppButton';
 import {AppText} from './AppText';
 import {Icon, STATUS_ICONS, type IconName} from './Icon';
+
+// Larger text needs the banner's full width, so the action moves under the message.
+const MAX_INLINE_ACTION_FONT_SCALE = 1.2;
 
 interface AlertBannerProps extends PropsWithChildren {
   tone: StatusTone;
@@ -21,6 +24,7 @@ export function AlertBanner({
   action,
   children,
 }: AlertBannerProps): React.JSX.Element {
+  const isActionInline = useWindowDimensions().fontScale <= MAX_INLINE_ACTION_FONT_SCALE;
   return (
     <View
       role="alert"
@@ -35,8 +39,13 @@ export function AlertBanner({
         ) : null}
         <AppText>{message}</AppText>
         {children}
+        {action && !isActionInline && (
+          <AppButton variant="text" className="-mb-2 self-end" {...action} />
+        )}
       </View>
-      {action && <AppButton variant="text" className="-mr-2 max-w-[40%]" {...action} />}
+      {action && isActionInline && (
+        <AppButton variant="text" className="-mr-2 max-w-[40%]" {...action} />
+      )}
     </View>
   );
 }

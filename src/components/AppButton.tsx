@@ -2,7 +2,7 @@ import {ActivityIndicator, Pressable} from 'react-native';
 import {usePalette} from '../context/colorSchemeContext';
 import {useIsOnline} from '../context/networkStatusContext';
 import type {Tone} from '../utils/theme';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
 import {Icon, type IconName} from './Icon';
 
 const VARIANTS = {
@@ -54,7 +54,11 @@ export function AppButton({
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-3 py-2 active:opacity-70 ${containerClass} ${isUnavailable ? 'opacity-40' : ''} ${className}`}>
       {isLoading && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {icon && !isLoading && <Icon name={icon} size={20} tone={tone} />}
-      <AppText variant="heading" tone={tone} className="shrink text-center">
+      <AppText
+        variant="heading"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink text-center">
         {label}
       </AppText>
     </Pressable>

@@ -26,7 +26,10 @@ export function Chip({
       <View
         className={`min-h-9 min-w-12 flex-row items-center justify-center gap-1.5 rounded-chip border px-3 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}>
         {icon && <Icon name={icon} size={18} tone={isSelected ? 'on-primary' : 'accent'} />}
-        <AppText variant="strong" tone={isSelected ? 'on-primary' : 'foreground'}>
+        <AppText
+          variant="strong"
+          tone={isSelected ? 'on-primary' : 'foreground'}
+          className="shrink">
           {label}
         </AppText>
       </View>

@@ -27,7 +27,7 @@ export function FieldFrame({
       </AppText>
       {children}
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
+        <AppText role="alert" accessibilityLiveRegion="polite" variant="secondary" tone="danger">
           {errorMessage}
         </AppText>
       ) : null}

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {useBackButton} from '../hooks/useBackButton';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
 import {Icon, type IconName} from './Icon';
 import type {IconAction} from './IconButton';
 
@@ -24,7 +24,7 @@ function FloatingPill({
       <AppText
         variant="heading"
         tone={isPrimary ? 'on-primary' : 'foreground'}
-        maxFontSizeMultiplier={1.4}>
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

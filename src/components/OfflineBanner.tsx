@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useIsOnline} from '../context/networkStatusContext';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
 import {Icon} from './Icon';
 
 export function OfflineBanner(): React.JSX.Element | null {
@@ -13,9 +13,13 @@ export function OfflineBanner(): React.JSX.Element | null {
     <View
       role="alert"
       aria-live="polite"
-      className="flex-row items-center gap-2 bg-warning/10 px-4 py-2">
+      className="flex-row items-center gap-2 bg-warning-tint/15 px-4 py-2">
       <Icon name="wifi-off" size={18} tone="warning" />
-      <AppText variant="secondary" tone="warning" className="flex-1">
+      <AppText
+        variant="secondary"
+        tone="warning"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="flex-1">
         {t('offlineBanner')}
       </AppText>
     </View>

@@ -56,7 +56,7 @@ export function PhotoViewer({
                 isDisabled={index === 0}
                 onPress={() => moveIndex(-1)}
               />
-              <AppText aria-live="polite" variant="strong" className="shrink">
+              <AppText accessibilityLiveRegion="polite" variant="strong" className="shrink">
                 {label}
               </AppText>
               <IconButton

@@ -1,5 +1,5 @@
 import {Pressable, View} from 'react-native';
-import {AppText} from './AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
 import type {ChoiceProps, ChoiceValue} from './choice';
 import {Icon} from './Icon';
 
@@ -25,7 +25,11 @@ export function SegmentedControl<Value extends ChoiceValue>({
             onPress={() => onChange(option.value)}
             className={`min-h-12 flex-1 flex-row items-center justify-center gap-1.5 rounded-control px-2 py-1 active:opacity-70 ${isSelected ? 'bg-primary' : ''}`}>
             {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
-            <AppText variant="strong" tone={tone} className="shrink text-center">
+            <AppText
+              variant="strong"
+              tone={tone}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="shrink text-center">
               {option.label}
             </AppText>
           </Pressable>

@@ -26,5 +26,5 @@ export const TINT_CLASSES: Record<StatusTone, string> = {
   accent: 'bg-accent/10',
   danger: 'bg-danger/10',
   success: 'bg-success/10',
-  warning: 'bg-warning/10',
+  warning: 'bg-warning-tint/15',
 };

@@ -113,3 +113,10 @@ textarea:focus,
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, Text in a row overflows unless it has the class shrink or flex-1. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

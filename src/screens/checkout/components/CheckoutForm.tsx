@@ -137,7 +137,7 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
       </ScrollContent>
       <FooterBar>
         {disabledReason ? (
-          <AppText variant="secondary" tone="warning" aria-live="polite">
+          <AppText variant="secondary" tone="warning" accessibilityLiveRegion="polite">
             {disabledReason}
           </AppText>
         ) : (

@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import type {PostFormControl} from '../postFormSchema';
 
@@ -28,6 +28,7 @@ export function PostTypeTiles({control}: {control: PostFormControl}): React.JSX.
             className={`flex-1 items-center gap-0.5 rounded-card border-2 px-1 py-2.5 active:opacity-70 ${isSelected ? 'border-accent bg-accent/10' : 'border-border bg-surface'}`}>
             <Icon name={icon} size={26} tone={isSelected ? 'accent' : 'muted'} />
             <AppText
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               variant="strong"
               tone={isSelected ? 'accent' : 'foreground'}
               className="text-center">

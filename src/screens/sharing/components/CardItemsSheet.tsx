@@ -86,7 +86,11 @@ export function CardItemsSheet({
       <View className="px-4">
         <SearchField label={t('catalog:searchItems')} onQueryChange={setQuery} />
         <View className="flex-row items-center">
-          <AppText variant="secondary" tone="muted" aria-live="polite" className="flex-1">
+          <AppText
+            variant="secondary"
+            tone="muted"
+            accessibilityLiveRegion="polite"
+            className="flex-1">
             {t('picker.count', {itemCount: checkedItems.length, limit: MAX_CARD_ITEM_COUNT})}
           </AppText>
           <AppButton

@@ -51,7 +51,11 @@ function TimeOfDaySheet({
       title={label}
       action={{label: t('hours.setTime'), onPress: confirmTime}}
       onClose={onClose}>
-      <AppText aria-live="polite" variant="total" tone="accent" className="text-center">
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="total"
+        tone="accent"
+        className="text-center">
         {formatTimeOfDay(timeOfDay, language)}
       </AppText>
       <SegmentedControl
