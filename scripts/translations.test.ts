@@ -3,6 +3,12 @@ import {describe, expect, test} from 'vitest';
 
 const LOCALE_DIRECTORIES = ['src/locales', 'server/src/locales', 'models/locales'];
 
+/** Words and spellings that the glossary in docs/languages.md replaces. */
+const NON_GLOSSARY_PATTERNS = {
+  hi: /(?<![\u0900-\u097F])दाम|संदेश|भुगतान|इकाई|सूची|किमी|[कखग]\u093C/,
+  mr: /संदेश|हिशेब|एकक|मंजूर|सवलत|किमी|।/,
+};
+
 function flattenTexts(node, keyPrefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>
     typeof value === 'string'
@@ -40,6 +46,12 @@ describe.each(LOCALE_DIRECTORIES)('%s', directory => {
 
   test.each(['en', 'hi', 'mr'])('%s has no empty text', language => {
     expect(readTexts(directory, language).filter(([, text]) => text.trim() === '')).toEqual([]);
+  });
+
+  test.each(['hi', 'mr'])('%s follows the glossary', language => {
+    const pattern = NON_GLOSSARY_PATTERNS[language];
+
+    expect(readTexts(directory, language).filter(([, text]) => pattern.test(text))).toEqual([]);
   });
 
   test.each(['hi', 'mr'])('%s has no text left in English', language => {
