@@ -4,9 +4,10 @@ import packageJson from './package.json';
 
 const OUTPUT_DIRECTORY = 'build';
 
-// The models workspace is TypeScript source, so it is compiled in; other packages stay external.
+// The models workspace is TypeScript source. Kysely is hundreds of modules, which Node loads slowly.
+const BUNDLED_PACKAGES = ['@gallihaat/models', 'kysely'];
 const externalPackages = Object.keys(packageJson.dependencies).filter(
-  name => name !== '@gallihaat/models',
+  name => !BUNDLED_PACKAGES.includes(name),
 );
 
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});

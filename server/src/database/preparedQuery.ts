@@ -25,7 +25,8 @@ const statementNamesBySql = new Map<string, string>();
  * `buildQuery` receives placeholders, so it can branch only on whether a value is undefined.
  *
  * PostgreSQL can then reuse one plan for all values. Prepare only a query whose best plan is the
- * same for the smallest store and the largest.
+ * same for the smallest store and the largest. Name the result's columns, because a statement fails
+ * once a migration has changed what its `*` selects.
  */
 export function prepareQuery<Values extends object, Row>(
   buildQuery: (database: Kysely<DB>, operands: Operands<Values>) => Compilable<Row>,

@@ -1,6 +1,16 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
+
+const findBlocksBetween = prepareQuery(
+  (database, {userId, otherUserId}: Operands<{userId: string; otherUserId: string}>) =>
+    database
+      .selectFrom('userBlocks')
+      .select('blockerId')
+      .where('blockerId', 'in', [userId, otherUserId])
+      .where('blockedId', 'in', [userId, otherUserId]),
+);
 
 /** Throws USER_BLOCKED when either user has blocked the other. */
 export async function assertNotBlocked(
@@ -8,12 +18,7 @@ export async function assertNotBlocked(
   userId: string,
   otherUserId: string,
 ): Promise<void> {
-  const block = await database
-    .selectFrom('userBlocks')
-    .select('blockerId')
-    .where('blockerId', 'in', [userId, otherUserId])
-    .where('blockedId', 'in', [userId, otherUserId])
-    .executeTakeFirst();
+  const [block] = await findBlocksBetween(database, {userId, otherUserId});
   if (block) {
     throw new ApiError('USER_BLOCKED', `A block exists between users ${userId} and ${otherUserId}`);
   }

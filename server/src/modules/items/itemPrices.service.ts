@@ -48,8 +48,21 @@ export function selectPricedItems(
         .onRef('customPrices.customerId', '=', 'customers.id')
         .onRef('customPrices.storeItemId', '=', 'storeItems.id'),
     )
-    .selectAll('storeItems')
     .select([
+      'storeItems.id',
+      'storeItems.storeId',
+      'storeItems.globalProductId',
+      'storeItems.name',
+      'storeItems.nameHi',
+      'storeItems.nameMr',
+      'storeItems.searchKey',
+      'storeItems.searchTerms',
+      'storeItems.category',
+      'storeItems.priceMinor',
+      'storeItems.unit',
+      'storeItems.photoId',
+      'storeItems.inStock',
+      'storeItems.autoAdded',
       sql<number>`coalesce(
         proposal_prices.price_minor, custom_prices.price_minor, store_items.price_minor
       )`.as('resolvedPriceMinor'),
