@@ -9,7 +9,8 @@ import {assertNodeRunning, type Cluster, type ServerNode} from './cluster';
 import {connectSocket} from './retryingClient';
 import type {WorkloadCustomer} from './workload';
 
-const DELIVERY_WINDOW_MS = 1000;
+const DELIVERY_TIMEOUT_MS = 4000;
+const DUPLICATE_WINDOW_MS = 300;
 
 /** Sends a message through one process, and counts its deliveries to a socket on another. */
 async function countDeliveries(
@@ -21,15 +22,24 @@ async function countDeliveries(
   const sender = await connectSocket(sourceNode.process.url, buyer.accessToken);
   const receiver = await connectSocket(targetNode.process.url, seller.accessToken);
   const id = randomUUID();
-  const receivedIds: string[] = [];
-  receiver?.on('message:new', (message: Message) => receivedIds.push(message.id));
+  let deliveryCount = 0;
+  const firstDelivery = new Promise(resolve => {
+    receiver?.on('message:new', (message: Message) => {
+      if (message.id === id) {
+        deliveryCount += 1;
+        resolve(message);
+      }
+    });
+  });
 
-  sender?.emit('message:send', {id, threadId, type: 'text', body: 'Probe'});
-  await setTimeout(DELIVERY_WINDOW_MS);
-
+  if (sender && receiver) {
+    sender.emit('message:send', {id, threadId, type: 'text', body: 'Probe'});
+    await Promise.race([firstDelivery, setTimeout(DELIVERY_TIMEOUT_MS)]);
+    await setTimeout(DUPLICATE_WINDOW_MS);
+  }
   sender?.close();
   receiver?.close();
-  return receivedIds.filter(receivedId => receivedId === id).length;
+  return deliveryCount;
 }
 
 /** Waits until an event from each process reaches the next one, and checks that it does so once. */

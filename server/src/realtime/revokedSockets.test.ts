@@ -12,7 +12,7 @@ test('a socket whose session was revoked without an event is closed', async () =
   const disconnection = waitForSocketEvent(buyer.socket, 'disconnect');
   await deleteUserSessions(server.database, buyer.id);
 
-  await disconnectRevokedSockets(server.socketServer, server.database);
+  await disconnectRevokedSockets(server.socketServer, server.context);
 
   expect(await disconnection).toBe('io server disconnect');
 });
@@ -20,7 +20,7 @@ test('a socket whose session was revoked without an event is closed', async () =
 test('a socket with an active session stays usable', async () => {
   const {buyer} = await createTestThread(server);
 
-  await disconnectRevokedSockets(server.socketServer, server.database);
+  await disconnectRevokedSockets(server.socketServer, server.context);
 
   expect(await buyer.send()).toHaveProperty('message');
 });

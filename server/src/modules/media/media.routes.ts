@@ -25,9 +25,12 @@ export function registerMediaRoutes(app: HttpApp, context: ServiceContext): void
     '/media/:fileName',
     {config: {isPublic: true}, schema: {params: mediaParamsSchema}},
     async (request, reply) => {
-      const content = await context.mediaStorage.readFile(request.params.fileName);
+      const {fileName} = request.params;
+      const content = await context.mediaStorage.readFile(fileName).catch((cause: unknown) => {
+        throw new ApiError('MEDIA_UNAVAILABLE', `Reading media file ${fileName} failed`, {cause});
+      });
       if (!content) {
-        throw new ApiError('NOT_FOUND', `Media file ${request.params.fileName} does not exist`);
+        throw new ApiError('NOT_FOUND', `Media file ${fileName} does not exist`);
       }
       return reply
         .type('image/jpeg')

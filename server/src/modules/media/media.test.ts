@@ -88,6 +88,13 @@ test('returns 503 when the storage is unwritable', async () => {
   expect((await uploadImage(createTestImage().jpeg())).status).toBe(503);
 });
 
+test('a download returns 503 when the storage is unreadable', async () => {
+  const photoUrl = await uploadTestPhoto(user);
+  vi.spyOn(server.mediaStorage, 'readFile').mockRejectedValue(new Error('EIO'));
+
+  expect((await user.get(new URL(photoUrl).pathname)).status).toBe(503);
+});
+
 test("requireOwnedMediaId refuses another user's photo", async () => {
   const photoUrl = await uploadTestPhoto(await createTestUser(server));
 
