@@ -3,7 +3,6 @@ import type {
   DatePickerProps,
   FilePickerResult,
   ImagePickerResult,
-  KeyValueStorage,
   LocalFile,
   LocationResult,
   MapViewProps,
@@ -14,6 +13,7 @@ import type {
 } from '../../src/platform/platformServices';
 import {FakePushGateway} from './fakePushGateway';
 import {ListenerSet} from './listenerSet';
+import {createMemoryStorage} from './memoryStorage';
 
 export const FAKE_IMAGE: LocalFile = {
   uri: 'file:///cache/photo.jpg',
@@ -60,20 +60,6 @@ export class FakeDevice {
 }
 
 export type FakePlatformServices = PlatformServices & {device: FakeDevice};
-
-export function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    async setItem(key, value) {
-      values.set(key, value);
-    },
-    async removeItem(key) {
-      values.delete(key);
-    },
-    getAllKeys: async () => [...values.keys()],
-  };
-}
 
 /** Drive it with `fireEvent(map, 'coordinatesChange', coordinates)` or `'loadFailure'`. */
 function FakeMapView(props: MapViewProps): React.JSX.Element {

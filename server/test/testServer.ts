@@ -17,7 +17,7 @@ function cloneTemplateDatabase() {
 
 /**
  * Gives the calling test file its own database and app. The returned object has `app`, `context`,
- * `database`, `url`, `routes`, the fakes, and `anonymous`, an API client without a token.
+ * `socketServer`, `database`, `url`, `routes`, the fakes, and `anonymous`, a client without a token.
  */
 export function setUpTestServer(environment = {}, createTestDatabase = cloneTemplateDatabase) {
   const fakes = {

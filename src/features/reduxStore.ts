@@ -12,6 +12,7 @@ import type {AppSettings, PlatformServices} from '../platform/platformServices';
 import {api} from '../services/api';
 import {HttpClient} from '../services/httpClient';
 import {createCachePersistConfig, retainCachedQueries} from '../sync/cachePersistence';
+import {createSliceStorage} from '../sync/sliceStorage';
 import {createWebSocket, type SocketFactory} from '../sync/socketConnection';
 import {cartsSlice} from './cartsSlice';
 import {draftsSlice} from './draftsSlice';
@@ -46,7 +47,8 @@ export type ReduxStore = Store<RootState> & {dispatch: AppDispatch};
 /** Changing the shape of a persisted slice needs a new version and a redux-persist migration. */
 const PERSISTED_STATE_VERSION = 1;
 
-function createRootReducer({keyValueStorage, crashReporter}: PlatformServices): Reducer<RootState> {
+function createRootReducer(platformServices: PlatformServices): Reducer<RootState> {
+  const {keyValueStorage, crashReporter} = platformServices;
   const commonConfig = {
     // The default gives up on a slow read after 5 s and then overwrites the stored state.
     timeout: 0,
@@ -63,7 +65,7 @@ function createRootReducer({keyValueStorage, crashReporter}: PlatformServices): 
     const config = {
       ...commonConfig,
       key: name,
-      storage: keyValueStorage,
+      storage: createSliceStorage(platformServices),
       version: PERSISTED_STATE_VERSION,
     };
     return persistReducer(config, reducer) as unknown as Reducer<State>;

@@ -1,4 +1,4 @@
-import {createMemoryStorage} from '../../dev/fakes/fakePlatformServices';
+import {createMemoryStorage} from '../../dev/fakes/memoryStorage';
 import {buildErrorResponse, installFakeApi, NETWORK_FAILURE} from '../../dev/testing/fakeApi';
 import {HttpClient} from './httpClient';
 

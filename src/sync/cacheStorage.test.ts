@@ -1,4 +1,4 @@
-import {createMemoryStorage} from '../../dev/fakes/fakePlatformServices';
+import {createMemoryStorage} from '../../dev/fakes/memoryStorage';
 import {createCacheStorage, MAX_ENTRY_COUNT, MAX_ENTRY_LENGTH} from './cacheStorage';
 
 function buildEntry(fields = {}) {
