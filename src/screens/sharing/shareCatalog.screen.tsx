@@ -37,7 +37,7 @@ export function ShareCatalogScreen({route}: StackScreenProps<'ShareCatalog'>): R
             key={[items.length, ...listPhotoUrls(store, items)].join()}
             store={store}
             items={items}
-            isFetchingItems={!pickedItems && initialItemsQuery.isFetching}
+            isFetching={storeQuery.isFetching || (!pickedItems && initialItemsQuery.isFetching)}
             itemsError={pickedItems ? undefined : initialItemsQuery.error}
             onRetry={initialItemsQuery.refetch}
             onPickItems={() => setIsPickerOpen(true)}

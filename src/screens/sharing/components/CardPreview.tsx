@@ -15,8 +15,8 @@ import {ShareTargetBar} from './ShareTargetBar';
 interface CardPreviewProps {
   store: Store;
   items: StoreItem[];
-  /** Sharing waits for the fetch, because cached prices may be stale. */
-  isFetchingItems: boolean;
+  /** Sharing waits for the fetch, because cached prices and offers may be stale. */
+  isFetching: boolean;
   itemsError: unknown;
   onRetry: () => void;
   onPickItems: () => void;
@@ -30,7 +30,7 @@ export function listPhotoUrls(store: Store, items: StoreItem[]): string[] {
 export function CardPreview({
   store,
   items,
-  isFetchingItems,
+  isFetching,
   itemsError,
   onRetry,
   onPickItems,
@@ -56,7 +56,7 @@ export function CardPreview({
         </ThemeScope>
       </ScrollContent>
       <ShareTargetBar
-        isCardReady={!isLoadingPhotos && !isFetchingItems}
+        isCardReady={!isLoadingPhotos && !isFetching}
         capturingTarget={capturingTarget}
         onShare={shareCard}
       />
