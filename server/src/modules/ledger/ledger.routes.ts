@@ -21,7 +21,6 @@ import {
 import {registerCustomerRoutes} from './customers.routes';
 import {createLedgerEntry, listLedgerEntries, reverseLedgerEntry} from './entries.service';
 import {getStatement} from './statement.service';
-import {renderStatementPdf} from './statementPdf';
 
 export function registerLedgerRoutes(app: HttpApp, context: ServiceContext): void {
   const {database} = context;
@@ -103,6 +102,8 @@ export function registerLedgerRoutes(app: HttpApp, context: ServiceContext): voi
     async ({language, params, query, userId}, reply) => {
       const store = await requireOwnedStore(database, params.storeId, userId);
       const statement = await getStatement(context, store, params.customerId, query);
+      // Imported on first use, so that pdfkit and the fonts add nothing to start-up or idle memory.
+      const {renderStatementPdf} = await import('./statementPdf');
       const content = await renderStatementPdf(statement, language);
       return reply
         .type('application/pdf')

@@ -1,7 +1,16 @@
-import {fileURLToPath} from 'node:url';
+import {openSync} from 'fontkit';
 import {DATA_DIRECTORY} from '../../paths';
 
 const FONT_NAMES = ['Mukta-Regular', 'Mukta-SemiBold'] as const;
+
+// Parsing a font's shaping tables blocks the event loop, so all documents share the parsed fonts.
+const FONTS = FONT_NAMES.map(name => ({
+  name,
+  // pdfkit also takes a fontkit font, which @types/pdfkit does not declare.
+  source: openSync(
+    new URL(`fonts/${name}.ttf`, DATA_DIRECTORY),
+  ) as unknown as PDFKit.Mixins.PDFFontSource,
+}));
 
 export interface TextStyle {
   fontName: (typeof FONT_NAMES)[number];
@@ -34,8 +43,8 @@ export function splitScriptRuns(text: string): string[] {
 }
 
 export function registerFonts(document: PDFKit.PDFDocument): void {
-  for (const name of FONT_NAMES) {
-    document.registerFont(name, fileURLToPath(new URL(`fonts/${name}.ttf`, DATA_DIRECTORY)));
+  for (const {name, source} of FONTS) {
+    document.registerFont(name, source);
   }
 }
 

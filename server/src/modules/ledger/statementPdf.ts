@@ -4,9 +4,11 @@ import {getEntryKind} from '@gallihaat/models/ledger';
 import {formatMoney} from '@gallihaat/models/money';
 import {formatPhone} from '@gallihaat/models/phone';
 import type {Timestamp} from '@gallihaat/models/primitives';
+import fastq from 'fastq';
 import type {TFunction} from 'i18next';
 import {buffer} from 'node:stream/consumers';
 import {setImmediate} from 'node:timers/promises';
+import PDFDocument from 'pdfkit';
 import {getTranslator} from '../../locales/translator';
 import type {EntryRecord} from './entries.service';
 import {
@@ -17,6 +19,9 @@ import {
   type TextStyle,
 } from './pdfText';
 import type {Statement} from './statement.service';
+
+// Each running statement adds one row's work to every turn of the event loop.
+const MAX_CONCURRENT_RENDER_COUNT = 2;
 
 // Coordinates are points on an A4 page, 595 by 842.
 const MARGIN = 40;
@@ -121,7 +126,8 @@ function formatCells(
 function drawEntryRow(context: RenderContext, entry: EntryRecord, y: number): number {
   const {document} = context;
   const cells = formatCells(context, entry);
-  const cellHeights = COLUMN_NAMES.map(name =>
+  const filledColumnNames = COLUMN_NAMES.filter(name => cells[name] !== '');
+  const cellHeights = filledColumnNames.map(name =>
     measureTextHeight(document, cells[name], STYLES.body, COLUMNS[name]),
   );
   const height = Math.max(...cellHeights) + 2 * CELL_PADDING;
@@ -131,14 +137,17 @@ function drawEntryRow(context: RenderContext, entry: EntryRecord, y: number): nu
     document.addPage();
     top = drawTableHeader(context, MARGIN);
   }
-  for (const name of COLUMN_NAMES) {
+  for (const name of filledColumnNames) {
     drawText(document, cells[name], STYLES.body, COLUMNS[name], top + CELL_PADDING);
   }
   document.rect(MARGIN, top + height, CONTENT_WIDTH, 0.5).fill(COLORS.border);
   return top + height;
 }
 
-function drawFooters({document, t, formatDate}: RenderContext, statement: Statement): void {
+async function drawFooters(
+  {document, t, formatDate}: RenderContext,
+  statement: Statement,
+): Promise<void> {
   const pageCount = document.bufferedPageRange().count;
   const footer = t('statement.footer', {date: formatDate(statement.createdAt)});
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
@@ -146,15 +155,17 @@ function drawFooters({document, t, formatDate}: RenderContext, statement: Statem
     document.switchToPage(pageIndex);
     drawText(document, footer, STYLES.muted, FULL_WIDTH, FOOTER_TOP);
     drawText(document, pageLabel, STYLES.muted, {...FULL_WIDTH, align: 'right'}, FOOTER_TOP);
+    await setImmediate();
   }
 }
 
-export async function renderStatementPdf(
-  statement: Statement,
-  language: Language,
-): Promise<Buffer> {
-  // Imported on first use, so that it adds nothing to start-up time or idle memory.
-  const {default: PDFDocument} = await import('pdfkit');
+async function renderDocument({
+  statement,
+  language,
+}: {
+  statement: Statement;
+  language: Language;
+}): Promise<Buffer> {
   const t = getTranslator(language, 'ledger');
   const document = new PDFDocument({
     size: 'A4',
@@ -181,7 +192,13 @@ export async function renderStatementPdf(
     // Text shaping is synchronous; other requests run between rows.
     await setImmediate();
   }
-  drawFooters(context, statement);
+  await drawFooters(context, statement);
   document.end();
   return buffer(document);
+}
+
+const renderQueue = fastq.promise(renderDocument, MAX_CONCURRENT_RENDER_COUNT);
+
+export function renderStatementPdf(statement: Statement, language: Language): Promise<Buffer> {
+  return renderQueue.push({statement, language});
 }
