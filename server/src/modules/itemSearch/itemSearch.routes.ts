@@ -2,6 +2,7 @@ import {nearbyItemQuerySchema, nearbyItemSchema} from '@gallihaat/models/itemSea
 import {buildPageSchema} from '@gallihaat/models/pagination';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
+import {searchWithSpellingFallback} from '../products/spelling.service';
 import {searchNearbyItems} from './itemSearch.service';
 
 export function registerItemSearchRoutes(app: HttpApp, context: ServiceContext): void {
@@ -13,6 +14,9 @@ export function registerItemSearchRoutes(app: HttpApp, context: ServiceContext):
         response: {200: buildPageSchema(nearbyItemSchema)},
       },
     },
-    request => searchNearbyItems(context, request, request.query),
+    request =>
+      searchWithSpellingFallback(context.database, request.query, input =>
+        searchNearbyItems(context, request, input),
+      ),
   );
 }

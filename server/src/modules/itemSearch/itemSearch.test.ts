@@ -42,6 +42,12 @@ test('returns the price for the buyer with the unit, store and distance', async 
   ]);
 });
 
+test('corrects a typing error when nothing matches', async () => {
+  await (await createCatalogAt(1)).addItem('Sugar');
+
+  expect(await searchItems('suger')).toMatchObject([{name: 'Sugar'}]);
+});
+
 test('names the item in the language of the buyer', async () => {
   await (await createCatalogAt(1)).addItem('Onion');
 

@@ -50,6 +50,13 @@ describe('listing', () => {
     expect(await listNames(filters)).toEqual(expectedNames);
   });
 
+  test('corrects a typing error when nothing matches', async () => {
+    const {addItem, listNames} = await createTestCatalog(server);
+    await addItem('Sugar');
+
+    expect(await listNames({query: 'suger'})).toEqual(['Sugar']);
+  });
+
   test('counts items per category', async () => {
     const {seller, store} = await createTestCatalog(server);
     await createTestItem(server, store.id, {name: 'Curd', category: 'dairy', inStock: false});

@@ -16,6 +16,7 @@ import {
 } from '@gallihaat/models/storeItem';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
+import {searchWithSpellingFallback} from '../products/spelling.service';
 import {requireOwnedStore, requireStore} from '../stores/storeAccess.service';
 import {getItem, listCategoryCounts, listItems} from './itemLists.service';
 import {createItem, createItems, deleteItem, updateItem, updatePrices} from './items.service';
@@ -33,7 +34,10 @@ export function registerItemRoutes(app: HttpApp, context: ServiceContext): void 
         response: {200: buildPageSchema(storeItemSchema)},
       },
     },
-    request => listItems(context, request, request.params.storeId, request.query),
+    request =>
+      searchWithSpellingFallback(database, request.query, input =>
+        listItems(context, request, request.params.storeId, input),
+      ),
   );
 
   app.get(
