@@ -1,12 +1,13 @@
 import type {Page} from '@gallihaat/models/pagination';
-import type {
-  BulkPriceUpdateInput,
-  CreateItemBatchInput,
-  CreateItemInput,
-  ItemBatch,
-  StoreItem,
-  StoreProduct,
-  UpdateItemInput,
+import {
+  MAX_ITEM_BATCH_SIZE,
+  type BulkPriceUpdateInput,
+  type CreateItemBatchInput,
+  type CreateItemInput,
+  type ItemBatch,
+  type StoreItem,
+  type StoreProduct,
+  type UpdateItemInput,
 } from '@gallihaat/models/storeItem';
 import {api} from './api';
 import {commitItemPatches, patchItemLists} from './itemCache';
@@ -18,7 +19,7 @@ interface StoreArguments {
 }
 
 /** The owner's endpoints. Each caller shows its own failure. */
-const catalogApi = api.injectEndpoints({
+export const catalogApi = api.injectEndpoints({
   endpoints: build => ({
     listStoreProducts: build.infiniteQuery<
       Page<StoreProduct>,
@@ -36,12 +37,21 @@ const catalogApi = api.injectEndpoints({
       query: ({storeId, ...data}) => ({method: 'POST', url: `/stores/${storeId}/items`, data}),
       invalidatesTags: ['Item', 'Dashboard'],
     }),
-    createItemBatch: build.mutation<ItemBatch, StoreArguments & CreateItemBatchInput>({
-      query: ({storeId, ...data}) => ({
-        method: 'POST',
-        url: `/stores/${storeId}/items/batch`,
-        data,
-      }),
+    /** Takes any number of items. After a failure, resending the saved batches creates nothing. */
+    createItemBatch: build.mutation<null, StoreArguments & CreateItemBatchInput>({
+      queryFn: async ({storeId, items}, _api, _options, sendRequest) => {
+        for (let start = 0; start < items.length; start += MAX_ITEM_BATCH_SIZE) {
+          const {error} = await sendRequest({
+            method: 'POST',
+            url: `/stores/${storeId}/items/batch`,
+            data: {items: items.slice(start, start + MAX_ITEM_BATCH_SIZE)},
+          });
+          if (error) {
+            return {error};
+          }
+        }
+        return {data: null};
+      },
       invalidatesTags: ['Item', 'Dashboard'],
     }),
     updateItem: build.mutation<StoreItem, ItemArguments & UpdateItemInput>({

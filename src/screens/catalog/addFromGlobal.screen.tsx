@@ -53,8 +53,8 @@ export function AddFromGlobalScreen({
       unit,
       priceMinor: amountFieldSchema.parse(priceText),
     }));
-    const {data} = await createItemBatch({storeId, items});
-    if (data) {
+    const result = await createItemBatch({storeId, items});
+    if (!result.error) {
       showToast({tone: 'success', message: t('global.added', {count})});
     }
   }
