@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
 import {renderApp, SELLER, STORE_ID} from '../../../dev/testing/renderApp';
 import {buildStore} from '../../../dev/testing/storeBuilders';
@@ -133,6 +133,18 @@ describe('store settings', () => {
     await pressControl(app, 'switch', /Ship by courier/);
 
     expect(await saveChanges(app)).toEqual({shipsByCourier: true});
+  });
+
+  test('a refetched store replaces only the fields that are not edited', async () => {
+    const app = await openSettings();
+    await pressControl(app, 'switch', /Ship by courier/);
+    app.api.routes[`GET /stores/${STORE_ID}`] = buildStore({upiId: 'joshi@okaxis'});
+
+    await act(async () => app.device.setOnline(false));
+    await act(async () => app.device.setOnline(true));
+
+    expect(await screen.findByDisplayValue('joshi@okaxis')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', {name: /Ship by courier/})).toBeChecked();
   });
 
   test('clearing the UPI ID removes it', async () => {

@@ -1,5 +1,5 @@
 import type {CreateStoreInput, Store, UpdateStoreInput} from '@gallihaat/models/store';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePlatformServices} from '../../context/platformContext';
 import {useShowToast} from '../../context/toastContext';
@@ -61,6 +61,21 @@ export function useStoreSettingsForm(store: Store): StoreSettingsFormState {
   const baselineValues = buildFormValues(baselineStore);
   const storeForm = useStoreForm(DRAFT_KEY, baselineValues, saveStore);
   useDiscardOnUnmount(storeForm.form);
+
+  // The form can open on a cached store. A refetched one replaces the fields that are not edited.
+  const applyRefetchedStore = useEffectEvent(() => {
+    if (store !== baselineStore) {
+      const edits = listChangedFields(storeForm.form.getValues(), baselineValues);
+      setBaselineStore(store);
+      storeForm.form.reset({...buildFormValues(store), ...Object.fromEntries(edits)});
+      if (edits.length === 0) {
+        storeForm.discardDraft();
+      }
+    }
+  });
+  useEffect(() => {
+    applyRefetchedStore();
+  }, [store]);
 
   async function saveStore(input: CreateStoreInput): Promise<void> {
     // Sending only the edits keeps a cached value from overwriting a change made on another phone.
