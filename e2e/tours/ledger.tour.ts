@@ -64,6 +64,15 @@ test('customer list, merging and export', async ({createSeller, openApp, server,
   await inspectScreen(page, 'ledger-customers');
   await pressButton(page, t('ledger:export.title'));
   await inspectScreen(page, 'ledger-export');
+  await pressButton(page, t('back'));
+
+  await pressRow(page, 'Ramesh Patil');
+  await pressButton(page, t('ledger:merge.start'));
+  await pressButton(getSheet(page), t('ledger:merge.confirm'));
+  await pressRow(page, t('ledger:entryKinds.merge'));
+  await pressRow(getSheet(page), t('ledger:merge.earlierEntries'));
+  await expect(getVisibleText(page, '−₹840')).toBeVisible();
+  await inspectScreen(page, 'ledger-merged');
 });
 
 test('ledger, custom prices and the buyer’s balances', async ({

@@ -77,6 +77,11 @@ async function createOrders(createSeller, createUser) {
 test("the seller's order screens", async ({createSeller, createUser, openApp, t}) => {
   const {seller, claimed, unpaid, unpriced} = await createOrders(createSeller, createUser);
   const page = await openApp(seller);
+  await pressButton(page, t('dashboard:viewOrders'));
+  await expect(getVisibleText(page, t('orders:filters.new')).first()).toBeVisible();
+  await inspectScreen(page, 'orders-filtered');
+  await pressButton(page, t('back'));
+
   await openTab(page, t('tabs.Orders'));
   await expect(getVisibleText(page, t('orders:states.completed')).first()).toBeAttached();
   await inspectScreen(page, 'orders-list');

@@ -21,6 +21,11 @@ const EVENT_MATRIX = [
   ['order:state', 'POST /orders', ['buyer', 'owner']],
   ['order:state', 'POST /orders/:orderId/transitions (cancel)', ['buyer', 'owner']],
   ['order:state', 'POST /orders/:orderId/payment (confirm)', ['buyer', 'owner']],
+  [
+    'balance:update',
+    'POST /stores/:storeId/customers/:customerId/ledger-entries',
+    ['buyer', 'owner'],
+  ],
   ['dashboard:tick', 'POST /orders/:orderId/transitions (complete)', ['owner']],
 ];
 

@@ -1,4 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {buildErrorResponse, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
 import {buildOrderDetail} from '../../../dev/testing/orderResponses';
 import {
@@ -114,4 +115,14 @@ test('an order that could not be refetched says so', async () => {
   await act(async () => socketServer.emitEvent('order:state', {action: 'reject'}));
 
   expect(await screen.findByText(/Couldn't reach/)).toBeVisible();
+});
+
+test('the payment sheet shows a claim that arrives while it is open', async () => {
+  const {pressButton, changeOrder} = await renderOrder({role: 'seller', paymentMethod: 'upi'});
+  await pressButton('Record payment');
+
+  await changeOrder({paymentStatus: 'claimed', paidMinor: 10_000});
+
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  expect(await sheet.findByLabelText('Marked as paid: ₹100')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../../../components/FormSheet';
 import {useOrderAction} from '../useOrderAction';
+import {PaidAmount} from './PaymentAmounts';
 import {ReceivedAmountField, useReceivedAmountForm} from './ReceivedAmountField';
 import type {OrderSheetProps} from './SheetButton';
 
@@ -18,6 +19,7 @@ export function ReceivedAmountSheet({order, onClose}: OrderSheetProps): React.JS
       error={error}
       isDirty={form.formState.isDirty}
       onClose={onClose}>
+      <PaidAmount order={order} />
       <ReceivedAmountField form={form} totalMinor={order.totalMinor} />
     </FormSheet>
   );
