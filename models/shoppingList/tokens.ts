@@ -32,6 +32,7 @@ const FIXED_PHRASES = [
   '(?:head|fair|glow|hide|johnson|fruit|hot|sweet|cream) (?:and|&) ' +
     '(?:shoulders?|lovely|handsome|seek|johnson|nut|sweet|sour|onion)',
   'half (?:pant|sleeve|shirt)s?',
+  'uncle chipp?s|अंकल चिप्स',
   'cup (?:cakes?|noodles)|mtr (?:sambar|rasam|rava|idli|dosa|upma|poha|gulab|badam)',
   'and (?:a )?half',
   'char magaz|चार मगज|panch phoron|sat isabgol',
@@ -40,8 +41,11 @@ const FIXED_PHRASES = [
   'k\\.g|कि\\.(?:ग्रा|ग्रॅ|लो)|मि\\.ल[िी]',
 ];
 
-// In "bhej do" (send it), "do" is not the number 2.
-const REQUEST_PHRASE = '(?:bhej|de|la|kar|भेज|दे|ला|कर) ?(?:do|dena|दो|देना)';
+// In "bhej do" (send it), "do" is not the number 2. In "bhaiya ji", "ji" is not the G of Parle-G.
+const FILLER_PHRASES = [
+  '(?:bhej|de|la|kar|भेज|दे|ला|कर) ?(?:do|dena|दो|देना)',
+  '(?:bhaiy?ya|uncle|aunty|sir|भैया|अंकल|आंटी) ?(?:ji|जी)',
+];
 
 const NUMERALS = [
   '(?:\\d{1,2} )?[1-3]/[248](?!\\d)',
@@ -59,7 +63,7 @@ const WORDS = [
 ];
 
 const TOKEN_PATTERN = new RegExp(
-  `(?:${FIXED_PHRASES.join('|')}|(${REQUEST_PHRASE}))(?!${LETTER}|\\d)` +
+  `(?:${FIXED_PHRASES.join('|')}|(${FILLER_PHRASES.join('|')}))(?!${LETTER}|\\d)` +
     `|(${NUMERALS.join('|')})|${WORDS.join('|')}`,
   'gi',
 );
@@ -105,7 +109,7 @@ function splitCompound(text: string): string[] {
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   for (const match of convertToLatinDigits(text).matchAll(TOKEN_PATTERN)) {
-    const [matchedText, requestPhrase, numeral] = match;
+    const [matchedText, fillerPhrase, numeral] = match;
     let start = match.index;
     for (const part of splitCompound(matchedText)) {
       const word = normalizeWord(part);
@@ -115,7 +119,7 @@ export function tokenizeText(text: string): Token[] {
         end: start + part.length,
         value: numeral ? parseNumeral(numeral) : NUMBER_WORDS.get(word),
         isNumeral: numeral !== undefined,
-        isFiller: requestPhrase !== undefined || FILLER_WORDS.has(word),
+        isFiller: fillerPhrase !== undefined || FILLER_WORDS.has(word),
       });
       start += part.length;
     }

@@ -13,7 +13,7 @@ export function buildWordSet(words: string): Set<string> {
   return new Set(normalizeWord(words.normalize('NFC')).trim().split(/\s+/));
 }
 
-function buildWordMap<Value>(rows: [Value, string][]): Map<string, Value> {
+export function buildWordMap<Value>(rows: [Value, string][]): Map<string, Value> {
   return new Map(
     rows.flatMap(([value, words]) => [...buildWordSet(words)].map(word => [word, value] as const)),
   );
@@ -76,12 +76,13 @@ export const AMBIGUOUS_UNIT_WORDS = buildWordMap<UnitWord>([
   [
     {unit: 'piece', factor: 1},
     `no bottle bottles botal btl batli can cans tin tins jar jars bar bars tube tubes roll rolls cup
-     cups glass बोतल बोतलें बॉटल बाटली बाटल्या कप गिलास ग्लास टिकिया वडी वड्या`,
+     cups glass tikiya vadi बोतल बोतलें बॉटल बाटली बाटल्या कप गिलास ग्लास टिकिया वडी वड्या`,
   ],
   [
     {unit: 'pack', factor: 1},
     `box boxes bag bags tray trays dabba dabbe dibba dibbe peti thaili pishvi डिब्बा डिब्बे डब्बा डबा
-     डबे बॉक्स पेटी थैली थैलियाँ पिशवी पिशव्या ट्रे`,
+     डबे बॉक्स पेटी थैली थैलियाँ पिशवी पिशव्या ट्रे dabi dabbi dibbi theli katta bori डबी डब्बी
+     डिब्बी कट्टा बोरी पोते`,
   ],
 ]);
 
@@ -145,10 +146,11 @@ export const DESCRIPTOR_SUFFIXES = buildWordSet(`
   mantra % स्टार अप मिनट वॉट वाट वॅट पेज पानी इंच फूट नंबर
 `);
 
-/** Words about the goods' condition, which a catalog name does not have. */
+/** Words about the goods' condition or grade, which a catalog name does not have. */
 export const QUALITY_WORDS = buildWordSet(`
   fresh big large small medium ripe loose taza taze tazi taja taje taji bade chote chhote pake achhe
   ache mothe lahan khula ताज़ा ताज़े ताज़ी ताजं बड़े छोटे पके अच्छे अच्छा अच्छी मोठे लहान चांगले खुला सुटे
+  thick thin fine barik bareek mota patla jad patal dhuli धुली बारीक मोटा पतला जाड पातळ
 `);
 
 export const CONJUNCTIONS = buildWordSet('and & + aur ani और आणि आणी व तथा');
@@ -160,12 +162,13 @@ export const FILLER_WORDS = buildWordSet(`
   bhejna bhejo bhej bhi pahije hava havi dya pathva aana bhar wala wali wale ka ki ke cha chi कृपया
   प्लीज़ भैया भैय्या भाई काका मुझे हमें मला चाहिए चाहिये देना दीजिए लाना भेजना भेजो भेज भी पाहिजे पाहिजेत
   हवा हवी हवे हवेत द्या पाठवा आणा सुद्धा भर वाला वाली वाले का की के चा ची चे
+  uncle aunty dada didi bhau tai sir अंकल आंटी दादा दीदी भाऊ ताई
 `);
 
 /** A line of only these and filler words is a greeting or a heading, not an entry. */
 export const MESSAGE_WORDS = buildWordSet(`
-  hi hello good morning evening namaste namaskar uncle aunty dada ji thanks thank you ok this these
+  hi hello good morning evening namaste namaskar ji thanks thank you ok this these
   my for today today's tomorrow monthly shopping grocery groceries vegetables list items order kirana
-  saman yadi ye yeh he aaj kal jaldi ghar नमस्ते नमस्कार दादा जी धन्यवाद किराना किराणा सामान
+  saman yadi ye yeh he aaj kal jaldi ghar नमस्ते नमस्कार जी धन्यवाद किराना किराणा सामान
   लिस्ट सूची यादी ये यह हे आज आजची कल उद्या जल्दी लवकर घर घरी
 `);

@@ -3,7 +3,17 @@ import {buildSearchTerms} from './searchKey';
 import {buildVocabulary, correctSpelling} from './spelling';
 
 const vocabulary = buildVocabulary([
-  buildSearchTerms(['Sugar', 'Onion', 'Basmati rice', 'टमाटर', 'Butter', 'Batter', 'Dal']),
+  buildSearchTerms([
+    'Sugar',
+    'Onion',
+    'Basmati rice',
+    'टमाटर',
+    'Butter',
+    'Batter',
+    'Dal',
+    'पाने',
+    'Paneer',
+  ]),
 ]);
 
 test.each([
@@ -12,6 +22,7 @@ test.each([
   ['an extra letter', 'sugare', 'sugar'],
   ['transposed letters', 'onoin', 'onion'],
   ['a Devanagari word', 'टमाटेर', 'tamatar'],
+  ['a vowel in preference to the length', 'panner', 'panir'],
   ['a word between two others to the earlier one', 'botter', 'buter'],
 ])('corrects %s', (_description, text, expectedText) => {
   expect(correctSpelling(text, vocabulary)).toBe(expectedText);

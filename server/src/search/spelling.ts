@@ -38,7 +38,9 @@ function correctWord(word: string, vocabulary: Vocabulary): string {
   if (!CORRECTABLE_KEY.test(key) || buildKeyVariants(word).some(isKnown)) {
     return word;
   }
-  return knownWords.find(knownWord => isOneEditApart(key, knownWord)) ?? word;
+  const candidates = knownWords.filter(knownWord => isOneEditApart(key, knownWord));
+  // A wrong vowel, as in "paner" for "panir", is likelier than an extra or a missing letter.
+  return candidates.find(({length}) => length === key.length) ?? candidates[0] ?? word;
 }
 
 /** Replaces each word of `text` that starts no word of `vocabulary` with one that is an edit away. */

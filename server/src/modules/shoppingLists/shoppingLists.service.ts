@@ -7,19 +7,18 @@ import {
   convertEntryQuantity,
   getRequestQuantity,
 } from '@gallihaat/models/shoppingList/quantityConversion';
-import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {getLocalizedName} from '../../locales/localizedName';
-import {buildTextRank} from '../../search/textMatch';
-import {buildItemResponse, loadPricedItems, type PricedItem} from '../items/itemPrices.service';
-import {buildItemTextFilter} from '../items/itemTextFilter';
-import {findProductsByNames, type ProductRow} from '../products/products.service';
+import {buildItemResponse} from '../items/itemPrices.service';
+import type {ProductRow} from '../products/products.service';
+import {loadProductVocabulary} from '../products/spelling.service';
 import {requireStore} from '../stores/storeAccess.service';
-import {selectItem, splitRemark, type ItemSelection} from './itemSelection';
+import {correctName, splitRemark} from './entryName';
+import {selectItem, type ItemSelection} from './itemSelection';
+import {lookUpNames} from './nameLookup.service';
 
-const MAX_CANDIDATE_COUNT = 12;
 const QUOTED_ENTRY_LENGTH = 30;
 
 function assertEntriesFitOrder(entries: ListEntry[]): void {
@@ -42,38 +41,13 @@ function assertEntriesFitOrder(entries: ListEntry[]): void {
   }
 }
 
-/** Maps each of `names` to the store's closest items, in two statements for the whole list. */
-async function findCandidates(
-  {clock, database}: ServiceContext,
-  buyerId: string,
-  storeId: string,
-  names: string[],
-): Promise<Map<string, PricedItem[]>> {
-  if (names.length === 0) {
-    return new Map();
-  }
-  const searches = [...new Set(names)].map(
-    name => sql`
-      SELECT ${name}::text AS name, ARRAY(
-        SELECT id FROM store_items WHERE ${buildItemTextFilter(storeId, name)}
-        ORDER BY ${buildTextRank('storeItems.searchTerms', name)}, length(search_key), search_key
-        LIMIT ${MAX_CANDIDATE_COUNT}
-      ) AS item_ids
-    `,
-  );
-  const {rows} = await sql<{name: string; itemIds: string[]}>`
-    ${sql.join(searches, sql`UNION ALL`)}
-  `.execute(database);
-
-  const itemIds = rows.flatMap(row => row.itemIds);
-  const timestamp = clock.getTimestamp();
-  const items = await loadPricedItems(database, {storeId, buyerId, itemIds, timestamp});
-  return new Map(rows.map(row => [row.name, row.itemIds.flatMap(id => items.get(id) ?? [])]));
+function getSearchName(entry: ListEntry): string {
+  return splitRemark(entry.productName).baseName.toLowerCase();
 }
 
 function getItemNote(entry: ListEntry, selection: ItemSelection): string {
-  const unmatchedSize = entry.packSize && selection.isAssumed ? entry.name : '';
-  return entry.note || splitRemark(entry.productName).remark || unmatchedSize;
+  const mayDiffer = selection.isPartialName || (entry.packSize !== null && selection.isAssumed);
+  return entry.note || splitRemark(entry.productName).remark || (mayDiffer ? entry.name : '');
 }
 
 function buildRequestMatch(
@@ -111,18 +85,25 @@ export async function matchShoppingList(
   assertEntriesFitOrder(entries);
   await requireStore(context.database, storeId);
 
-  const baseNames = entries.map(entry => splitRemark(entry.productName).baseName).filter(Boolean);
-  const knownProducts = await findProductsByNames(context.database, baseNames);
-  const products = new Map([...knownProducts].filter(([, product]) => product.isDefault));
-  // The product's English name finds "Tata Salt" for "namak".
-  const searchNames = [...baseNames, ...[...products.values()].map(product => product.name)];
-  const candidates = await findCandidates(context, caller.userId, storeId, searchNames);
+  const vocabulary = await loadProductVocabulary(context.database);
+  const baseNames = entries.map(getSearchName).filter(Boolean);
+  const names = new Set(baseNames.flatMap(name => [name, correctName(name, vocabulary)]));
+  const lookups = await lookUpNames(context, caller.userId, storeId, [...names]);
+
+  function selectItemByCorrectedName(entry: ListEntry, name: string): ItemSelection | undefined {
+    const lookup = lookups.get(correctName(name, vocabulary));
+    const selection = lookup && selectItem(entry, lookup);
+    return selection && {...selection, isAssumed: true};
+  }
 
   function matchEntry(entry: ListEntry): EntryMatch {
-    const {baseName} = splitRemark(entry.productName);
-    const product = products.get(baseName);
-    const items = [baseName, product?.name ?? baseName].flatMap(name => candidates.get(name) ?? []);
-    const selection = selectItem(entry, product, [...new Set(items)]);
+    const baseName = getSearchName(entry);
+    const lookup = lookups.get(baseName);
+    const product = lookup?.product;
+    let selection = lookup && selectItem(entry, lookup);
+    if (!selection && !product) {
+      selection = selectItemByCorrectedName(entry, baseName);
+    }
     if (!selection?.item.inStock) {
       return {
         ...buildRequestMatch(entry, product, caller.language),

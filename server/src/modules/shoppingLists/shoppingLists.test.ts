@@ -19,6 +19,12 @@ const ITEMS = [
   {name: 'Parle-G 250 gm', unit: 'pack'},
   {name: 'Tata Salt 1kg', unit: 'pack'},
   {name: 'Colgate Strong Teeth', unit: 'piece'},
+  {name: 'Fortune Sunflower Oil 1L', unit: 'pack'},
+  {name: 'Good Day 100g', unit: 'pack'},
+  {name: 'Kissan Ketchup 500g', unit: 'pack'},
+  {name: 'Red Label Tea 250g', unit: 'pack'},
+  {name: 'Britannia Marie Gold', unit: 'pack'},
+  {name: 'Spinach', unit: 'bunch'},
   {name: 'Classmate 172', unit: 'piece'},
   {name: 'Sugar', unit: 'kg', inStock: false},
 ];
@@ -61,6 +67,8 @@ test.each([
   ['2 kg tata salt', 'Tata Salt 1kg', 2],
   ['Classmate 172', 'Classmate 172', 1],
   ['Rice (basmati) 5 kg', 'Basmati rice', 5],
+  ['bhaiya ji 3 kg pyaz', 'Onion', 3],
+  ['uncle 2 kilo pyaz dena', 'Onion', 2],
 ])('"%s" is exactly %s × %i', async (text, name, qty) => {
   expect(await matchEntry(text)).toMatchObject({item: {name}, qty, isAssumed: false});
 });
@@ -70,6 +78,17 @@ test.each([
   ['colgate', 'Colgate Strong Teeth'],
   ['kanda', 'Onion'],
   ['Parle-G', 'Parle-G 100g'],
+  ['टाटा नमक 1 पैकेट', 'Tata Salt 1kg'],
+  ['fortune oil 1 ltr', 'Fortune Sunflower Oil 1L'],
+  ['good day biscuit', 'Good Day 100g'],
+  ['पालकाची १ जुडी', 'Spinach'],
+  ['tomoto 1 kg', 'Tomato'],
+  ['chai patti 250g', 'Red Label Tea 250g'],
+  ['marie biscuit', 'Britannia Marie Gold'],
+  ['फॉर्च्यून तेल 1 पैकेट', 'Fortune Sunflower Oil 1L'],
+  ['tomato sauce 1 packet', 'Kissan Ketchup 500g'],
+  ['toor ki dal 1 kg', 'Toor dal'],
+  ['tata iodised salt 1 packet', 'Tata Salt 1kg'],
 ])('"%s" is assumed to be %s', async (text, name) => {
   expect(await matchEntry(text)).toMatchObject({item: {name}, qty: 1, isAssumed: true});
 });
@@ -80,6 +99,8 @@ test.each([
   ['milk 2 packets', 2, 'pack'],
   ['3 birthday hats', 3, 'piece'],
   ['🍅 2 kg', 2, 'kg'],
+  ['tata tea 1 packet', 1, 'pack'],
+  ['fortune besan 1 packet', 1, 'pack'],
 ])('"%s" becomes a request line', async (text, qty, unit) => {
   expect(await matchEntry(text)).toMatchObject({item: null, qty, unit});
 });
@@ -92,6 +113,14 @@ test('a request line names the default product that it means', async () => {
 
 test("a request line stays as written when its unit does not fit the product's", async () => {
   expect(await matchEntry('methi 100 g')).toMatchObject({globalProductId: null, name: 'methi'});
+});
+
+test("a name that is longer than the item's is kept as the note", async () => {
+  expect((await matchEntry('good day cashew')).note).toBe('good day cashew');
+});
+
+test('a misspelled name that matches no item is requested as written', async () => {
+  expect(await matchEntry('potata 1 kg')).toMatchObject({globalProductId: null, name: 'potata'});
 });
 
 test('an out-of-stock item becomes a request line that says so', async () => {
