@@ -4,6 +4,9 @@ import pg from 'pg';
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/gallihaat_dev';
 
+const CONNECTION_TIMEOUT_MS = 30_000;
+const INSUFFICIENT_PRIVILEGE = '42501';
+
 /** A failure that the developer can fix; entry points print its message without a stack. */
 export class SetupError extends Error {}
 
@@ -17,14 +20,15 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.href;
 }
 
-function explainConnectionError(error: unknown, databaseUrl: string): SetupError {
+function explainConnectionError(error: Error, databaseUrl: string): SetupError {
   const {host, username} = new URL(databaseUrl);
-  const remedy =
-    error instanceof pg.DatabaseError
-      ? `PostgreSQL at ${host} refused the login of "${username}": ${error.message}.\n` +
-        'Create that role and password as the README describes'
-      : `PostgreSQL does not answer at ${host}.\n` +
-        'Start it (Debian: sudo service postgresql start; Homebrew: brew services start postgresql@17)';
+  // pg raises a SASL error itself when the server asks for a password and the URL has none.
+  const isLoginRefused = error instanceof pg.DatabaseError || error.message.startsWith('SASL');
+  const remedy = isLoginRefused
+    ? `PostgreSQL at ${host} refused the login of "${username}": ${error.message}.\n` +
+      'Create that role and password as the README describes'
+    : `PostgreSQL does not answer at ${host}.\n` +
+      'Start it (Debian: sudo service postgresql start; Homebrew: brew services start postgresql@17)';
   return new SetupError(
     `${remedy}, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.`,
   );
@@ -36,12 +40,23 @@ async function executeAdminStatement(
   statement: string,
   parameters?: string[],
 ): Promise<pg.QueryResult> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect().catch((error: unknown) => {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: Error) => {
     throw explainConnectionError(error, databaseUrl);
   });
   try {
     return await client.query(statement, parameters);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE) {
+      throw new SetupError(
+        `PostgreSQL refused "${client.user}": ${error.message}.\n` +
+          `As a superuser, run: ALTER ROLE "${client.user}" CREATEDB;`,
+      );
+    }
+    throw error;
   } finally {
     await client.end();
   }

@@ -9,7 +9,7 @@ import {ensureDatabase, SetupError} from './databaseAdmin';
 import {buildDevelopmentApp} from './developmentApp';
 import {FakeMailer} from './fakes/server/fakeMailer';
 import {startPreviewServer} from './preview/previewServer';
-import {seedDatabase} from './seed/seedDatabase';
+import {discardUnfinishedSeed, seedDatabase} from './seed/seedDatabase';
 import {TEST_LOGINS} from './seed/testLogins';
 import {readDevelopmentSettings} from './settings';
 
@@ -26,6 +26,7 @@ async function startDevelopmentServers(): Promise<void> {
   console.log('Preparing the database…');
   await ensureDatabase(settings.DATABASE_URL);
   const database = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  await discardUnfinishedSeed(database);
   await prepareDatabase(database);
   await seedDatabase({settings, database, mediaStorage});
 

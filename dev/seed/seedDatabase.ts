@@ -1,6 +1,8 @@
 import {MINUTES_PER_DAY} from '@gallihaat/models/calendar';
+import {sql} from 'kysely';
 import {buildApp} from '../../server/src/app';
 import type {AppDependencies} from '../../server/src/context';
+import type {Database} from '../../server/src/database/database';
 import {FakeClock} from '../fakes/server/fakeClock';
 import {FakeMailer} from '../fakes/server/fakeMailer';
 import {seedChats} from './seedChats';
@@ -10,6 +12,9 @@ import {seedLedger} from './seedLedger';
 import {HISTORY_DAY_COUNT, seedOrders} from './seedOrders';
 import {seedStores} from './seedStores';
 import {TEST_LOGINS} from './testLogins';
+
+// Exists from the start of seeding, which needs a database without users, until its end.
+const MARKER_TABLE = 'unfinished_seed';
 
 const NEIGHBOUR_NAMES = ['Rohan', 'स्नेहा', 'Imran', 'Deepa', 'गणेश'];
 
@@ -31,13 +36,25 @@ async function seedNeighbourhood(server: SeedServer): Promise<void> {
   await seedChats(server, stores, buyer);
 }
 
+/** Empties a database whose seeding was interrupted. It holds nothing but a part of the seed. */
+export async function discardUnfinishedSeed(database: Database): Promise<void> {
+  const {rows} = await sql`SELECT FROM pg_tables WHERE tablename = ${MARKER_TABLE}`.execute(
+    database,
+  );
+  if (rows.length > 0) {
+    await sql`DROP SCHEMA public CASCADE; CREATE SCHEMA public`.execute(database);
+  }
+}
+
 /** Fills a database that has no users with a sample neighbourhood in Kothrud, Pune. */
 export async function seedDatabase(
   dependencies: Omit<AppDependencies, 'clock' | 'mailer'>,
 ): Promise<void> {
-  if (await dependencies.database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+  const {database} = dependencies;
+  if (await database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
     return;
   }
+  await database.schema.createTable(MARKER_TABLE).execute();
   const clock = new FakeClock();
   const settings = {...dependencies.settings, RATE_LIMIT_PER_MINUTE: 100_000};
   const {app, context} = await buildApp({
@@ -51,4 +68,5 @@ export async function seedDatabase(
   } finally {
     await app.close();
   }
+  await database.schema.dropTable(MARKER_TABLE).execute();
 }
