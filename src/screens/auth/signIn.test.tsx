@@ -56,6 +56,16 @@ test('enables resend after 30 seconds', async () => {
   expect(screen.getByRole('button', {name: 'Resend code'})).toBeEnabled();
 });
 
+test('time in the background counts towards the resend delay', async () => {
+  await submitPhone('98765 43210');
+  await screen.findByRole('button', {name: /^Resend in/});
+
+  jest.setSystemTime(Date.now() + 29_000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole('button', {name: 'Resend code'})).toBeEnabled();
+});
+
 test('stores the tokens in the keychain', async () => {
   const {platformServices} = await submitCode(SIGN_IN_RESULT);
   await screen.findByRole('tab', {name: 'Home'});

@@ -1,3 +1,4 @@
+import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
@@ -12,12 +13,22 @@ export function ResendButton({phone}: {phone: string}): React.JSX.Element {
   const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
   const [requestCode, {isLoading}] = useRequestCodeMutation();
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
+  const isWaiting = remainingSeconds > 0;
 
   useEffect(() => {
-    const timer = setInterval(() => setRemainingSeconds(seconds => Math.max(seconds - 1, 0)), 1000);
+    if (!isWaiting) {
+      return undefined;
+    }
+    // Timers pause while the user is in the SMS app, so counting ticks would lose that time.
+    const sentAt = Date.now();
+    const timer = setInterval(
+      () => setElapsedSeconds(differenceInSeconds(Date.now(), sentAt, {roundingMethod: 'round'})),
+      1000,
+    );
     return () => clearInterval(timer);
-  }, []);
+  }, [isWaiting]);
 
   async function resendCode(): Promise<void> {
     const {error} = await requestCode({phone});
@@ -25,17 +36,15 @@ export function ResendButton({phone}: {phone: string}): React.JSX.Element {
       showErrorToast(error);
       return;
     }
-    setRemainingSeconds(RESEND_DELAY_SECONDS);
+    setElapsedSeconds(0);
     showToast({tone: 'success', message: t('code.resent')});
   }
 
   return (
     <AppButton
       variant="text"
-      label={
-        remainingSeconds > 0 ? t('code.resendIn', {seconds: remainingSeconds}) : t('code.resend')
-      }
-      isDisabled={remainingSeconds > 0}
+      label={isWaiting ? t('code.resendIn', {seconds: remainingSeconds}) : t('code.resend')}
+      isDisabled={isWaiting}
       isLoading={isLoading}
       onPress={resendCode}
     />
