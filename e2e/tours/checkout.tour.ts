@@ -77,7 +77,10 @@ const test = base.extend({
 test('store page and cart', async ({scenario: {seller, buyer, items, updateItem}, openApp, t}) => {
   const page = await openApp(buyer);
   await openStore(page, seller.store.name);
-  await expect(getVisibleText(page, items.onion.name)).toBeVisible();
+  await expect(getVisibleText(page, t('drawer.storeFeed'))).toBeVisible();
+  await expect(getButton(page, t('storefront:item.add', {name: items.onion.name}))).toBeInViewport({
+    ratio: 1,
+  });
   await inspectScreen(page, 'storefront');
 
   await pressButton(page, t('storefront:details.title'));

@@ -13,12 +13,12 @@ import type {StackScreenProps} from '../../navigations/routeTypes';
 import {isRefusal} from '../../services/requestFailure';
 import {useGetStoreQuery} from '../../services/storesApi';
 import {ReportSheet} from '../moderation/components/ReportSheet';
-import {StoreFeedPreview} from '../posts/components/StoreFeedPreview';
 import {CartBar} from './components/CartBar';
 import {CategoryFilter} from './components/CategoryFilter';
 import {RequestItemSheet} from './components/RequestItemSheet';
 import {StoreCatalog} from './components/StoreCatalog';
 import {StoreCover} from './components/StoreCover';
+import {StoreFeedPreview} from './components/StoreFeedPreview';
 
 export function StorefrontScreen({
   navigation,
@@ -62,11 +62,12 @@ export function StorefrontScreen({
 
   // No part waits for the store, so that every request of the page starts at once.
   const header = (
-    <View className="gap-3">
+    <View className="-mb-2 gap-2">
       {isOwner && <AlertBanner tone="accent" icon="eye-outline" message={t('ownerPreview')} />}
       <StoreCover storeQuery={storeQuery} />
+      <StoreFeedPreview storeId={storeId} />
       {!isOwner && (
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap gap-2">
           <AppButton
             variant="secondary"
             icon="basket-plus-outline"
@@ -83,7 +84,6 @@ export function StorefrontScreen({
           />
         </View>
       )}
-      <StoreFeedPreview storeId={storeId} />
       <CategoryFilter storeId={storeId} value={category} onChange={setCategory} />
     </View>
   );

@@ -120,6 +120,16 @@ describe('request box', () => {
     );
   });
 
+  test("choosing one of the store's items keeps the typed note", async () => {
+    const {api, input, pressButton} = await typeRequest('onion 2 kg');
+    api.routes[`GET /stores/${STORE_ID}/items`] = buildPage([ITEMS[0]]);
+    await input.paste(screen.getByLabelText('Note for the store'), 'small ones');
+
+    await pressButton(/^Onion/);
+
+    await waitFor(() => expect(getQuotedLines(api)).toMatchObject([{qty: 2, note: 'small ones'}]));
+  });
+
   test('choosing a global product keeps the typed quantity', async () => {
     const {api, input, pressButton} = await typeRequest('tur 500 g', [PRODUCT]);
 

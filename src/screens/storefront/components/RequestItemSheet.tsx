@@ -90,6 +90,10 @@ export function RequestItemSheet({
     }
   }
 
+  function getNote(): string {
+    return noteSchema.safeParse(form.getValues('note')).data || entry.note;
+  }
+
   function addLine(line: CartLine): void {
     if (addLines([line])) {
       onClose();
@@ -97,8 +101,8 @@ export function RequestItemSheet({
   }
 
   const addRequest = form.handleSubmit(values => {
-    const note = values.note || entry.note;
-    addLine(buildRequestLine({name: values.text, ...values.quantity, note}, product?.id ?? null));
+    const fields = {name: values.text, ...values.quantity, note: getNote()};
+    addLine(buildRequestLine(fields, product?.id ?? null));
   });
 
   return (
@@ -139,7 +143,7 @@ export function RequestItemSheet({
             label={item.name}
             description={`${formatQuantity(qty, item.unit)} · ${price}`}
             trailing={<Icon name="plus" tone="accent" />}
-            onPress={() => addLine(buildItemLine(item, qty))}
+            onPress={() => addLine(buildItemLine(item, qty, getNote()))}
           />
         );
       })}

@@ -2,24 +2,28 @@ import {calculateDistanceKm} from '@gallihaat/models/geo';
 import {isWithinDeliveryRadius, type Store} from '@gallihaat/models/store';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, View} from 'react-native';
-import {AppButton} from '../../../components/AppButton';
+import {Image, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ErrorBanner} from '../../../components/ErrorBanner';
-import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
 import type {QueryResult} from '../../../components/QueryFallback';
 import {StatusBadge} from '../../../components/StatusBadge';
 import {StoreStatusBadge} from '../../../components/StoreStatusBadge';
+import {Thumbnail} from '../../../components/Thumbnail';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 import {StoreDetailsSheet} from './StoreDetailsSheet';
 
+// In a shorter window a full-width photo would push the first items off the screen.
+const MIN_BANNER_WINDOW_HEIGHT = 780;
+
 export function StoreCover({storeQuery}: {storeQuery: QueryResult<Store>}): React.JSX.Element {
   const {t} = useTranslation(['storefront', 'terms']);
   const user = useCurrentUser();
   const {formatDistance, formatOffer} = useFormatters();
+  const {height: windowHeight} = useWindowDimensions();
   const [isShowingDetails, setIsShowingDetails] = useState(false);
   const store = storeQuery.currentData;
 
@@ -27,30 +31,27 @@ export function StoreCover({storeQuery}: {storeQuery: QueryResult<Store>}): Reac
     return storeQuery.error ? (
       <ErrorBanner error={storeQuery.error} onRetry={storeQuery.refetch} />
     ) : (
-      <View className="h-48 rounded-card bg-surface-raised" />
+      <View className="h-28 rounded-card bg-surface-raised" />
     );
   }
   const distanceKm = calculateDistanceKm(user, store);
   const isDeliveryAvailable = isWithinDeliveryRadius(store, distanceKm);
+  const bannerUrl = windowHeight >= MIN_BANNER_WINDOW_HEIGHT ? store.photoUrl : null;
 
   return (
     <Card className="">
-      <View
-        aria-hidden
-        className={`items-center justify-center bg-accent/10 ${store.photoUrl ? 'h-28' : 'h-16'}`}>
-        <Icon name={STORE_CATEGORY_ICONS[store.category]} size={36} tone="accent" />
-        {store.photoUrl !== null && (
-          <Image
-            source={{uri: store.photoUrl}}
-            resizeMode="cover"
-            className="absolute h-full w-full"
-          />
-        )}
-      </View>
-      <View className="gap-2 px-4 pb-3 pt-2">
-        <View className="flex-row items-center">
+      {bannerUrl !== null && (
+        <View aria-hidden className="h-32 bg-accent/10">
+          <Image source={{uri: bannerUrl}} resizeMode="cover" className="absolute h-full w-full" />
+        </View>
+      )}
+      <View className="gap-2 p-3">
+        <View className="flex-row items-center gap-3">
+          {bannerUrl === null && (
+            <Thumbnail photoUrl={store.photoUrl} icon={STORE_CATEGORY_ICONS[store.category]} />
+          )}
           <View className="flex-1">
-            <AppText variant="title">{store.name}</AppText>
+            <AppText variant="heading">{store.name}</AppText>
             <AppText variant="secondary" tone="muted">
               {t('cover.summary', {
                 category: t(`terms:storeCategories.${store.category}`),
@@ -58,16 +59,15 @@ export function StoreCover({storeQuery}: {storeQuery: QueryResult<Store>}): Reac
               })}
             </AppText>
           </View>
-          <AppButton
-            variant="text"
-            icon="clock-outline"
-            label={t('cover.hours')}
-            accessibilityLabel={t('details.title')}
-            onPress={() => setIsShowingDetails(true)}
-            className="-mr-3 max-w-[40%]"
-          />
+          <View className="-mx-2">
+            <IconButton
+              icon="store-clock-outline"
+              label={t('details.title')}
+              onPress={() => setIsShowingDetails(true)}
+            />
+          </View>
         </View>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-1">
           <StoreStatusBadge store={store} />
           <StatusBadge
             tone={isDeliveryAvailable ? 'accent' : 'foreground'}
