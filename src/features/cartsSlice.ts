@@ -71,6 +71,10 @@ export function selectCart(state: RootState, storeId: string): Cart {
   return state.carts[storeId] ?? EMPTY_CART;
 }
 
+export function selectPendingOrders(state: RootState): PendingOrder[] {
+  return Object.values(state.carts).flatMap(cart => cart.pendingOrder ?? []);
+}
+
 export function selectCartLine(
   state: RootState,
   storeId: string,

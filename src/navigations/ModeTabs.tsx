@@ -4,6 +4,7 @@ import type {ComponentType} from 'react';
 import {useMode} from '../context/currentUserContext';
 import {CatalogScreen} from '../screens/catalog/catalog.screen';
 import {ThreadListScreen} from '../screens/chat/threadList.screen';
+import {PendingOrderBanners} from '../screens/checkout/components/PendingOrderBanners';
 import {SalesDashboardScreen} from '../screens/dashboard/dashboard.screen';
 import {GroupListScreen} from '../screens/groups/groupList.screen';
 import {HomeScreen} from '../screens/home/home.screen';
@@ -32,7 +33,12 @@ const TABS_BY_MODE: Record<Role, (keyof TabParamList)[]> = {
 };
 
 function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
-  return <TabBar {...props} />;
+  return (
+    <>
+      <PendingOrderBanners />
+      <TabBar {...props} />
+    </>
+  );
 }
 
 export function ModeTabs(): React.JSX.Element {

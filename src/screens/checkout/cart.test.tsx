@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {buildErrorResponse, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
+import {buildErrorResponse, buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
 import {BUYER, STORE_ID} from '../../../dev/testing/renderApp';
+import {buildStore} from '../../../dev/testing/storeBuilders';
 import {buildQuote, ITEMS, renderStorefront} from '../../../dev/testing/storefrontFixtures';
 import {navigationRef} from '../../navigations/navigationRef';
 
@@ -117,6 +118,16 @@ test('after an offline restart the cart is readable and explains why it cannot b
   expect(screen.getByText(/Connect to the internet to place this order/)).toBeVisible();
 });
 
+test('Home marks a store whose cart has lines', async () => {
+  const stores = buildPage([buildStore({distanceKm: 1})]);
+  const {pressButton} = await renderStorefront({routes: {'GET /stores': stores}});
+  await pressButton('Add Onion');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('1 in cart')).toBeVisible();
+});
+
 test('a refused total shows what changed', async () => {
   const newPrices = {unitPriceMinor: 4500, lineTotalMinor: 4500};
   const {pressButton} = await openCart({
@@ -172,6 +183,28 @@ describe('after a request without a response', () => {
     await act(async () => device.setOnline(true));
 
     expect(await screen.findByText('Order sent to Test Kirana')).toBeOnTheScreen();
+  });
+
+  async function restartOnHome({pressButton, restartApp}) {
+    await restartApp();
+    await pressButton('Back');
+  }
+
+  test('after a restart, Home says that the order is unconfirmed', async () => {
+    await restartOnHome(await createPendingOrder());
+
+    expect(await screen.findByText('Your order may not have reached the store.')).toBeVisible();
+  });
+
+  test('after a restart, Home confirms an order that had arrived', async () => {
+    const app = await createPendingOrder();
+    const [body] = getOrderBodies(app.api);
+    app.api.routes[`GET /orders/${body.id}`] = buildOrder(body);
+
+    await restartOnHome(app);
+
+    expect(await screen.findByText('Order sent to Test Kirana')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Check order'})).toBeNull();
   });
 
   test('the cart refuses edits', async () => {

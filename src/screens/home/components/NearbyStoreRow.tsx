@@ -8,6 +8,8 @@ import {Card} from '../../../components/Card';
 import {StatusBadge} from '../../../components/StatusBadge';
 import {StoreStatusBadge} from '../../../components/StoreStatusBadge';
 import {Thumbnail} from '../../../components/Thumbnail';
+import {selectCart} from '../../../features/cartsSlice';
+import {useAppSelector} from '../../../hooks/reduxHooks';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 
@@ -26,6 +28,7 @@ export const NearbyStoreRow = memo(function NearbyStoreRowContent({
   const {t} = useTranslation(['home', 'terms']);
   const {formatDistance, formatOffer} = useFormatters();
   const navigation = useNavigation();
+  const cartLineCount = useAppSelector(state => selectCart(state, store.id).lines.length);
   const categoryLabel = t(`terms:storeCategories.${store.category}`);
   const latestOffer = store.offers[store.offers.length - 1];
 
@@ -53,6 +56,13 @@ export const NearbyStoreRow = memo(function NearbyStoreRowContent({
         </AppText>
         <View className="mt-1 flex-row flex-wrap gap-1">
           <StoreStatusBadge store={store} />
+          {cartLineCount > 0 && (
+            <StatusBadge
+              tone="foreground"
+              icon="cart-outline"
+              label={t('inCart', {cartLineCount})}
+            />
+          )}
           {latestOffer && (
             <StatusBadge tone="accent" icon="sale" label={formatOffer(latestOffer)} />
           )}
