@@ -11,6 +11,7 @@ import {PROJECT_ROOT, watchPreview} from './previewBuild';
 export {buildPreview} from './previewBuild';
 
 const HOST = '127.0.0.1';
+const PUBLIC_DIRECTORY = path.join(PROJECT_ROOT, 'dev/preview/public');
 const WATCH_DIRECTORY = path.join(PROJECT_ROOT, 'build/preview-watch');
 const ICON_FONT_PATH =
   require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
@@ -40,7 +41,7 @@ export async function startPreviewServer({
   app.use('/settings.json', (_request, response) => {
     response.setHeader('Content-Type', 'application/json').end(JSON.stringify(settings));
   });
-  app.use(serveStatic(path.join(__dirname, 'public'), {extensions: ['html']}));
+  app.use(serveStatic(PUBLIC_DIRECTORY, {extensions: ['html']}));
   app.use(serveStatic(path.join(PROJECT_ROOT, 'src/assets')));
   app.use('/fonts', serveStatic(path.dirname(ICON_FONT_PATH)));
   app.use(serveStatic(outputDirectory ?? WATCH_DIRECTORY));
