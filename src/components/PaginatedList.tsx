@@ -69,7 +69,8 @@ export function PaginatedList<Item>({
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      // A failure resizes the footer, which fires onEndReached again and would loop without end.
+      onEndReached={query.error ? undefined : loadNextPage}
       onEndReachedThreshold={1}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={renderFooter()}
