@@ -38,9 +38,15 @@ describe('insertMessage', () => {
 
 describe('mergeHistories', () => {
   test('keeps a message that arrived during the request', () => {
-    const history = mergeHistories(buildHistory([3, 2, 1]), buildHistory([2, 1]));
+    const history = mergeHistories(insertMessages(buildHistory([2, 1]), [3]), buildHistory([2, 1]));
 
     expect(getSequenceNumbers(history)).toEqual([3, 2, 1]);
+  });
+
+  test('drops a removed message that was the newest', () => {
+    const history = mergeHistories(buildHistory([3, 2, 1]), buildHistory([2, 1]));
+
+    expect(getSequenceNumbers(history)).toEqual([2, 1]);
   });
 
   test('keeps older messages that adjoin the page', () => {

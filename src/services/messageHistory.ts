@@ -8,6 +8,8 @@ const MAX_RETAINED_MESSAGE_COUNT = 300;
 export interface MessageHistory extends Page<Message> {
   /** No message is missing between the oldest loaded one and this one. */
   syncedSequenceNumber: number;
+  /** The newest message when the last response arrived. The next response cannot predate it. */
+  lastResponseSequenceNumber: number;
 }
 
 function getNewestSequenceNumber({items}: Page<Message>): number {
@@ -15,7 +17,12 @@ function getNewestSequenceNumber({items}: Page<Message>): number {
 }
 
 export function createHistory(newestPage: Page<Message>): MessageHistory {
-  return {...newestPage, syncedSequenceNumber: getNewestSequenceNumber(newestPage)};
+  const newestNumber = getNewestSequenceNumber(newestPage);
+  return {
+    ...newestPage,
+    syncedSequenceNumber: newestNumber,
+    lastResponseSequenceNumber: newestNumber,
+  };
 }
 
 export function hasSequenceGap(history: MessageHistory): boolean {
@@ -39,7 +46,7 @@ export function insertMessage(history: MessageHistory, message: Message): Messag
   const items = [message, ...history.items].sort(
     (first, second) => second.sequenceNumber - first.sequenceNumber,
   );
-  return {items, nextCursor: history.nextCursor, syncedSequenceNumber};
+  return {...history, items, syncedSequenceNumber};
 }
 
 export function replaceMessage(history: MessageHistory, message: Message): MessageHistory {
@@ -50,15 +57,21 @@ export function appendOlderPage(history: MessageHistory, page: Page<Message>): M
   return {...history, items: [...history.items, ...page.items], nextCursor: page.nextCursor};
 }
 
+/** A message that predates the request and is missing from `fetched` was removed by the operator. */
+function insertConcurrentMessages(cached: MessageHistory, fetched: MessageHistory): MessageHistory {
+  const merged = cached.items
+    .filter(message => message.sequenceNumber > cached.lastResponseSequenceNumber)
+    .reduce(insertMessage, fetched);
+  return {...merged, lastResponseSequenceNumber: getNewestSequenceNumber(merged)};
+}
+
 /**
  * Combines the cache with a refetched newest page. Messages that arrived during the request stay.
  * Older ones stay only if they adjoin the page and cannot have changed; otherwise paging back
  * fetches them again.
  */
 export function mergeHistories(cached: MessageHistory, fetched: MessageHistory): MessageHistory {
-  const merged = cached.items
-    .filter(message => message.sequenceNumber > fetched.syncedSequenceNumber)
-    .reduce(insertMessage, fetched);
+  const merged = insertConcurrentMessages(cached, fetched);
 
   const oldestFetchedNumber = fetched.items.at(-1)?.sequenceNumber ?? 0;
   const olderItems = cached.items.filter(message => message.sequenceNumber < oldestFetchedNumber);

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {
   buildMessage,
@@ -49,10 +49,15 @@ function getDisplayedTexts() {
   return screen.getAllByText(/^Text \d+$/).map(element => element.props.children);
 }
 
+async function reachListEnd(rowText) {
+  fireEvent(await screen.findByText(rowText), 'endReached');
+  await advanceTime();
+}
+
 describe('the thread list', () => {
-  async function renderThreadList() {
+  async function renderThreadList(nextCursor = null) {
     const thread = {...THREAD, unreadCount: 3, lastMessage: buildMessage(7)};
-    const app = await renderApp({routes: {'GET /threads': buildPage([thread])}});
+    const app = await renderApp({routes: {'GET /threads': buildPage([thread], nextCursor)}});
     await app.input.press(await screen.findByRole('tab', {name: 'Chats'}));
     return app;
   }
@@ -62,6 +67,17 @@ describe('the thread list', () => {
 
     expect(await screen.findByText('Text 7')).toBeVisible();
     expect(screen.getByLabelText('3 unread')).toBeVisible();
+  });
+
+  test('does not request a failed next page again by itself', async () => {
+    const {api} = await renderThreadList('cursor-2');
+    await screen.findByText('Text 7');
+    api.routes['GET /threads'] = jest.fn(() => NETWORK_FAILURE);
+
+    await reachListEnd('Text 7');
+    await reachListEnd('Text 7');
+
+    expect(api.routes['GET /threads']).toHaveBeenCalledTimes(1);
   });
 
   test('shows a chat that was started offline', async () => {
@@ -134,9 +150,20 @@ describe('reading', () => {
       params.cursor ? buildPage([buildMessage(1)]) : buildPage([buildMessage(2)], 'cursor-2');
     await renderThread([], {routes: {[MESSAGES_ROUTE]: getPage}});
 
-    fireEvent(screen.getByLabelText('Messages'), 'endReached');
+    await reachListEnd('Text 2');
 
-    await waitFor(() => expect(getDisplayedTexts()).toEqual(['Text 2', 'Text 1']));
+    expect(getDisplayedTexts()).toEqual(['Text 2', 'Text 1']);
+  });
+
+  test('does not request a failed older page again by itself', async () => {
+    const getPage = ({params}) =>
+      params.cursor ? NETWORK_FAILURE : buildPage([buildMessage(2)], 'cursor-2');
+    const {api} = await renderThread([], {routes: {[MESSAGES_ROUTE]: getPage}});
+
+    await reachListEnd('Text 2');
+    await reachListEnd('Text 2');
+
+    expect(api.getRequests(MESSAGES_ROUTE).filter(({params}) => params.cursor)).toHaveLength(1);
   });
 
   test('marks a received message as read', async () => {
@@ -186,6 +213,18 @@ describe('sending', () => {
     await sendText('Namaste');
 
     expect(screen.getByLabelText('Sent')).toBeVisible();
+  });
+
+  test('a double tap sends one message', async () => {
+    const {input, socketServer} = await renderThread();
+    await input.paste(screen.getByLabelText('Message'), 'Namaste');
+    const sendButton = screen.getByRole('button', {name: 'Send'});
+
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await advanceTime();
+
+    expect(socketServer.sentMessages).toHaveLength(1);
   });
 
   test('keeps a queued message across a restart', async () => {

@@ -16,6 +16,7 @@ import {useDraftForm} from '../../../hooks/useDraftForm';
 import type {LocalFile} from '../../../platform/platformServices';
 import {useThreadContext} from '../threadContext';
 import {useAttachedItem} from '../useAttachedItem';
+import {useSingleFlight} from '../useSingleFlight';
 import {ItemSummary} from './ItemSummary';
 import {ProposalSheet} from './ProposalSheet';
 
@@ -35,12 +36,14 @@ export function MessageComposer({initialItemId}: {initialItemId?: string}): Reac
   const [openSheet, setOpenSheet] = useState<'item' | 'photo' | 'proposal' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const sendMessage = form.handleSubmit(({body}) => {
-    queueMessage(attachedItem ? {type: 'product', body, ...attachedItem} : {type: 'text', body});
-    form.reset({body: ''});
-    discardDraft();
-    setAttachedItem(null);
-  });
+  const sendMessage = useSingleFlight(
+    form.handleSubmit(({body}) => {
+      queueMessage(attachedItem ? {type: 'product', body, ...attachedItem} : {type: 'text', body});
+      form.reset({body: ''});
+      discardDraft();
+      setAttachedItem(null);
+    }),
+  );
 
   function sendPhotos(photos: LocalFile[]): void {
     photos.forEach(photoFile => queueMessage({type: 'photo', photoFile}));

@@ -111,7 +111,8 @@ export function MessageList({threadQuery, ref}: MessageListProps): React.JSX.Ele
         keyExtractor={message => message.id}
         renderItem={renderMessage}
         ListFooterComponent={renderLoadStatus()}
-        onEndReached={loadOlderPage}
+        // After a failure only the retry button loads, because each footer change fires this again.
+        onEndReached={olderPageRequest.error ? undefined : loadOlderPage}
         onEndReachedThreshold={1}
         onScroll={event =>
           setIsScrolledBack(event.nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)

@@ -7,6 +7,7 @@ import {FormAmountField} from '../../../components/FormTextField';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useThreadContext, type ProposalSubject} from '../threadContext';
+import {useSingleFlight} from '../useSingleFlight';
 import {ItemSummary} from './ItemSummary';
 
 const proposalFormSchema = z.object({proposedPriceMinor: amountFieldSchema});
@@ -29,10 +30,12 @@ export function ProposalSheet({
   const {queueMessage} = useThreadContext();
   const form = useSchemaForm(proposalFormSchema, {proposedPriceMinor: ''});
 
-  const sendProposal = form.handleSubmit(({proposedPriceMinor}) => {
-    queueMessage({type: 'proposal', storeItemId, item, proposedPriceMinor});
-    onQueued();
-  });
+  const sendProposal = useSingleFlight(
+    form.handleSubmit(({proposedPriceMinor}) => {
+      queueMessage({type: 'proposal', storeItemId, item, proposedPriceMinor});
+      onQueued();
+    }),
+  );
 
   return (
     <FormSheet
@@ -54,7 +57,7 @@ export function ProposalSheet({
         name="proposedPriceMinor"
         label={t('proposal.priceLabel', {unit: t(`terms:units.${item.unit}`)})}
         hint={t('proposal.hint')}
-        onSubmitEditing={() => sendProposal()}
+        onSubmitEditing={sendProposal}
       />
     </FormSheet>
   );
