@@ -102,7 +102,7 @@ export function createFakePlatformServices(
       async deletePersistedFile(file) {
         device.persistedFileUris.delete(file.uri);
       },
-      deleteAllPersistedFiles: async () => device.persistedFileUris.clear(),
+      deleteAllFiles: async () => device.persistedFileUris.clear(),
       appendFormFile: async (form, fieldName, file) => form.append(fieldName, file.uri),
     },
     filePicker: {pickSpreadsheet: async () => device.filePickerResult},

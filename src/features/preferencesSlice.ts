@@ -35,7 +35,8 @@ export const preferencesSlice = createSlice({
     }),
   },
   extraReducers: builder => {
-    builder.addCase(sessionEnded, state => ({...state, mode: initialState.mode}));
+    // The sign-in screen needs language and theme. The next user must not inherit muted alerts.
+    builder.addCase(sessionEnded, ({language, theme}) => ({...initialState, language, theme}));
   },
 });
 

@@ -18,7 +18,8 @@ import {cartsSlice} from './cartsSlice';
 import {draftsSlice} from './draftsSlice';
 import {outboxSlice} from './outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
-import {sessionSlice} from './sessionSlice';
+import {ignoreSignedOutWrites} from './sessionMiddleware';
+import {selectIsSignedIn, sessionSlice} from './sessionSlice';
 import {signOut} from './sessionThunks';
 
 export interface RootState {
@@ -70,7 +71,10 @@ function createRootReducer(platformServices: PlatformServices): Reducer<RootStat
     };
     return persistReducer(config, reducer) as unknown as Reducer<State>;
   }
-  const cacheConfig = {...commonConfig, ...createCachePersistConfig(keyValueStorage)};
+  const cacheConfig = {
+    ...commonConfig,
+    ...createCachePersistConfig(keyValueStorage, crashReporter),
+  };
 
   return combineReducers({
     api: persistReducer(cacheConfig, api.reducer) as unknown as typeof api.reducer,
@@ -95,7 +99,12 @@ export function createReduxStore(
       apiUrl: settings.apiUrl,
       secureStorage: platformServices.secureStorage,
       getLanguage: () => reduxStore.getState().preferences.language,
-      onSessionExpired: () => reduxStore.dispatch(signOut()),
+      onSessionExpired: () => {
+        // A late failure from the previous session must not abort a sign-in request.
+        if (selectIsSignedIn(reduxStore.getState())) {
+          reduxStore.dispatch(signOut());
+        }
+      },
     }),
     flushPersistedState: () => persistor.flush(),
   };
@@ -107,8 +116,13 @@ export function createReduxStore(
         thunk: {extraArgument},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(retainCachedQueries, api.middleware),
+      }).concat(ignoreSignedOutWrites, retainCachedQueries, api.middleware),
   });
-  const persistor = persistStore(reduxStore);
+  const persistor = persistStore(reduxStore, null, () => {
+    // Completes a sign-out that a crash interrupted. The iOS keychain also outlives a reinstall.
+    if (!selectIsSignedIn(reduxStore.getState())) {
+      reduxStore.dispatch(signOut());
+    }
+  });
   return {reduxStore, persistor};
 }

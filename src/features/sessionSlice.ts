@@ -15,6 +15,10 @@ export const sessionSlice = createSlice({
     /** Every slice with user data resets on this action. */
     sessionEnded: () => initialState,
   },
+  selectors: {
+    selectIsSignedIn: state => state.userId !== null,
+  },
 });
 
 export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+export const {selectIsSignedIn} = sessionSlice.selectors;

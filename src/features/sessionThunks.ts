@@ -18,12 +18,12 @@ export function startSession({user, ...tokens}: SignInResult): AppThunk<Promise<
 /** Ends the session and removes the user's data from the device. It also works offline. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {httpClient, platformServices, flushPersistedState}) => {
+    const {crashReporter, fileStorage} = platformServices;
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
-    await Promise.all([
-      httpClient.endSession(),
-      flushPersistedState(),
-      platformServices.fileStorage.deleteAllPersistedFiles(),
-    ]);
+    const cleanups = [httpClient.endSession(), flushPersistedState(), fileStorage.deleteAllFiles()];
+    await Promise.all(
+      cleanups.map(cleanup => cleanup.catch(error => crashReporter.reportError(error))),
+    );
   };
 }

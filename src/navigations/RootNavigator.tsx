@@ -7,6 +7,7 @@ import {Screen} from '../components/Screen';
 import {useAppColorScheme} from '../context/colorSchemeContext';
 import {CurrentUserContext, type CurrentUser} from '../context/currentUserContext';
 import {useIsOnline} from '../context/networkStatusContext';
+import {selectIsSignedIn} from '../features/sessionSlice';
 import {useAppSelector} from '../hooks/reduxHooks';
 import {ProfileSetupScreen} from '../screens/account/profileSetup.screen';
 import {SignInScreen} from '../screens/auth/signIn.screen';
@@ -63,7 +64,7 @@ function SignedInContent(): React.JSX.Element {
 }
 
 export function RootNavigator(): React.JSX.Element {
-  const isSignedIn = useAppSelector(state => state.session.userId !== null);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const colorScheme = useAppColorScheme();
   const theme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -2,8 +2,14 @@ import {FileSystem} from 'react-native-file-access';
 import {fileStorage} from './fileStorage';
 
 jest.mock('react-native-file-access', () => ({
-  Dirs: {DocumentDir: '/documents'},
-  FileSystem: {cp: jest.fn(), exists: jest.fn(), mkdir: jest.fn(), unlink: jest.fn()},
+  Dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
+  FileSystem: {
+    cp: jest.fn(),
+    exists: jest.fn(),
+    ls: jest.fn(),
+    mkdir: jest.fn(),
+    unlink: jest.fn(),
+  },
 }));
 
 const CACHED_PHOTO = {uri: 'file:///cache/1.jpg', name: 'photo.jpg', mimeType: 'image/jpeg'};
@@ -56,10 +62,16 @@ test('never deletes a file outside its directory', async () => {
   expect(FileSystem.unlink).not.toHaveBeenCalled();
 });
 
-test('deletes all persisted files', async () => {
-  await fileStorage.deleteAllPersistedFiles();
+test('deleteAllFiles deletes persisted and cached files, except crash reports', async () => {
+  jest.mocked(FileSystem.ls).mockResolvedValue(['Statement.pdf', 'http-cache', 'sentry']);
 
-  expect(FileSystem.unlink).toHaveBeenCalledWith('file:///documents/persisted-files');
+  await fileStorage.deleteAllFiles();
+
+  expect(jest.mocked(FileSystem.unlink).mock.calls.flat()).toEqual([
+    'file:///documents/persisted-files',
+    '/cache/Statement.pdf',
+    '/cache/http-cache',
+  ]);
 });
 
 test.each([

@@ -4,6 +4,8 @@ import type {FileStorage, LocalFile} from './platformServices';
 
 const DIRECTORY_NAME = 'persisted-files';
 const DIRECTORY_URI = `file://${Dirs.DocumentDir}/${DIRECTORY_NAME}`;
+// Unsent crash reports contain no personal data.
+const CRASH_REPORT_DIRECTORY_PATTERN = /sentry/i;
 
 /** iOS moves the app's container on each update, which invalidates a stored absolute URI. */
 function resolvePersistedUri(file: LocalFile): string | null {
@@ -43,7 +45,15 @@ export const fileStorage: FileStorage = {
     }
   },
 
-  deleteAllPersistedFiles: () => deleteIfExists(DIRECTORY_URI),
+  async deleteAllFiles() {
+    await deleteIfExists(DIRECTORY_URI);
+    const entryNames = await FileSystem.ls(Dirs.CacheDir);
+    await Promise.all(
+      entryNames
+        .filter(name => !CRASH_REPORT_DIRECTORY_PATTERN.test(name))
+        .map(name => FileSystem.unlink(`${Dirs.CacheDir}/${name}`)),
+    );
+  },
 
   async appendFormFile(form, fieldName, file) {
     const uri = resolvePersistedUri(file) ?? file.uri;

@@ -53,7 +53,8 @@ export interface FileStorage {
   /** Copies `file` out of the cache directory, which the system can clear at any time. */
   persistFile(file: LocalFile): Promise<LocalFile>;
   deletePersistedFile(file: LocalFile): Promise<void>;
-  deleteAllPersistedFiles(): Promise<void>;
+  /** Also empties the cache directory: shared statements, picked photos, cached responses. */
+  deleteAllFiles(): Promise<void>;
   appendFormFile(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
 }
 

@@ -37,6 +37,8 @@ export const api = createApi({
     'Store',
     'Thread',
   ],
+  // The default, 'delayed', holds every invalidation until no request or upload is in flight.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

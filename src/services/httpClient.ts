@@ -105,7 +105,8 @@ export class HttpClient {
         data: {refreshToken},
       });
       await this.tokenStorage.saveTokens(tokens);
-      return tokens.accessToken;
+      // Rejects if the session ended during the keychain write.
+      return await this.getAccessToken();
     } catch (error) {
       // Only a 401 ends the session; a network or server failure keeps the tokens.
       if (isUnauthorized(error)) {

@@ -1,5 +1,6 @@
 import type {SessionTokens} from '@gallihaat/models/auth';
 import type {SecureStorage} from '../platform/platformServices';
+import {createSerialQueue} from '../utils/serialQueue';
 
 const TOKENS_KEY = 'sessionTokens';
 const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
@@ -7,6 +8,8 @@ const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
 /** Keeps the session's tokens in the keychain, and in memory after the first read. */
 export class TokenStorage {
   private tokens: Promise<SessionTokens | null> | undefined;
+  // A slow save must not finish after the removal that followed it.
+  private readonly enqueueWrite = createSerialQueue();
 
   constructor(private readonly secureStorage: SecureStorage) {}
 
@@ -22,20 +25,25 @@ export class TokenStorage {
     return this.tokens;
   }
 
-  async saveTokens(tokens: SessionTokens): Promise<void> {
+  saveTokens(tokens: SessionTokens): Promise<void> {
     this.tokens = Promise.resolve(tokens);
-    await this.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
+    return this.enqueueWrite(() => this.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)));
   }
 
   /** Removes the tokens, keeping the refresh token aside until the server has revoked it. */
-  async removeTokens(): Promise<void> {
+  removeTokens(): Promise<void> {
     const previousTokens = this.readTokens();
     this.tokens = Promise.resolve(null);
-    const refreshToken = (await previousTokens)?.refreshToken;
-    if (refreshToken) {
-      await this.secureStorage.setItem(UNREVOKED_TOKEN_KEY, refreshToken);
-    }
-    await this.secureStorage.removeItem(TOKENS_KEY);
+    return this.enqueueWrite(async () => {
+      try {
+        const refreshToken = (await previousTokens)?.refreshToken;
+        if (refreshToken) {
+          await this.secureStorage.setItem(UNREVOKED_TOKEN_KEY, refreshToken);
+        }
+      } finally {
+        await this.secureStorage.removeItem(TOKENS_KEY);
+      }
+    });
   }
 
   readUnrevokedToken(): Promise<string | null> {

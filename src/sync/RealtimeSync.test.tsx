@@ -101,6 +101,16 @@ describe('the connection', () => {
 
     expect(api.getRequests('GET /me')).toHaveLength(2);
   });
+
+  test('a refetch that the network loses after a reconnect is repeated', async () => {
+    const {api, socketServer} = await renderApp();
+    await actAndAdvance(() => socketServer.failHandshake(), MAX_BACKOFF_MS);
+    api.routes['GET /me'] = jest.fn(() => BUYER).mockReturnValueOnce(NETWORK_FAILURE);
+
+    await actAndAdvance(() => socketServer.acceptHandshake(), 2000);
+
+    expect(api.routes['GET /me']).toHaveBeenCalledTimes(2);
+  });
 });
 
 describe('tab badges', () => {

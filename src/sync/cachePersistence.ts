@@ -1,7 +1,7 @@
-import type {Middleware} from '@reduxjs/toolkit';
+import {weakMapMemoize, type Middleware} from '@reduxjs/toolkit';
 import type {PersistConfig} from 'redux-persist';
 import type {RootState} from '../features/reduxStore';
-import type {KeyValueStorage} from '../platform/platformServices';
+import type {CrashReporter, KeyValueStorage} from '../platform/platformServices';
 import {api} from '../services/api';
 import {createCacheStorage, selectPersistableEntries} from './cacheStorage';
 
@@ -9,10 +9,11 @@ const WRITE_THROTTLE_MS = 1000;
 
 export function createCachePersistConfig(
   storage: KeyValueStorage,
+  crashReporter: CrashReporter,
 ): PersistConfig<RootState['api']> & {deserialize: boolean} {
   return {
     key: api.reducerPath,
-    storage: createCacheStorage(storage),
+    storage: createCacheStorage(storage, crashReporter),
     whitelist: ['queries'],
     throttle: WRITE_THROTTLE_MS,
     // The storage serializes each entry on its own.
@@ -22,6 +23,9 @@ export function createCachePersistConfig(
     stateReconciler: false,
   };
 }
+
+// Foregrounding dispatches one removal per entry, all against the same `queries`.
+const selectRetainedEntries = weakMapMemoize(selectPersistableEntries);
 
 /**
  * RTK Query removes an entry without subscribers after 60 s, on invalidation and on foregrounding.
@@ -33,6 +37,6 @@ export const retainCachedQueries: Middleware<object, RootState> =
   action => {
     const isRetained =
       api.internalActions.removeQueryResult.match(action) &&
-      selectPersistableEntries(getState().api.queries).has(action.payload.queryCacheKey);
+      selectRetainedEntries(getState().api.queries).has(action.payload.queryCacheKey);
     return isRetained ? action : next(action);
   };

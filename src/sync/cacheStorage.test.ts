@@ -1,6 +1,8 @@
 import {createMemoryStorage} from '../../dev/fakes/memoryStorage';
 import {createCacheStorage, MAX_ENTRY_COUNT, MAX_ENTRY_LENGTH} from './cacheStorage';
 
+const CRASH_REPORTER = {reportError: () => {}};
+
 function buildEntry(fields = {}) {
   return {
     status: 'fulfilled',
@@ -13,8 +15,8 @@ function buildEntry(fields = {}) {
 
 async function saveAndRestore(queries) {
   const storage = createMemoryStorage();
-  await createCacheStorage(storage).setItem('api', {queries});
-  return (await createCacheStorage(storage).getItem('api')).queries;
+  await createCacheStorage(storage, CRASH_REPORTER).setItem('api', {queries});
+  return (await createCacheStorage(storage, CRASH_REPORTER).getItem('api')).queries;
 }
 
 test('restores an entry that was refetching as fulfilled', async () => {
@@ -53,6 +55,16 @@ test('persists the first 20 pages of a long list', async () => {
   });
 });
 
+test('persists fewer pages of a list over MAX_ENTRY_LENGTH', async () => {
+  const pages = Array.from({length: 20}, () => 'x'.repeat(30_000));
+
+  const {list} = await saveAndRestore({
+    list: buildEntry({data: {pages, pageParams: [...pages.keys()]}}),
+  });
+
+  expect(list.data.pages).toHaveLength(10);
+});
+
 test('past MAX_ENTRY_COUNT, drops the oldest entry other than the profile', async () => {
   const stores = Array.from({length: MAX_ENTRY_COUNT}, (_, index) => [
     `store${index}`,
@@ -70,7 +82,7 @@ test('past MAX_ENTRY_COUNT, drops the oldest entry other than the profile', asyn
 
 test('writes only the entry that changed', async () => {
   const storage = createMemoryStorage();
-  const cacheStorage = createCacheStorage(storage);
+  const cacheStorage = createCacheStorage(storage, CRASH_REPORTER);
   const queries = {first: buildEntry(), second: buildEntry()};
   await cacheStorage.setItem('api', {queries});
   jest.spyOn(storage, 'setItem');
@@ -80,11 +92,29 @@ test('writes only the entry that changed', async () => {
   expect(storage.setItem.mock.calls.map(([key]) => key)).toEqual(['cache:1:second']);
 });
 
-test('deletes the entries of another cache version', async () => {
-  const storage = createMemoryStorage();
-  await storage.setItem('cache:0:store', JSON.stringify(buildEntry()));
+describe.each([
+  ['of another cache version', 'cache:0:other', JSON.stringify(buildEntry())],
+  ['that is truncated', 'cache:1:other', '{"status":"fulf'],
+  ['of another shape', 'cache:1:other', 'null'],
+])('an entry %s', (_description, storageKey, json) => {
+  async function createStorages() {
+    const storage = createMemoryStorage();
+    await storage.setItem(storageKey, json);
+    await storage.setItem('cache:1:store', JSON.stringify(buildEntry()));
+    return {storage, cacheStorage: createCacheStorage(storage, CRASH_REPORTER)};
+  }
 
-  await createCacheStorage(storage).getItem('api');
+  test('is left out of the restored entries', async () => {
+    const {cacheStorage} = await createStorages();
 
-  expect(await storage.getAllKeys()).toEqual([]);
+    expect((await cacheStorage.getItem('api')).queries).toEqual({store: buildEntry()});
+  });
+
+  test('is deleted by the next write', async () => {
+    const {storage, cacheStorage} = await createStorages();
+
+    await cacheStorage.setItem('api', await cacheStorage.getItem('api'));
+
+    expect(await storage.getAllKeys()).toEqual(['cache:1:store']);
+  });
 });

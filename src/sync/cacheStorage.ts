@@ -1,11 +1,19 @@
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Storage} from 'redux-persist';
+import {z} from 'zod';
 import type {RootState} from '../features/reduxStore';
-import type {KeyValueStorage} from '../platform/platformServices';
+import type {CrashReporter, KeyValueStorage} from '../platform/platformServices';
 import {isRefusal} from '../services/requestFailure';
+import {createSerialQueue} from '../utils/serialQueue';
 
 type Queries = RootState['api']['queries'];
 type QueryEntry = NonNullable<Queries[string]>;
+
+interface EntryChange {
+  storageKey: string;
+  json: string;
+  data: unknown;
+}
 
 /** Raise this when a cached response changes shape; entries of other versions are deleted. */
 const CACHE_VERSION = 1;
@@ -17,6 +25,8 @@ export const MAX_ENTRY_COUNT = 200;
 export const MAX_ENTRY_LENGTH = 500_000;
 const MAX_TOTAL_LENGTH = 2_000_000;
 const MAX_PAGE_COUNT = 20;
+
+const storedEntrySchema = z.object({status: z.literal('fulfilled'), endpointName: z.string()});
 
 function isPersistable({data, error, originalArgs}: QueryEntry): boolean {
   const isSearch = Boolean((originalArgs as {query?: string} | undefined)?.query);
@@ -36,72 +46,97 @@ export function selectPersistableEntries(queries: Queries): Map<string, QueryEnt
   return new Map(entries.slice(0, MAX_ENTRY_COUNT));
 }
 
-function serializeEntry(entry: QueryEntry): string {
+/** A list keeps as many of its first `pageCount` pages as fit in MAX_ENTRY_LENGTH, by halving. */
+function serializeEntry(entry: QueryEntry, pageCount = MAX_PAGE_COUNT): string {
   const {pages, pageParams} = entry.data as Partial<InfiniteData<unknown, unknown>>;
   const data =
     pages && pageParams
-      ? {pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT)}
+      ? {pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount)}
       : entry.data;
-  // A restored entry that is pending would stay pending for ever.
-  return JSON.stringify({...entry, data, status: 'fulfilled', error: undefined});
+  // RTK Query does not restore a pending entry, and a restored error would be out of date.
+  const json = JSON.stringify({...entry, data, status: 'fulfilled', error: undefined});
+  return pages && pageCount > 1 && json.length > MAX_ENTRY_LENGTH
+    ? serializeEntry(entry, Math.floor(pageCount / 2))
+    : json;
 }
 
 /** A redux-persist storage with one key per query, so that a change writes only that query. */
-export function createCacheStorage(storage: KeyValueStorage): Storage {
+export function createCacheStorage(
+  storage: KeyValueStorage,
+  crashReporter: CrashReporter,
+): Storage {
   const storedEntries = new Map<string, {data: unknown; length: number}>();
-  let lastWrite: Promise<void> = Promise.resolve();
+  const enqueueWrite = createSerialQueue();
 
+  async function listStorageKeys(prefix: string): Promise<string[]> {
+    return (await storage.getAllKeys()).filter(storageKey => storageKey.startsWith(prefix));
+  }
+
+  async function readEntry(storageKey: string): Promise<QueryEntry> {
+    const json = (await storage.getItem(storageKey)) ?? '';
+    const entry: QueryEntry = JSON.parse(json);
+    storedEntrySchema.parse(entry);
+    storedEntries.set(storageKey, {data: entry.data, length: json.length});
+    return entry;
+  }
+
+  /** Skips an unreadable entry, which the next write deletes. */
   async function readQueries(): Promise<Queries> {
     const queries: Queries = {};
-    const storageKeys = (await storage.getAllKeys()).filter(key => key.startsWith(CACHE_PREFIX));
+    const storageKeys = await listStorageKeys(ENTRY_PREFIX);
     await Promise.all(
       storageKeys.map(async storageKey => {
-        const json = storageKey.startsWith(ENTRY_PREFIX) ? await storage.getItem(storageKey) : null;
-        if (json === null) {
-          await storage.removeItem(storageKey);
-          return;
+        try {
+          queries[storageKey.slice(ENTRY_PREFIX.length)] = await readEntry(storageKey);
+        } catch (error) {
+          crashReporter.reportError(error);
         }
-        const cacheKey = storageKey.slice(ENTRY_PREFIX.length);
-        const entry: QueryEntry = JSON.parse(json);
-        queries[cacheKey] = entry;
-        storedEntries.set(cacheKey, {data: entry.data, length: json.length});
       }),
     );
     return queries;
   }
 
-  async function writeQueries(queries: Queries): Promise<void> {
-    const obsoleteKeys = new Set(storedEntries.keys());
+  /** The storage keys of the entries that fit the limits, and those among them that changed. */
+  function planWrite(queries: Queries): {retainedKeys: Set<string>; changes: EntryChange[]} {
+    const retainedKeys = new Set<string>();
+    const changes: EntryChange[] = [];
     let totalLength = 0;
     for (const [cacheKey, entry] of selectPersistableEntries(queries)) {
-      const stored = storedEntries.get(cacheKey);
+      const storageKey = ENTRY_PREFIX + cacheKey;
+      const stored = storedEntries.get(storageKey);
       const json = stored?.data === entry.data ? undefined : serializeEntry(entry);
       const length = json?.length ?? stored?.length ?? 0;
       if (length > MAX_ENTRY_LENGTH || totalLength + length > MAX_TOTAL_LENGTH) {
         continue;
       }
       totalLength += length;
-      obsoleteKeys.delete(cacheKey);
+      retainedKeys.add(storageKey);
       if (json !== undefined) {
-        await storage.setItem(ENTRY_PREFIX + cacheKey, json);
-        storedEntries.set(cacheKey, {data: entry.data, length});
+        changes.push({storageKey, json, data: entry.data});
       }
     }
-    for (const cacheKey of obsoleteKeys) {
-      await storage.removeItem(ENTRY_PREFIX + cacheKey);
-      storedEntries.delete(cacheKey);
-    }
+    return {retainedKeys, changes};
   }
 
-  function enqueueWrite(queries: Queries): Promise<void> {
-    const startWrite = (): Promise<void> => writeQueries(queries);
-    lastWrite = lastWrite.then(startWrite, startWrite);
-    return lastWrite;
+  // Deletions come first, so that they also happen when a full disk fails the writes.
+  async function writeQueries(queries: Queries): Promise<void> {
+    const {retainedKeys, changes} = planWrite(queries);
+    for (const storageKey of await listStorageKeys(CACHE_PREFIX)) {
+      if (!retainedKeys.has(storageKey)) {
+        storedEntries.delete(storageKey);
+        await storage.removeItem(storageKey);
+      }
+    }
+    for (const {storageKey, json, data} of changes) {
+      await storage.setItem(storageKey, json);
+      storedEntries.set(storageKey, {data, length: json.length});
+    }
   }
 
   return {
     getItem: async () => ({queries: await readQueries(), mutations: {}, provided: {}}),
-    setItem: (_key: string, state: {queries: Queries}) => enqueueWrite(state.queries),
-    removeItem: () => enqueueWrite({}),
+    setItem: (_key: string, state: {queries: Queries}) =>
+      enqueueWrite(() => writeQueries(state.queries)),
+    removeItem: () => enqueueWrite(() => writeQueries({})),
   };
 }

@@ -9,7 +9,7 @@ import {listOrderActionTags} from '../services/orderTags';
 import type {RealtimeSocket} from './socketConnection';
 
 /** The queries that socket events keep current. */
-export const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Balance', 'Thread', 'Message'] as const;
+const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Balance', 'Thread', 'Message'] as const;
 
 /** Adds `message` to its thread's history, and refetches the history if earlier ones are missing. */
 export function cacheMessage(message: Message): AppThunk {

@@ -1,40 +1,67 @@
-import type {ReduxStore} from '../features/reduxStore';
+import type {ReduxStore, RootState} from '../features/reduxStore';
 import type {Unsubscribe} from '../platform/platformServices';
 import {api} from '../services/api';
 import {isRequestFailure, type RequestFailure} from '../services/requestFailure';
-import {LIVE_TAGS} from './cacheUpdates';
+import {getBackoffDelayMs} from './backoff';
 import type {RealtimeSocket} from './socketConnection';
 
-const RETRY_INTERVAL_MS = 3000;
+/** No response, or a server or proxy that is temporarily unavailable. */
+const TEMPORARY_FAILURE_STATUSES = [null, 502, 503, 504];
 
-function isTemporaryFailure(error: unknown): error is RequestFailure {
-  return isRequestFailure(error) && (error.status === null || error.status === 503);
+type Tags = Parameters<typeof api.util.invalidateTags>[0];
+
+interface FailedQuery {
+  failure: RequestFailure;
+  isRefetching: boolean;
+  tags: Tags;
+}
+
+function selectFailedQueries({api: {queries, provided}}: RootState): FailedQuery[] {
+  return Object.entries(provided.keys).flatMap(([cacheKey, tags]) => {
+    const failure: unknown = queries[cacheKey]?.error;
+    return isRequestFailure(failure) && TEMPORARY_FAILURE_STATUSES.includes(failure.status)
+      ? {failure, isRefetching: queries[cacheKey]?.status === 'pending', tags: tags as Tags}
+      : [];
+  });
 }
 
 /**
  * An event arrives once, so a refetch that it causes and the network then loses would leave the
- * screen stale. This repeats such a refetch while the socket shows that the server is reachable.
+ * screen stale. This repeats failed queries while the socket shows that the server is reachable.
  */
 export function startRefetchRetries(socket: RealtimeSocket, reduxStore: ReduxStore): Unsubscribe {
+  // A query that no screen uses is not refetched, and so keeps its failure.
   const retriedFailures = new WeakSet<RequestFailure>();
+  let retryCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function retryFailedQueries(tag: (typeof LIVE_TAGS)[number]): void {
-    const state = reduxStore.getState();
-    const failures = api.util
-      .selectInvalidatedBy(state, [tag])
-      .map(({queryCacheKey}): unknown => state.api.queries[queryCacheKey]?.error)
-      .filter(isTemporaryFailure)
-      .filter(failure => !retriedFailures.has(failure));
-    if (failures.length > 0) {
-      failures.forEach(failure => retriedFailures.add(failure));
-      reduxStore.dispatch(api.util.invalidateTags([tag]));
+  function needsRetry({failure, isRefetching}: FailedQuery): boolean {
+    return !isRefetching && !retriedFailures.has(failure);
+  }
+
+  function retryFailedQueries(): void {
+    retryTimer = undefined;
+    retryCount += 1;
+    const failedQueries = selectFailedQueries(reduxStore.getState()).filter(needsRetry);
+    failedQueries.forEach(({failure}) => retriedFailures.add(failure));
+    reduxStore.dispatch(api.util.invalidateTags(failedQueries.flatMap(({tags}) => tags)));
+  }
+
+  function scheduleRetry(): void {
+    if (retryTimer || !socket.connected) {
+      return;
+    }
+    const failedQueries = selectFailedQueries(reduxStore.getState());
+    if (failedQueries.some(needsRetry)) {
+      retryTimer = setTimeout(retryFailedQueries, getBackoffDelayMs(retryCount));
+    } else if (!failedQueries.some(query => query.isRefetching)) {
+      retryCount = 0;
     }
   }
 
-  const timer = setInterval(() => {
-    if (socket.connected) {
-      LIVE_TAGS.forEach(retryFailedQueries);
-    }
-  }, RETRY_INTERVAL_MS);
-  return () => clearInterval(timer);
+  const unsubscribeFromStore = reduxStore.subscribe(scheduleRetry);
+  return () => {
+    clearTimeout(retryTimer);
+    unsubscribeFromStore();
+  };
 }

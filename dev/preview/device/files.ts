@@ -73,7 +73,7 @@ export const imageResizer: ImageResizer = {
 export const fileStorage: FileStorage = {
   persistFile: async file => ({...file, uri: await readDataUrl(await readBlob(file))}),
   deletePersistedFile: async () => {},
-  deleteAllPersistedFiles: async () => {},
+  deleteAllFiles: async () => {},
   async appendFormFile(form, fieldName, file) {
     form.append(fieldName, await readBlob(file), file.name);
   },

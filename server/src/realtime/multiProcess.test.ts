@@ -13,7 +13,10 @@ import {waitForSocketEvent} from '../../test/userFixtures';
 
 const server = setUpTestServer({RATE_LIMIT_PER_MINUTE: '100000'});
 
-// Guards against a hang only. Each dropped connection costs a real backoff delay.
+// The app's tests cover the real delays, which here would be most of the test's duration.
+vi.mock('../../../src/sync/backoff', () => ({getBackoffDelayMs: () => 10}));
+
+// Guards against a hang only.
 const WAIT_OPTIONS = {timeout: 300_000};
 
 const EMPTY_STORAGE = {
@@ -29,6 +32,7 @@ async function startClient(user, apiUrl, threadId) {
     {
       keyValueStorage: EMPTY_STORAGE,
       secureStorage: EMPTY_STORAGE,
+      fileStorage: {deleteAllFiles: async () => {}},
       crashReporter: {
         reportError: error => {
           throw error;
@@ -75,9 +79,10 @@ test(
   WAIT_OPTIONS,
   async () => {
     const {thread, buyer, seller} = await createTestThread(server);
-    const proxies = await Promise.all(
-      [1, 2].map(async seed => startFaultInjectingProxy(await startApiProcess(server), seed)),
-    );
+    const proxies = [
+      await startFaultInjectingProxy(server.url, 1),
+      await startFaultInjectingProxy(await startApiProcess(server), 2),
+    ];
     const buyerClient = await startClient(buyer, proxies[0].url, thread.id);
     const sellerClient = await startClient(seller, proxies[1].url, thread.id);
     const buyerTexts = generateTexts('buyer', 250);
