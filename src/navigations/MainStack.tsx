@@ -15,6 +15,7 @@ import {SHOPPING_LIST_SCREENS} from '../screens/shoppingLists/routes';
 import {STOREFRONT_SCREENS} from '../screens/storefront/routes';
 import {STORE_SCREENS} from '../screens/stores/routes';
 import {ModeTabs} from './ModeTabs';
+import {overrideStackRouter} from './stackRouter';
 
 const Stack = createNativeStackNavigator();
 
@@ -37,7 +38,7 @@ const SCREEN_LOADERS = {
 
 export function MainStack(): React.JSX.Element {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false}} UNSTABLE_router={overrideStackRouter}>
       <Stack.Screen name="Tabs" component={ModeTabs} />
       {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
         <Stack.Screen

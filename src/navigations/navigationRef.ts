@@ -15,10 +15,5 @@ export function openScreen<Name extends keyof StackParamList>(
   params?: StackParamList[Name],
 ): void {
   navigationRef.dispatch(DrawerActions.closeDrawer());
-  // `pop` returns to the existing Tabs route in place of pushing a second one.
-  navigationRef.navigate('Main', {
-    screen,
-    params,
-    pop: screen === 'Tabs',
-  } as DrawerParamList['Main']);
+  navigationRef.navigate('Main', {screen, params} as DrawerParamList['Main']);
 }

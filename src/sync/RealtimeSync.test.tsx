@@ -9,7 +9,7 @@ import {
 } from '../../dev/testing/chatFixtures';
 import {buildErrorResponse, NETWORK_FAILURE} from '../../dev/testing/fakeApi';
 import {BUYER, renderApp, SELLER, STORE_ID} from '../../dev/testing/renderApp';
-import {navigationRef} from '../navigations/navigationRef';
+import {navigationRef, openScreen} from '../navigations/navigationRef';
 
 const MAX_BACKOFF_MS = 20_000;
 const NEW_TOKENS = {accessToken: 'access-2', refreshToken: 'refresh-2'};
@@ -151,6 +151,20 @@ describe('alerts', () => {
       name: 'OrderDetail',
       params: {orderId: 'order-1'},
     });
+  });
+
+  test('a toast goes back to an order that is lower in the stack', async () => {
+    const {input, socketServer} = await renderApp({
+      screenName: 'OrderDetail',
+      params: {orderId: 'order-1'},
+    });
+    await actAndAdvance(() => openScreen('Thread', THREAD_KEY));
+    await actAndAdvance(() => socketServer.emitEvent('order:state', ORDER_EVENT));
+
+    await input.press(screen.getByText(ORDER_ALERT));
+
+    const stackRoutes = navigationRef.getRootState().routes[0].state.routes;
+    expect(stackRoutes.map(route => route.name)).toEqual(['Tabs', 'OrderDetail']);
   });
 
   test.each([
