@@ -51,14 +51,14 @@ export function ThreadScreen({route, navigation}: StackScreenProps<'Thread'>): R
     actions.push({
       icon: 'storefront-outline',
       label: t('openStore'),
-      onPress: () => navigation.navigate('Storefront', {storeId}, {pop: true}),
+      onPress: () => navigation.navigate('Storefront', {storeId}),
     });
   } else if (thread?.customerId) {
     const {customerId} = thread;
     actions.push({
       icon: 'notebook-outline',
       label: t('openLedger'),
-      onPress: () => navigation.navigate('CustomerLedger', {customerId}, {pop: true}),
+      onPress: () => navigation.navigate('CustomerLedger', {customerId}),
     });
   }
   if (thread && !thread.hasBlockedPeer) {

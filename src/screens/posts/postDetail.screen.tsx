@@ -47,7 +47,7 @@ export function PostDetailScreen({
               onContentSizeChange={scrollToSentComment}
               ListHeaderComponent={
                 <View className="gap-3">
-                  <PostCard post={post} isExpanded onDeleted={navigation.goBack} />
+                  <PostCard post={post} isExpanded onRemoved={navigation.goBack} />
                   <SectionTitle title={t('comments.title')} />
                 </View>
               }

@@ -266,6 +266,19 @@ describe("a store's feed", () => {
   });
 });
 
+test("blocking a post's author leaves its detail screen", async () => {
+  const {pressButton} = await renderScreen('PostDetail', {postId: POST_ID}, BUYER, {
+    [`GET /posts/${POST_ID}`]: buildPost(),
+    [`PUT /me/blocks/${SELLER.id}`]: {},
+  });
+  await pressButton('Post options');
+  await pressButton(/Block Test Kirana/);
+
+  await pressButton('Block');
+
+  expect(await screen.findByRole('tab', {name: 'Home'})).toBeVisible();
+});
+
 test('a comment that timed out is sent again with the same id', async () => {
   const {pressButton, fillField, getBodies} = await renderScreen(
     'PostDetail',

@@ -31,7 +31,7 @@ export function StoreFeedScreen({
       message={t('storeFeed.empty')}
       action={{
         label: t('storeFeed.openStore'),
-        onPress: () => navigation.navigate('Storefront', {storeId}, {pop: true}),
+        onPress: () => navigation.navigate('Storefront', {storeId}),
       }}
     />
   );

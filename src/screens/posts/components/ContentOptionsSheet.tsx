@@ -13,13 +13,14 @@ import {EndOfferSheet} from './EndOfferSheet';
 export interface ContentOptionsProps {
   targetType: 'post' | 'comment';
   content: AuthoredContent & Partial<Pick<Post, 'offer'>>;
-  onDeleted?: () => void;
+  /** Called once the content is deleted, or hidden by blocking its author. */
+  onRemoved?: () => void;
 }
 
 export function ContentOptionsSheet({
   targetType,
   content,
-  onDeleted,
+  onRemoved,
   onClose,
 }: ContentOptionsProps & {onClose: () => void}): React.JSX.Element {
   const {t} = useTranslation(['posts', 'moderation', 'common']);
@@ -30,9 +31,9 @@ export function ContentOptionsSheet({
   const closeChildSheet = (): void => setOpenSheet(null);
   const activeOffer = content.offer?.active ? content.offer : null;
 
-  function finishDeletion(): void {
+  function finishRemoval(): void {
     onClose();
-    onDeleted?.();
+    onRemoved?.();
   }
 
   return (
@@ -53,7 +54,7 @@ export function ContentOptionsSheet({
           />
           <BlockUserRow
             user={{id: content.authorId, name: content.authorName}}
-            onBlocked={onClose}
+            onBlocked={finishRemoval}
           />
         </>
       )}
@@ -83,7 +84,7 @@ export function ContentOptionsSheet({
           sendRequest={() =>
             targetType === 'post' ? deletePost(content.id) : deleteComment(content.id)
           }
-          onSuccess={finishDeletion}
+          onSuccess={finishRemoval}
           onClose={closeChildSheet}
         />
       )}

@@ -24,13 +24,13 @@ interface PostCardProps {
   post: Post;
   /** Shows the whole text and no link to the comments. */
   isExpanded?: boolean;
-  onDeleted?: () => void;
+  onRemoved?: () => void;
 }
 
 export const PostCard = memo(function PostCardContent({
   post,
   isExpanded = false,
-  onDeleted,
+  onRemoved,
 }: PostCardProps): React.JSX.Element {
   const {t} = useTranslation('posts');
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ export const PostCard = memo(function PostCardContent({
           ) : (
             <Avatar name={post.authorName} />
           )}
-          <ContentHeader targetType="post" content={post} onDeleted={onDeleted} />
+          <ContentHeader targetType="post" content={post} onRemoved={onRemoved} />
         </View>
         {post.text !== '' && (
           <AppText
@@ -71,9 +71,7 @@ export const PostCard = memo(function PostCardContent({
             {offer.active && offer.storeId !== user.storeId && (
               <AppButton
                 label={t('offer.shop')}
-                onPress={() =>
-                  navigation.navigate('Storefront', {storeId: offer.storeId}, {pop: true})
-                }
+                onPress={() => navigation.navigate('Storefront', {storeId: offer.storeId})}
               />
             )}
           </OfferSummary>
