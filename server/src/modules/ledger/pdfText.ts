@@ -1,16 +1,17 @@
-import {openSync} from 'fontkit';
+import {create as parseFont} from 'fontkit';
+import {readFileSync} from 'node:fs';
 import {DATA_DIRECTORY} from '../../paths';
 
 const FONT_NAMES = ['Mukta-Regular', 'Mukta-SemiBold'] as const;
 
-// Parsing a font's shaping tables blocks the event loop, so all documents share the parsed fonts.
-const FONTS = FONT_NAMES.map(name => ({
-  name,
+function loadFont(name: string): PDFKit.Mixins.PDFFontSource {
+  const font: unknown = parseFont(readFileSync(new URL(`fonts/${name}.ttf`, DATA_DIRECTORY)));
   // pdfkit also takes a fontkit font, which @types/pdfkit does not declare.
-  source: openSync(
-    new URL(`fonts/${name}.ttf`, DATA_DIRECTORY),
-  ) as unknown as PDFKit.Mixins.PDFFontSource,
-}));
+  return font as PDFKit.Mixins.PDFFontSource;
+}
+
+// Parsing a font's shaping tables blocks the event loop, so all documents share the parsed fonts.
+const FONTS = FONT_NAMES.map(name => ({name, source: loadFont(name)}));
 
 export interface TextStyle {
   fontName: (typeof FONT_NAMES)[number];
