@@ -4,10 +4,14 @@ import './global.css';
 
 import {API_URL, SENTRY_DSN} from '@env';
 import {AppRegistry} from 'react-native';
+import {z} from 'zod';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {version as appVersion} from './package.json';
 import {createNativePlatformServices} from './src/platform/nativePlatformServices';
+
+// zod otherwise compiles its parsers with `new Function`, which Hermes runs unoptimized.
+z.config({jitless: true});
 
 // Android reaches this port through `adb reverse`. metro.config.js requires API_URL in a release.
 const DEVELOPMENT_API_URL = 'http://127.0.0.1:3000';
