@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {View} from 'react-native';
+import {PixelRatio, View} from 'react-native';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
@@ -22,15 +22,16 @@ export function RowCard({
   onPress,
   children,
 }: RowCardProps): React.JSX.Element {
+  const maxLineCount = Math.ceil(2 * PixelRatio.getFontScale());
   return (
     <Card onPress={onPress} className="min-h-16 flex-row items-center gap-3 p-3">
       {leading}
       <View className="flex-1">
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" tone="muted" numberOfLines={2}>
+          <AppText variant="secondary" tone="muted" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}

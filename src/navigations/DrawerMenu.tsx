@@ -45,7 +45,6 @@ function DrawerProfile(): React.JSX.Element {
           </AppText>
         </View>
       )}
-      <ModeControl />
     </View>
   );
 }
@@ -65,6 +64,9 @@ export function DrawerMenu(): React.JSX.Element {
       <ScrollView contentContainerClassName="grow">
         <DrawerProfile />
         <View className="grow gap-2 p-4">
+          <View className="mb-2">
+            <ModeControl />
+          </View>
           {storeId === null && (
             <MenuRow
               icon="store-plus-outline"
