@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {connectChatUser, createTestThread, listTestMessages} from '../../test/chatFixtures';
+import {connectChatUser, createTestThread} from '../../test/chatFixtures';
 import {setUpTestServer} from '../../test/testServer';
 import {connectSocket, createTestUser, waitForSocketEvent} from '../../test/userFixtures';
 

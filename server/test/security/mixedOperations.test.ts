@@ -7,8 +7,10 @@ import {getFuzzParameters} from './hostileValues';
 import {buildRequest, sendRequest} from './requests';
 import {setUpScenario} from './scenario';
 
-const BATCH_COUNT = 40;
+const FUZZ_PARAMETERS = getFuzzParameters(40);
 const BATCH_SIZE = 10;
+// Guards against a hang only.
+const TIMEOUT_MS = FUZZ_PARAMETERS.numRuns * 5000;
 
 const scenario = setUpScenario({DATABASE_POOL_SIZE: String(BATCH_SIZE)});
 
@@ -72,10 +74,7 @@ async function findMiscountedGroups(database) {
 
 beforeAll(async () => {
   const {database} = scenario.server;
-  for (const {operations, deletions} of fc.sample(
-    fc.noBias(batchArbitrary),
-    getFuzzParameters(BATCH_COUNT),
-  )) {
+  for (const {operations, deletions} of fc.sample(fc.noBias(batchArbitrary), FUZZ_PARAMETERS)) {
     if (deletions.length > 0) {
       await scenario.settleOrders();
     }
@@ -87,7 +86,7 @@ beforeAll(async () => {
     });
     await scenario.restore();
   }
-});
+}, TIMEOUT_MS);
 
 test.each(DELETIONS)('$name by the $callerName succeeds in some batch', ({name, callerName}) => {
   expect(batches.flatMap(batch => batch.results)).toContainEqual({name, callerName, status: 204});
