@@ -105,6 +105,33 @@ test('a UPI order opens with shouldStartPayment', async () => {
   expect(navigationRef.getCurrentRoute().params.shouldStartPayment).toBe(true);
 });
 
+test('a UPI order that is confirmed later opens without shouldStartPayment', async () => {
+  const {api, input, pressButton} = await openCart({routes: {'POST /orders': NETWORK_FAILURE}});
+  await input.press(screen.getByRole('radio', {name: 'Pay now by UPI'}));
+  await pressButton('Place order');
+  await screen.findByText(/We don't know yet/);
+  api.routes['POST /orders'] = ({body}) => buildOrder(body);
+
+  await pressButton('Check order');
+  await waitForOrderScreen();
+
+  expect(navigationRef.getCurrentRoute().params.shouldStartPayment).toBeUndefined();
+});
+
+test('a withdrawn payment method blocks the order and does not become cash', async () => {
+  const {api, input, pressButton} = await openCart();
+  await input.press(screen.getByRole('radio', {name: 'Pay now by UPI'}));
+  api.routes['POST /orders/quote'] = ({body}) => ({
+    ...buildQuote(body.lines),
+    paymentMethods: ['cash'],
+  });
+
+  await pressButton('More Onion');
+  await screen.findByText(/no longer takes that payment/);
+
+  expect(screen.getByRole('button', {name: 'Place order'})).toBeDisabled();
+});
+
 test('after an offline restart the cart is readable and explains why it cannot be placed', async () => {
   const {api, device, pressButton, restartApp} = await openCart();
   Object.keys(api.routes).forEach(route => delete api.routes[route]);

@@ -55,9 +55,9 @@ function listModes(store: Store | undefined): FulfilmentMode[] {
 
 export function useFulfilmentForm(store: Store | undefined): FulfilmentForm {
   const {lat, lng, locality} = useCurrentUser();
-  const [selectedMode, setMode] = useState<FulfilmentMode>('pickup');
-  const modes = listModes(store);
-  const mode = modes.includes(selectedMode) ? selectedMode : 'pickup';
+  const [mode, setMode] = useState<FulfilmentMode>('pickup');
+  // A mode that the store has just withdrawn stays selected, so the order is refused, not changed.
+  const modes = [...new Set([...listModes(store), mode])];
 
   // The draft is never discarded, so the next order at any store starts with this address.
   const {form} = useDraftForm('checkoutDestination', DESTINATION_SCHEMAS[mode], {

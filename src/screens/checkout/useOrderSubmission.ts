@@ -42,10 +42,11 @@ export function useOrderSubmission(
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [refusal, setRefusal] = useState<OrderRefusal | null>(null);
 
-  function openOrder(order: OrderDetail): void {
+  function openOrder(order: OrderDetail, canStartPayment: boolean): void {
     showToast({tone: 'success', message: t('placed', {storeName: order.storeName})});
     if (navigation.isFocused()) {
-      const shouldStartPayment = order.state === 'placed' && getDueUpiPayment(order) !== null;
+      const shouldStartPayment =
+        canStartPayment && order.state === 'placed' && getDueUpiPayment(order) !== null;
       const params = {orderId: order.id, ...(shouldStartPayment && {shouldStartPayment})};
       navigation.dispatch(StackActions.replace('OrderDetail', params));
     }
@@ -62,14 +63,17 @@ export function useOrderSubmission(
     setRefusal({message, quoteDiff});
   }
 
-  async function showResult(request: Promise<CheckoutResult>): Promise<void> {
+  async function showResult(
+    request: Promise<CheckoutResult>,
+    {canStartPayment}: {canStartPayment: boolean},
+  ): Promise<void> {
     showToast(null);
     setIsSubmitting(true);
     const result = await request;
     setIsSubmitting(false);
     switch (result.status) {
       case 'placed':
-        return openOrder(result.order);
+        return openOrder(result.order, canStartPayment);
       case 'refused':
         return showRefusal(result.error);
       case 'abandoned':
@@ -81,7 +85,8 @@ export function useOrderSubmission(
 
   async function checkPendingOrder(): Promise<void> {
     if (pendingOrder && !isSubmitting) {
-      await showResult(dispatch(resolvePendingOrder(pendingOrder)));
+      // This also runs without a tap, so it must not open a UPI app.
+      await showResult(dispatch(resolvePendingOrder(pendingOrder)), {canStartPayment: false});
     }
   }
 
@@ -96,7 +101,8 @@ export function useOrderSubmission(
     isSubmitting,
     refusal,
     dismissRefusal: () => setRefusal(null),
-    placeOrder: (fields, quote) => showResult(dispatch(submitOrder(fields, quote))),
+    placeOrder: (fields, quote) =>
+      showResult(dispatch(submitOrder(fields, quote)), {canStartPayment: true}),
     checkPendingOrder,
   };
 }

@@ -4,8 +4,9 @@ import type {Store} from '@gallihaat/models/store';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
-import {AppText} from '../../../components/AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FooterBar} from '../../../components/FooterBar';
 import {getDisplayableData, type QueryResult} from '../../../components/QueryFallback';
@@ -40,10 +41,9 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
   const {query, quote, quotedLines, totals} = useCartQuote(storeId, cart, store?.offers);
   const fulfilment = useFulfilmentForm(store);
   const submission = useOrderSubmission(cart.pendingOrder, quote);
-  const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>('cash');
+  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
 
   const methods = query.currentData?.paymentMethods ?? ['cash'];
-  const paymentMethod = methods.includes(selectedMethod) ? selectedMethod : 'cash';
   const requestLineCount = countRequestLines(cart.lines);
   const isPending = cart.pendingOrder !== null;
   const isUnconfirmed = isPending && !submission.isSubmitting;
@@ -54,7 +54,7 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
   }
 
   function selectMethod(method: PaymentMethod): void {
-    setSelectedMethod(method);
+    setPaymentMethod(method);
     if (method === 'upi') {
       checkUpiApp();
     }
@@ -62,6 +62,7 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
 
   const placeOrder = fulfilment.form.handleSubmit(async destination => {
     if (quote && (paymentMethod !== 'upi' || (await checkUpiApp()))) {
+      Keyboard.dismiss();
       const fields = {
         storeId,
         lines: cart.lines.map(getLineInput),
@@ -85,6 +86,9 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
     }
     if (quotedLines.some(({quoteLine}) => quoteLine?.isUnavailable)) {
       return t('disabled.unavailable');
+    }
+    if (!methods.includes(paymentMethod)) {
+      return t('disabled.paymentMethod');
     }
     return fulfilment.isOutOfRange ? t('disabled.outOfRange') : null;
   }
@@ -124,7 +128,7 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
           />
         )}
         {store && !isUnconfirmed && (
-          <>
+          <View className="gap-3" pointerEvents={isPending ? 'none' : 'auto'}>
             <FulfilmentSection store={store} fulfilment={fulfilment} />
             <PaymentSection
               methods={methods}
@@ -132,18 +136,26 @@ export function CheckoutForm({storeId, storeQuery, cart}: CheckoutFormProps): Re
               onChange={selectMethod}
               needsPricing={requestLineCount > 0 || fulfilment.mode === 'courier'}
             />
-          </>
+          </View>
         )}
       </ScrollContent>
       <FooterBar>
         {disabledReason ? (
-          <AppText variant="secondary" tone="warning" accessibilityLiveRegion="polite">
+          <AppText
+            variant="secondary"
+            tone="warning"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            accessibilityLiveRegion="polite">
             {disabledReason}
           </AppText>
         ) : (
           <>
             <ErrorBanner error={storeQuery.error ?? query.error} onRetry={refreshCart} />
-            <AppText variant="caption" tone="muted" className="-mb-1 -mt-1.5">
+            <AppText
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="-mb-1 -mt-1.5">
               {t('choices', {
                 fulfilment: t(`terms:fulfilments.${fulfilment.mode}`),
                 payment: t(`terms:paymentMethods.${paymentMethod}`),

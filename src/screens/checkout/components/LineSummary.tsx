@@ -1,13 +1,16 @@
 import {formatMoney} from '@gallihaat/models/money';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Thumbnail} from '../../../components/Thumbnail';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 import {getCurrentLine, getLineAmounts, type QuotedLine} from '../quotedLines';
 import {PersonalPriceBadge} from './PersonalPriceBadge';
+
+// At the default text size. The total wraps under a name that would get less.
+const MIN_NAME_WIDTH = 100;
 
 interface LineSummaryProps extends PropsWithChildren<QuotedLine> {
   /** False where a stepper already shows the quantity. */
@@ -22,6 +25,7 @@ export function LineSummary({
   children,
 }: LineSummaryProps): React.JSX.Element {
   const {t} = useTranslation('checkout');
+  const {fontScale} = useWindowDimensions();
   const {formatQuantity, formatUnitPrice} = useFormatters();
   const {
     name,
@@ -41,8 +45,11 @@ export function LineSummary({
         className="h-12 w-12 rounded-tile"
       />
       <View className="flex-1">
-        <View className="flex-row gap-2">
-          <AppText variant="heading" className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">
+          <AppText
+            variant="heading"
+            className="flex-1"
+            style={{minWidth: MIN_NAME_WIDTH * fontScale}}>
             {name}
           </AppText>
           {lineTotalMinor !== null && (

@@ -2,7 +2,7 @@ import {formatMoney} from '@gallihaat/models/money';
 import type {NextOffer} from '@gallihaat/models/quote';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {useFormatters} from '../../../hooks/useFormatters';
 
@@ -13,7 +13,7 @@ export function OfferHint({offer, shortfallMinor}: NextOffer): React.JSX.Element
   return (
     <View className="flex-row items-center gap-2 bg-success/10 px-4 py-1">
       <Icon name="sale" size={16} tone="success" />
-      <AppText variant="caption" className="flex-1">
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="flex-1">
         {t('bill.nextOffer', {
           amount: formatMoney(shortfallMinor),
           discount: formatDiscount(offer),

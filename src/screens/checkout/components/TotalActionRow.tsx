@@ -2,7 +2,7 @@ import {formatMoney} from '@gallihaat/models/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton, type AppButtonProps} from '../../../components/AppButton';
-import {AppText} from '../../../components/AppText';
+import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
 import {countRequestLines, type CartLine} from '../../../features/cartLines';
 
 interface TotalActionRowProps {
@@ -26,15 +26,18 @@ export function TotalActionRow({
   return (
     <View className="flex-row flex-wrap items-center gap-x-4">
       {lines.length > 0 && requestLineCount === lines.length ? (
-        <AppText variant="strong" className="max-w-[45%]">
+        <AppText
+          variant="strong"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="max-w-[45%]">
           {t('price.pending')}
         </AppText>
       ) : (
         <View className="min-w-24">
-          <AppText variant="label" tone="muted">
+          <AppText variant="label" tone="muted" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {requestLineCount > 0 ? t('bill.partialTotal') : totalLabel}
           </AppText>
-          <AppText variant="title" className="-mt-1">
+          <AppText variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="-mt-1">
             {formatMoney(totalMinor)}
           </AppText>
         </View>
