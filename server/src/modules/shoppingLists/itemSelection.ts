@@ -15,7 +15,7 @@ export interface ItemSelection extends ConvertedQuantity {
   isPartialName: boolean;
 }
 
-type RankedSelection = ItemSelection & {nameRank: number};
+type RankedSelection = ConvertedQuantity & {item: PricedItem; nameRank: number};
 
 /** Prefers an item in stock, then the closest name, an exact quantity and the fewest packs. */
 function compareSelections(first: RankedSelection, second: RankedSelection): number {
