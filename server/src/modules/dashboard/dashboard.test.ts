@@ -22,7 +22,7 @@ async function createOrder({seller, store, buyer, lines}, actions, fields) {
   return order;
 }
 
-async function createSale(cart, completedAt = TEST_START_TIME) {
+async function createCompletedOrder(cart, completedAt = TEST_START_TIME) {
   server.clock.freezeAt(completedAt);
   await createOrder(cart, COMPLETION_ACTIONS);
   server.clock.freezeAt(TEST_START_TIME);
@@ -63,7 +63,7 @@ test('a sale counts at its total after the discount', async () => {
   const cart = await createTestCart(server);
   await createTestOffer(server, cart.store.id, {value: 10});
 
-  await createSale(cart);
+  await createCompletedOrder(cart);
 
   expect((await getDashboard(cart)).today).toEqual({salesMinor: 9000, orderCount: 1});
 });
@@ -74,8 +74,8 @@ test.each(['UTC', 'America/Los_Angeles'])(
     vi.stubEnv('TZ', timeZone);
     const cart = await createTestCart(server);
 
-    await createSale(cart, '2027-03-09T23:55:00+05:30');
-    await createSale(cart, '2027-03-10T00:05:00+05:30');
+    await createCompletedOrder(cart, '2027-03-09T23:55:00+05:30');
+    await createCompletedOrder(cart, '2027-03-10T00:05:00+05:30');
 
     expect((await getDashboard(cart)).dailySales.slice(-2)).toEqual([
       {date: '2027-03-09', salesMinor: 10_000, orderCount: 1},
@@ -93,7 +93,7 @@ test.each([
   ['02-08T23:59:59.999', [0, 0, 0]],
 ])('a sale at %s IST counts as %j in today, 7 and 30 days', async (time, expectedCounts) => {
   const cart = await createTestCart(server);
-  await createSale(cart, `2027-${time}+05:30`);
+  await createCompletedOrder(cart, `2027-${time}+05:30`);
 
   const {today, last7Days, last30Days} = await getDashboard(cart);
 
@@ -128,7 +128,7 @@ test.each([
 });
 
 test("another store's sale is not counted", async () => {
-  await createSale(await createTestCart(server));
+  await createCompletedOrder(await createTestCart(server));
 
   expect(await getDashboard(await createTestStore(server))).toMatchObject({
     today: {salesMinor: 0},
@@ -139,7 +139,7 @@ test("another store's sale is not counted", async () => {
 test('a sale older than 30 days sets hasSales but gives no top item', async () => {
   const cart = await createTestCart(server);
 
-  await createSale(cart, '2027-01-01T06:30:00.000Z');
+  await createCompletedOrder(cart, '2027-01-01T06:30:00.000Z');
 
   expect(await getDashboard(cart)).toMatchObject({hasSales: true, topItems: []});
 });
@@ -148,7 +148,7 @@ test('counts open orders, and the placed ones among them', async () => {
   const cart = await createTestCart(server);
   await createOrder(cart, []);
   await createOrder(cart, ['accept']);
-  await createSale(cart);
+  await createCompletedOrder(cart);
 
   expect(await getDashboard(cart)).toMatchObject({pendingOrderCount: 2, placedOrderCount: 1});
 });
@@ -191,8 +191,8 @@ test('a ledger payment is not a sale', async () => {
 test('top items are summed across sales and ranked by amount', async () => {
   const cart = await createTestCart(server);
   const ghee = await createTestItem(server, cart.store.id, {name: 'Ghee', priceMinor: 60_000});
-  await createSale(cart);
-  await createSale({...cart, lines: [...cart.lines, {storeItemId: ghee.id, qty: 0.5}]});
+  await createCompletedOrder(cart);
+  await createCompletedOrder({...cart, lines: [...cart.lines, {storeItemId: ghee.id, qty: 0.5}]});
 
   expect((await getDashboard(cart)).topItems).toEqual([
     {name: 'Ghee', unit: 'kg', qty: 0.5, salesMinor: 30_000},
@@ -202,9 +202,9 @@ test('top items are summed across sales and ranked by amount', async () => {
 
 test('a renamed item is one top item under its newest name', async () => {
   const cart = await createTestCart(server);
-  await createSale(cart, '2027-03-09T06:30:00.000Z');
+  await createCompletedOrder(cart, '2027-03-09T06:30:00.000Z');
   await cart.seller.patch(`/stores/${cart.store.id}/items/${cart.item.id}`, {name: 'House blend'});
-  await createSale(cart);
+  await createCompletedOrder(cart);
 
   expect((await getDashboard(cart)).topItems).toMatchObject([{name: 'House blend', qty: 2}]);
 });
@@ -216,7 +216,7 @@ test("top items are named in the seller's language", async () => {
     nameHi: 'प्याज़',
     nameMr: 'कांदा',
   });
-  await createSale({...cart, lines: [{storeItemId: onion.id, qty: 1}]});
+  await createCompletedOrder({...cart, lines: [{storeItemId: onion.id, qty: 1}]});
 
   const {topItems} = await getDashboard({...cart, seller: cart.seller.withLanguage('mr')});
 

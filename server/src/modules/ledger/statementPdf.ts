@@ -42,9 +42,9 @@ const COLUMNS: Record<ColumnName, TextColumn> = {
   balance: {x: 454, width: 93, align: 'right'},
 };
 
-const COLORS = {primary: '#4F46E5', tint: '#EEF2FF', border: '#CBD5E1'};
+const STATEMENT_COLORS = {primary: '#4F46E5', tint: '#EEF2FF', border: '#CBD5E1'};
 const STYLES = {
-  title: {fontName: 'Mukta-SemiBold', fontSize: 22, color: COLORS.primary},
+  title: {fontName: 'Mukta-SemiBold', fontSize: 22, color: STATEMENT_COLORS.primary},
   heading: {fontName: 'Mukta-SemiBold', fontSize: 13, color: '#0F172A'},
   strong: {fontName: 'Mukta-SemiBold', fontSize: 10, color: '#0F172A'},
   body: {fontName: 'Mukta-Regular', fontSize: 10, color: '#0F172A'},
@@ -71,7 +71,7 @@ function drawHeading({document, t, formatDate}: RenderContext, statement: Statem
   });
   const customer = customerPhone ? `${customerName} · ${formatPhone(customerPhone)}` : customerName;
 
-  document.rect(0, 0, document.page.width, 10).fill(COLORS.primary);
+  document.rect(0, 0, document.page.width, 10).fill(STATEMENT_COLORS.primary);
   let y = drawText(document, statement.storeName, STYLES.title, FULL_WIDTH, MARGIN);
   y = drawText(document, `${t('statement.title')} · ${period}`, STYLES.body, FULL_WIDTH, y);
   y = drawText(document, t('statement.customer'), STYLES.muted, FULL_WIDTH, y + 14);
@@ -87,7 +87,9 @@ function drawSummary({document, t}: RenderContext, statement: Statement, top: nu
   ] as const;
   const figureWidth = CONTENT_WIDTH / figures.length;
 
-  document.roundedRect(MARGIN, top, CONTENT_WIDTH, SUMMARY_HEIGHT, 8).stroke(COLORS.border);
+  document
+    .roundedRect(MARGIN, top, CONTENT_WIDTH, SUMMARY_HEIGHT, 8)
+    .stroke(STATEMENT_COLORS.border);
   figures.forEach(([label, amount], index) => {
     const column = {x: MARGIN + index * figureWidth + 12, width: figureWidth - 16};
     const y = drawText(document, label, STYLES.muted, column, top + 14);
@@ -98,7 +100,7 @@ function drawSummary({document, t}: RenderContext, statement: Statement, top: nu
 
 function drawTableHeader({document, t}: RenderContext, top: number): number {
   const height = 26;
-  document.rect(MARGIN, top, CONTENT_WIDTH, height).fill(COLORS.tint);
+  document.rect(MARGIN, top, CONTENT_WIDTH, height).fill(STATEMENT_COLORS.tint);
   for (const name of COLUMN_NAMES) {
     drawText(document, t(`statement.${name}`), STYLES.strong, COLUMNS[name], top + CELL_PADDING);
   }
@@ -140,7 +142,7 @@ function drawEntryRow(context: RenderContext, entry: EntryRecord, y: number): nu
   for (const name of filledColumnNames) {
     drawText(document, cells[name], STYLES.body, COLUMNS[name], top + CELL_PADDING);
   }
-  document.rect(MARGIN, top + height, CONTENT_WIDTH, 0.5).fill(COLORS.border);
+  document.rect(MARGIN, top + height, CONTENT_WIDTH, 0.5).fill(STATEMENT_COLORS.border);
   return top + height;
 }
 

@@ -74,8 +74,8 @@ export const ProductPriceRow = memo(function ProductPriceListRow({
 
   if (product.isCarried && entry.priceText === '') {
     return (
-      <Card className="min-h-16 flex-row items-center gap-2 px-3 py-2">
-        <AppText variant="strong" tone="muted" className="flex-1">
+      <Card className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-3 py-2">
+        <AppText variant="strong" tone="muted" className="shrink">
           {product.name}
         </AppText>
         <StatusBadge tone="success" icon="check" label={t('global.carried')} />

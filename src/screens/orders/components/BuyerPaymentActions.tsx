@@ -6,7 +6,7 @@ import {AlertBanner} from '../../../components/AlertBanner';
 import {AppButton} from '../../../components/AppButton';
 import {useAppDispatch, useAppSelector} from '../../../hooks/reduxHooks';
 import {discardUpiAttempt, selectAttemptedAmountMinor} from '../upiAttempts';
-import {ActionButton} from './ActionButton';
+import {OrderActionButton} from './OrderActionButton';
 
 interface MethodChangeButtonProps {
   order: OrderDetail;
@@ -20,7 +20,7 @@ export function MethodChangeButton({
   const {t} = useTranslation('orders');
   const dispatch = useAppDispatch();
   return (
-    <ActionButton
+    <OrderActionButton
       order={order}
       input={{action: 'change_method', paymentMethod}}
       variant="neutral"
@@ -45,7 +45,7 @@ export function BuyerPaymentActions({order}: {order: OrderDetail}): React.JSX.El
     return (
       <>
         <AlertBanner tone="warning" message={t('payment.attemptQuestion', {amount})} />
-        <ActionButton
+        <OrderActionButton
           order={order}
           input={{action: 'claim', paidMinor: attemptedMinor}}
           label={t('actions.claim', {amount})}

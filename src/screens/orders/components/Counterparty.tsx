@@ -2,11 +2,14 @@ import type {OrderSummary} from '@gallihaat/models/order';
 import type {Role} from '@gallihaat/models/primitives';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {Thumbnail} from '../../../components/Thumbnail';
 import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
+
+// It grows with the text size, which wraps `children` under the name.
+const MIN_NAME_WIDTH = 100;
 
 interface CounterpartyProps extends PropsWithChildren {
   order: OrderSummary;
@@ -30,10 +33,11 @@ export function Counterparty({
   children,
 }: CounterpartyProps): React.JSX.Element {
   const {t} = useTranslation('terms');
+  const {fontScale} = useWindowDimensions();
   const name = getCounterpartyName(order, viewerRole) ?? t('deletedUser');
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-x-3">
       {viewerRole === 'seller' ? (
         <Avatar name={name} />
       ) : (
@@ -43,7 +47,7 @@ export function Counterparty({
           className="h-11 w-11 rounded-tile"
         />
       )}
-      <View className="flex-1">
+      <View className="flex-1" style={{minWidth: MIN_NAME_WIDTH * fontScale}}>
         <AppText variant="heading" numberOfLines={2}>
           {name}
         </AppText>

@@ -4,7 +4,7 @@ import {getAmountDueMinor, listPaymentActions} from '@gallihaat/models/orderPaym
 import {getDueUpiPayment} from '@gallihaat/models/upi';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActionButton} from './ActionButton';
+import {OrderActionButton} from './OrderActionButton';
 import {ConfirmedActionButton} from './ConfirmedActionButton';
 import {PaymentQrSheet} from './PaymentQrSheet';
 import {ReceivedAmountSheet} from './ReceivedAmountSheet';
@@ -24,7 +24,7 @@ export function SellerPaymentActions({order}: {order: OrderDetail}): React.JSX.E
   return (
     <>
       {actions.includes('confirm') && isClaimed && (
-        <ActionButton
+        <OrderActionButton
           order={order}
           input={{action: 'confirm', paidMinor}}
           variant="success"

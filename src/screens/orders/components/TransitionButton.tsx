@@ -3,7 +3,7 @@ import {isAwaitingPrices, type OrderDetail, type TransitionAction} from '@gallih
 import {getAmountDueMinor} from '@gallihaat/models/orderPayment';
 import {useTranslation} from 'react-i18next';
 import {AlertBanner} from '../../../components/AlertBanner';
-import {ActionButton} from './ActionButton';
+import {OrderActionButton} from './OrderActionButton';
 import {CompletionSheet} from './CompletionSheet';
 import {ConfirmedActionButton} from './ConfirmedActionButton';
 import {DispatchSheet} from './DispatchSheet';
@@ -53,10 +53,10 @@ export function TransitionButton({
   switch (action) {
     case 'accept':
     case 'mark_ready':
-      return <ActionButton order={order} input={{action}} {...buttonProps} />;
+      return <OrderActionButton order={order} input={{action}} {...buttonProps} />;
     case 'confirm_prices': {
       const input = {action, expectedTotalMinor: order.totalMinor};
-      return <ActionButton order={order} input={input} {...buttonProps} />;
+      return <OrderActionButton order={order} input={input} {...buttonProps} />;
     }
     case 'set_prices':
       return (
@@ -76,7 +76,7 @@ export function TransitionButton({
           {closeSheet => <CompletionSheet order={order} onClose={closeSheet} />}
         </SheetButton>
       ) : (
-        <ActionButton order={order} input={{action}} {...buttonProps} />
+        <OrderActionButton order={order} input={{action}} {...buttonProps} />
       );
     case 'mark_returned':
     case 'reject':

@@ -4,19 +4,19 @@ import {ErrorBanner} from '../../../components/ErrorBanner';
 import type {OrderActionInput} from '../../../services/ordersApi';
 import {useOrderAction} from '../useOrderAction';
 
-interface ActionButtonProps extends Omit<AppButtonProps, 'onPress'> {
+interface OrderActionButtonProps extends Omit<AppButtonProps, 'onPress'> {
   order: OrderDetail;
   input: OrderActionInput;
   onSuccess?: () => void;
 }
 
 /** Performs an order action with one press. A failure shows above the button. */
-export function ActionButton({
+export function OrderActionButton({
   order,
   input,
   onSuccess,
   ...buttonProps
-}: ActionButtonProps): React.JSX.Element {
+}: OrderActionButtonProps): React.JSX.Element {
   const {sendAction, error, isLoading} = useOrderAction(order, onSuccess);
   return (
     <>
