@@ -4,6 +4,7 @@ import {setInitialDeviceSwitches} from '../../dev/preview/playwrightDevice';
 import {startPreviewServer} from '../../dev/preview/previewServer';
 import {createI18n} from '../../src/locales/i18n';
 import {createApiClient, startApiServer} from './apiServer';
+import {buildDeviceStorage} from './deviceStorage';
 import {PREVIEW_DIRECTORY} from './globalSetup';
 
 export {expect} from '@playwright/test';
@@ -12,24 +13,6 @@ let locationCount = 0;
 
 export function generatePhone() {
   return `+91${randomInt(7_000_000_000, 8_000_000_000)}`;
-}
-
-function serializeSlice(state) {
-  const fields = Object.entries({...state, _persist: {version: 1, rehydrated: true}});
-  return JSON.stringify(
-    Object.fromEntries(fields.map(([key, value]) => [key, JSON.stringify(value)])),
-  );
-}
-
-/** The storage of a phone on which `user` has signed in. */
-function buildDeviceStorage(user, preferences) {
-  return {
-    'app:persist:preferences': serializeSlice(preferences),
-    ...(user && {
-      'app:persist:session': serializeSlice({userId: user.id}),
-      'secure:sessionTokens': JSON.stringify(user.tokens),
-    }),
-  };
 }
 
 export const test = base.extend({

@@ -29,7 +29,10 @@ interface RingSearch {
   rowCount: number;
 }
 
-/** The stores are sorted before their items are read, so the scan ends at `rowCount` matches. */
+/**
+ * The stores are sorted before their items are read, so the scan ends with the store that completes
+ * `rowCount` matches. Sorting by item here would make PostgreSQL read every store of the ring.
+ */
 function buildMatchQuery({
   ring,
   buyerId,
@@ -58,8 +61,8 @@ function buildMatchQuery({
       ORDER BY text_rank, search_key, id
       LIMIT ${rowCount}
     ) AS items
-    ORDER BY nearby.distance_km, nearby.id, items.text_rank, items.search_key, items.id
-    LIMIT ${rowCount}
+    ORDER BY nearby.distance_km, nearby.id
+    FETCH FIRST ${rowCount} ROWS WITH TIES
   )`;
 }
 
@@ -71,5 +74,6 @@ export function listRingMatches(database: Database, search: RingSearch): Promise
     .select(['matches.distanceKm', 'matches.textRank'])
     .select(['stores.name as storeName', 'stores.isOpen', 'stores.hours'])
     .orderBy(sql`distance_km, stores.id, text_rank, store_items.search_key, store_items.id`)
+    .limit(search.rowCount)
     .execute();
 }
