@@ -1,6 +1,7 @@
 import {getThumbnailUrl} from '@gallihaat/models/media';
 import {idSchema} from '@gallihaat/models/primitives';
 import type {ServiceContext} from '../../context';
+import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import {consumeRateLimit} from '../../http/rateLimits';
 import type {Settings} from '../../settings';
@@ -66,4 +67,13 @@ export async function resolvePhotoId(
   photoUrl: string | null | undefined,
 ): Promise<string | null | undefined> {
   return typeof photoUrl === 'string' ? requireOwnedMediaId(context, userId, photoUrl) : photoUrl;
+}
+
+/** Nobody can attach media without an owner, and the clean-up job deletes it on its next run. */
+export async function clearMediaOwners(database: Database, mediaIds: string[]): Promise<void> {
+  await database
+    .updateTable('media')
+    .set({ownerId: null})
+    .where(builder => builder('id', '=', builder.fn.any(builder.val(mediaIds))))
+    .execute();
 }

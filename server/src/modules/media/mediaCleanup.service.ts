@@ -14,6 +14,9 @@ export const MEDIA_REFERENCES = [
   {tableName: 'stores', columnName: 'photo_id'},
 ];
 
+/** Expands a `reports` row into the media ids of its photo URLs. */
+export const REPORTED_MEDIA_IDS = sql`substring(unnest(photo_urls) FROM '([0-9a-f-]{36})[.]jpg$')::uuid`;
+
 // A draft or an unsent message on a phone can hold a URL that no row refers to yet.
 const UNUSED_MEDIA_RETENTION_HOURS = 30 * 24;
 const BATCH_SIZE = 1000;
@@ -26,7 +29,7 @@ async function deleteMedia({database, mediaStorage}: MediaContext, mediaId: stri
   await database.deleteFrom('media').where('id', '=', mediaId).execute();
 }
 
-/** Deletes the uploads of deleted accounts. */
+/** Deletes the uploads of deleted accounts, and those of content that the operator removed. */
 export async function deleteOwnerlessMedia(context: MediaContext): Promise<void> {
   const rows = await context.database
     .selectFrom('media')
@@ -48,8 +51,7 @@ async function filterUnusedMediaIds(database: Database, mediaIds: string[]): Pro
   const {rows} = await sql<{id: string}>`
     SELECT unnest(${mediaIds}::uuid[]) AS id
     ${sql.join(exclusions, sql` `)}
-    EXCEPT SELECT substring(unnest(photo_urls) FROM '([0-9a-f-]{36})[.]jpg$')::uuid
-    FROM reports WHERE resolved_at IS NULL
+    EXCEPT SELECT ${REPORTED_MEDIA_IDS} FROM reports WHERE resolved_at IS NULL
   `.execute(database);
   return rows.map(row => row.id);
 }

@@ -16,6 +16,7 @@ import {
   uploadTestPhoto,
   waitForSocketEvent,
 } from '../../../test/userFixtures';
+import {deleteOwnerlessMedia} from '../media/mediaCleanup.service';
 import {findOrCreateActiveUser} from '../users/users.service';
 import {quoteUserText} from './reportText';
 import {runModerationSubcommand} from './subcommands';
@@ -243,4 +244,44 @@ test.each([
   ['No user has phone +919876543210', ['suspend', '98765 43210']],
 ])('invalid arguments fail with "%s" (case %#)', async (expectedMessage, commandArguments) => {
   await expect(runSubcommand(...commandArguments)).rejects.toThrow(expectedMessage);
+});
+
+describe('after the next media clean-up', () => {
+  async function createPhotoPost() {
+    const {admin, group} = await createTestGroup(server);
+    const photoUrl = await uploadTestPhoto(admin);
+    const post = await createTestPost(admin, {groupId: group.id, photoUrls: [photoUrl]});
+    async function getPhotoStatus() {
+      await deleteOwnerlessMedia(server.context);
+      return (await server.app.inject(new URL(photoUrl).pathname)).statusCode;
+    }
+    return {admin, group, post, getPhotoStatus};
+  }
+
+  test.each(['post', 'group'])('the photo of a removed %s is gone', async targetType => {
+    const fixture = await createPhotoPost();
+
+    await runSubcommand('remove', targetType, fixture[targetType].id);
+
+    expect(await fixture.getPhotoStatus()).toBe(404);
+  });
+
+  test('the photo of a removed post that its author had deleted is gone', async () => {
+    const {admin, group, post, getPhotoStatus} = await createPhotoPost();
+    await createTestReport(await createTestMember(server, group), 'post', post.id);
+    await admin.delete(`/posts/${post.id}`);
+
+    await runSubcommand('remove', 'post', post.id);
+
+    expect(await getPhotoStatus()).toBe(404);
+  });
+
+  test("the photo of the author's other post remains", async () => {
+    const {admin, group, getPhotoStatus} = await createPhotoPost();
+    const otherPost = await createTestPost(admin, {groupId: group.id});
+
+    await runSubcommand('remove', 'post', otherPost.id);
+
+    expect(await getPhotoStatus()).toBe(200);
+  });
 });

@@ -7,10 +7,12 @@ import {deleteMessage} from '../chat/messages.service';
 import {deleteStoreData} from '../deletion/deletion.service';
 import {deleteGroup} from '../groups/members.service';
 import {eraseComment} from '../posts/comments.service';
+import {clearMediaOwners} from '../media/media.service';
 import {erasePost} from '../posts/postDeletion.service';
 import {setOwnedStoreHiddenAt} from '../stores/stores.service';
 import {setUserSuspendedAt} from '../users/users.service';
 import {resolveReports} from './reports.service';
+import {listTargetPhotoIds} from './targetPhotos.service';
 
 export interface OperatorContext extends Pick<ServiceContext, 'clock' | 'database'> {
   /** Closes the user's sockets in every server process. */
@@ -55,6 +57,7 @@ async function deleteTarget(
     .where('id', '=', target.targetId)
     .forUpdate()
     .executeTakeFirst();
+  await clearMediaOwners(transaction, await listTargetPhotoIds(transaction, target));
   if (row) {
     await deleteContent(transaction, target.targetId, timestamp);
   }
