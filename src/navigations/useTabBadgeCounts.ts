@@ -4,6 +4,11 @@ import type {TabParamList} from './routeTypes';
 
 export function useTabBadgeCounts(): Partial<Record<keyof TabParamList, number>> {
   const mode = useMode();
-  const counts = useGetBadgeCountsQuery().data?.[mode];
-  return {Orders: counts?.waitingOrderCount, Chats: counts?.unreadThreadCount};
+  const counts = useGetBadgeCountsQuery().data;
+  const roleCounts = counts?.[mode];
+  return {
+    Orders: roleCounts?.waitingOrderCount,
+    Chats: roleCounts?.unreadThreadCount,
+    Groups: counts?.joinRequestCount,
+  };
 }

@@ -5,8 +5,8 @@ const badgesApi = api.injectEndpoints({
   endpoints: build => ({
     getBadgeCounts: build.query<BadgeCounts, void>({
       query: () => ({url: '/me/badges'}),
-      // Order mutations change the counts too, also while the socket is disconnected.
-      providesTags: ['Badge', 'Order'],
+      // Order and group mutations change the counts too, also while the socket is disconnected.
+      providesTags: ['Badge', 'Group', 'Order'],
     }),
   }),
 });

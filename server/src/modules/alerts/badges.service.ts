@@ -1,5 +1,6 @@
 import type {BadgeCounts} from '@gallihaat/models/badges';
 import type {Database} from '../../database/database';
+import {buildAdminId} from '../groups/groupAccess.service';
 
 export async function getBadgeCounts(database: Database, userId: string): Promise<BadgeCounts> {
   const rowCount = database.fn.countAll<number>().as('rowCount');
@@ -10,6 +11,12 @@ export async function getBadgeCounts(database: Database, userId: string): Promis
     .where('stores.hiddenAt', 'is', null)
     .select(rowCount);
   const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', userId);
+  const joinRequests = database
+    .selectFrom('groupMembers as membership')
+    .innerJoin('groupJoinRequests', 'groupJoinRequests.groupId', 'membership.groupId')
+    .where('membership.userId', '=', userId)
+    .where(buildAdminId('membership.groupId'), '=', userId)
+    .select(rowCount);
 
   const counts = await database
     .selectNoFrom([
@@ -20,6 +27,7 @@ export async function getBadgeCounts(database: Database, userId: string): Promis
         .where('storeId', '=', ownStoreId)
         .where('sellerUnreadCount', '>', 0)
         .as('sellerThreads'),
+      joinRequests.as('joinRequests'),
     ])
     .executeTakeFirstOrThrow();
 
@@ -32,5 +40,6 @@ export async function getBadgeCounts(database: Database, userId: string): Promis
       waitingOrderCount: counts.sellerOrders ?? 0,
       unreadThreadCount: counts.sellerThreads ?? 0,
     },
+    joinRequestCount: counts.joinRequests ?? 0,
   };
 }

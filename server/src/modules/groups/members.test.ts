@@ -187,3 +187,14 @@ describe('asking to join', () => {
     expect((await admin.get(url)).body.joinRequestCount).toBe(0);
   });
 });
+
+test.each([
+  ['admin', 1],
+  ['member', 0],
+])("a join request makes the %s's badge count %i", async (role, expectedCount) => {
+  const fixture = await createGroupWithMembers();
+
+  await fixture.nonMember.post(`${fixture.url}/join-requests`, {});
+
+  expect((await fixture[role].get('/me/badges')).body.joinRequestCount).toBe(expectedCount);
+});
