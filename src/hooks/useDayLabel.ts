@@ -1,7 +1,7 @@
 import {addCalendarDays, getCalendarDate} from '@gallihaat/models/calendar';
 import type {Timestamp} from '@gallihaat/models/primitives';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../../hooks/useFormatters';
+import {useFormatters} from './useFormatters';
 
 /** `Today`, `Yesterday`, `8 Mar`, or `8 Mar 2026` for another year. */
 export function useDayLabel(timestamp: Timestamp): {dayLabel: string; isToday: boolean} {

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {z} from 'zod';
 import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
-import {AppTextInput} from '../../../components/AppTextInput';
+import {ComposerInput} from '../../../components/ComposerInput';
 import {IconButton} from '../../../components/IconButton';
 import {ItemPickerSheet} from '../../../components/ItemPickerSheet';
 import {PhotoSourceSheet} from '../../../components/PhotoSourceSheet';
@@ -80,15 +80,11 @@ export function MessageComposer({initialItemId}: {initialItemId?: string}): Reac
         </AppText>
       )}
       <View className="flex-row items-end gap-2">
-        <View className="flex-1 flex-row items-end rounded-chart border border-muted bg-background pl-4">
-          <AppTextInput
-            multiline
-            aria-label={t('composer.label')}
-            placeholder={t('composer.label')}
-            value={field.value}
-            onChangeText={field.onChange}
-            className="max-h-32 self-center"
-          />
+        <ComposerInput
+          label={t('composer.label')}
+          value={field.value}
+          onChangeText={field.onChange}
+          className="flex-1">
           <IconButton
             icon="tag-outline"
             label={t('composer.attachItem')}
@@ -101,7 +97,7 @@ export function MessageComposer({initialItemId}: {initialItemId?: string}): Reac
               onPress={() => setOpenSheet('photo')}
             />
           )}
-        </View>
+        </ComposerInput>
         <View className="rounded-full bg-primary">
           <IconButton
             icon="send"

@@ -2,8 +2,8 @@ import type {Timestamp} from '@gallihaat/models/primitives';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {StatusBadge} from '../../../components/StatusBadge';
+import {useDayLabel} from '../../../hooks/useDayLabel';
 import {getMessageTime, isOutboxEntry} from '../deliveryStatus';
-import {useDayLabel} from '../useDayLabel';
 import {FailedMessageActions} from './FailedMessageActions';
 import {MessageBubble, type MessageBubbleProps} from './MessageBubble';
 

@@ -10,12 +10,12 @@ import {Card} from '../../../components/Card';
 import {CountBadge} from '../../../components/CountBadge';
 import {Thumbnail} from '../../../components/Thumbnail';
 import {useCurrentUser} from '../../../context/currentUserContext';
+import {useDayLabel} from '../../../hooks/useDayLabel';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useMessagePreview} from '../../../hooks/useMessagePreview';
 import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 import type {Tone} from '../../../utils/theme';
 import {getDeliveryStatus, getMessageTime} from '../deliveryStatus';
-import {useDayLabel} from '../useDayLabel';
 import {useOutboxEntries} from '../useOutboxEntries';
 import {DeliveryMark} from './DeliveryMark';
 

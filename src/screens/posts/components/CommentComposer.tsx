@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
-import {AppTextInput} from '../../../components/AppTextInput';
+import {ComposerInput} from '../../../components/ComposerInput';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {IconButton} from '../../../components/IconButton';
 import {useIsOnline} from '../../../context/networkStatusContext';
@@ -32,22 +32,14 @@ function CommentForm({draftKey, onSubmit}: CommentFormProps): React.JSX.Element 
           {fieldState.error.message}
         </AppText>
       )}
-      <View className="flex-row items-end rounded-chart border border-muted bg-background pl-4">
-        <AppTextInput
-          multiline
-          aria-label={t('comments.write')}
-          placeholder={t('comments.write')}
-          value={field.value}
-          onChangeText={field.onChange}
-          className="max-h-32 self-center"
-        />
+      <ComposerInput label={t('comments.write')} value={field.value} onChangeText={field.onChange}>
         <IconButton
           icon="send"
           label={t('comments.send')}
           isDisabled={!isOnline || field.value.trim() === ''}
           onPress={form.handleSubmit(onSubmit)}
         />
-      </View>
+      </ComposerInput>
     </>
   );
 }
