@@ -29,8 +29,13 @@ export async function recordPhoneStorage(
   {apiUrl, appVersion, accessToken}: {apiUrl: string; appVersion: string; accessToken: string},
 ): Promise<Record<'keyValueStorage' | 'secureStorage', StorageContent>> {
   const storages = {keyValueStorage: createMemoryStorage(), secureStorage: createMemoryStorage()};
-  // These actions use no other platform service.
-  const {reduxStore, persistor} = createReduxStore(storages as unknown as PlatformServices, {
+  // The complete fake imports React Native, which Node cannot load. These actions need only a part.
+  const platformServices = {
+    ...storages,
+    fileStorage: {deleteAllFiles: async () => {}},
+    crashReporter: {reportError: console.error},
+  } as unknown as PlatformServices;
+  const {reduxStore, persistor} = createReduxStore(platformServices, {
     apiUrl,
     appVersion,
   });
