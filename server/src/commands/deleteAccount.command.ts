@@ -1,21 +1,20 @@
 import {phoneSchema} from '@gallihaat/models/phone';
 import {buildApp} from '../app';
-import {createDatabase} from '../database/database';
 import {systemClock} from '../gateways/clock';
 import {createSmtpMailer} from '../gateways/mailer';
 import {createDiskMediaStorage} from '../gateways/mediaStorage';
 import {deleteAccount} from '../modules/deletion/deletion.service';
 import {readProductionSettings} from '../settings';
+import {runCommand} from './runCommand';
 
 const USAGE = "Usage: npm run account:delete -- PHONE, with the server's settings";
 
-async function deleteAccountByPhone(): Promise<void> {
-  const phone = phoneSchema.safeParse(process.argv[2]).data;
+await runCommand(async ({database, commandArguments}) => {
+  const phone = phoneSchema.safeParse(commandArguments[0]).data;
   if (!phone) {
     throw new Error(USAGE);
   }
   const settings = readProductionSettings(process.env);
-  const database = createDatabase(settings.DATABASE_URL, 1);
   // The app never listens. Its event publisher closes the user's sockets on the running servers.
   const {app, context} = await buildApp({
     settings,
@@ -34,11 +33,5 @@ async function deleteAccountByPhone(): Promise<void> {
     console.log(`Deleted user ${user.id}`);
   } finally {
     await app.close();
-    await database.destroy();
   }
-}
-
-deleteAccountByPhone().catch((error: Error) => {
-  console.error(error.message || error);
-  process.exitCode = 1;
 });

@@ -24,7 +24,7 @@ export interface JobScheduler {
 const SCHEDULED_JOBS: ScheduledJob[] = [
   {name: 'alert-stalled-orders', cron: '* * * * *', run: alertStalledOrders},
   {name: 'delete-expired-rows', cron: '10 * * * *', run: deleteExpiredRows},
-  {name: 'delete-ownerless-media', cron: '20 * * * *', run: deleteOwnerlessMedia},
+  {name: 'delete-ownerless-media', cron: '* * * * *', run: deleteOwnerlessMedia},
   {name: 'delete-unused-media', cron: '30 3 * * *', run: deleteUnusedMedia},
 ];
 
