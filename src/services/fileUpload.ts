@@ -25,8 +25,6 @@ export async function uploadFile<Body>(
       method: 'POST',
       url,
       data: form,
-      // Without it, axios on React Native sends its default of application/x-www-form-urlencoded.
-      headers: {'Content-Type': 'multipart/form-data'},
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: event => onProgress?.(event.progress ?? 0),
     });
