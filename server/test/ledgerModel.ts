@@ -58,10 +58,6 @@ export class LedgerModel {
     return true;
   }
 
-  mergeCustomer(sourceCustomerId, balanceMinor) {
-    return !this.entries[sourceCustomerId] && this.addEntry(sourceCustomerId, balanceMinor);
-  }
-
   reverseEntry({id, orderId}, reversalId) {
     const record = orderId ? this.orders[orderId] : this.entries[id];
     if (record && (!orderId || isCredited(record))) {

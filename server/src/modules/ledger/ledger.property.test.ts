@@ -114,7 +114,7 @@ async function buildMergeCommand({seller, store, ledger}, {randomIndex, amountMi
   return {
     name: 'merge',
     sendRequest: () => ledger.mergeCustomer(source),
-    applyToModel: model => model.mergeCustomer(source.customerId, openingBalanceMinor),
+    applyToModel: model => model.addEntry(source.customerId, openingBalanceMinor),
   };
 }
 
