@@ -3,11 +3,13 @@ import {getColumnLetter} from '../../models/priceList';
 
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-function escapeXml(text) {
+type Cell = string | number | null;
+
+function escapeXml(text: string): string {
   return text.replace(/[&<"]/g, character => `&#${character.charCodeAt(0)};`);
 }
 
-function buildCellXml(value, address) {
+function buildCellXml(value: Cell, address: string): string {
   if (value === null) {
     return '';
   }
@@ -16,7 +18,7 @@ function buildCellXml(value, address) {
     : `<c r="${address}" t="inlineStr"><is><t>${escapeXml(value)}</t></is></c>`;
 }
 
-function buildSheetXml(rows) {
+function buildSheetXml(rows: Cell[][]): string {
   const rowElements = rows.map((values, rowIndex) => {
     const cells = values.map((value, columnIndex) =>
       buildCellXml(value, `${getColumnLetter(columnIndex)}${rowIndex + 1}`),
@@ -27,7 +29,7 @@ function buildSheetXml(rows) {
 }
 
 /** An XLSX file from `{sheetName: rows}`. A cell is a string, a number or null; arrays may be sparse. */
-export function buildWorkbook(rowsBySheetName) {
+export function buildWorkbook(rowsBySheetName: Record<string, Cell[][]>): Buffer {
   const sheets = Object.entries(rowsBySheetName).map(([name, rows], index) => ({
     id: index + 1,
     name,
@@ -40,13 +42,16 @@ export function buildWorkbook(rowsBySheetName) {
     ({id}) =>
       `<Relationship Id="rId${id}" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
   );
-  const files = [
+  const files: [path: string, xml: string][] = [
     [
       'xl/workbook.xml',
       `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
     ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${relationships.join('')}</Relationships>`],
-    ...sheets.map(({id, rows}) => [`xl/worksheets/sheet${id}.xml`, buildSheetXml(rows)]),
+    ...sheets.map(({id, rows}): [string, string] => [
+      `xl/worksheets/sheet${id}.xml`,
+      buildSheetXml(rows),
+    ]),
   ];
   const entries = Object.fromEntries(files.map(([path, xml]) => [path, strToU8(xml)]));
   return Buffer.from(zipSync(entries, {level: 1, mtime: '2027-01-01'}));
