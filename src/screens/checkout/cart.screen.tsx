@@ -6,10 +6,10 @@ import type {IconAction} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {selectCart} from '../../features/cartsSlice';
 import {useAppSelector} from '../../hooks/reduxHooks';
+import {useCartEditor} from '../../hooks/useCartEditor';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useGetStoreQuery} from '../../services/storesApi';
 import {CheckoutForm} from './components/CheckoutForm';
-import {useCartEditor} from './useCartEditor';
 
 export function CartScreen({navigation, route}: StackScreenProps<'Cart'>): React.JSX.Element {
   const {storeId} = route.params;

@@ -8,6 +8,7 @@ import {PaginatedList, usePageItems} from '../../components/PaginatedList';
 import {RowCard} from '../../components/RowCard';
 import {Screen} from '../../components/Screen';
 import {Thumbnail} from '../../components/Thumbnail';
+import {useLedgerLabels} from '../../hooks/useLedgerLabels';
 import {
   useGetBuyerBalanceSummaryQuery,
   useListBalancesInfiniteQuery,
@@ -15,7 +16,6 @@ import {
 import {STORE_CATEGORY_ICONS} from '../../utils/categoryIcons';
 import {BalanceAmount} from './components/BalanceAmount';
 import {BalanceSummaryCard} from './components/BalanceSummaryCard';
-import {useLedgerLabels} from './useLedgerLabels';
 
 const BalanceRow = memo(function BalanceRowCard({
   balance,

@@ -10,7 +10,7 @@ import {itemNameSchema} from '@gallihaat/models/storeItem';
 import type {Unit} from '@gallihaat/models/units';
 import {withMessage} from '@gallihaat/models/validation';
 import {z} from 'zod';
-import {getTypedQuantity, typedQuantitySchema, type TypedQuantity} from '../checkout/quantityEntry';
+import {getTypedQuantity, typedQuantitySchema, type TypedQuantity} from '../../utils/quantityEntry';
 
 /** A line as the seller types it. */
 export interface LineFields {

@@ -11,10 +11,10 @@ import {usePlatformServices} from '../../context/platformContext';
 import {useShowToast} from '../../context/toastContext';
 import type {CartLine} from '../../features/cartLines';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useCartEditor} from '../../hooks/useCartEditor';
 import {useDraftForm} from '../../hooks/useDraftForm';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useMatchShoppingListMutation} from '../../services/shoppingListsApi';
-import {useCartEditor} from '../checkout/useCartEditor';
 import {ListReview} from './components/ListReview';
 
 export function ShoppingListScreen({

@@ -2,9 +2,9 @@ import type {Thread} from '@gallihaat/models/chat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MenuRow} from '../../../components/MenuRow';
+import {ReportSheet} from '../../../components/ReportSheet';
 import {Sheet} from '../../../components/Sheet';
 import {useCopyText} from '../../../hooks/useCopyText';
-import {ReportSheet} from '../../moderation/components/ReportSheet';
 import {isOutboxEntry, type DisplayedMessage} from '../deliveryStatus';
 
 interface MessageOptionsSheetProps {

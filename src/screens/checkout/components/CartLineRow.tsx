@@ -4,12 +4,12 @@ import {Pressable, View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {CartLineSheet} from '../../../components/cart/CartLineSheet';
+import {LineSummary} from '../../../components/cart/LineSummary';
+import {QuantityStepper} from '../../../components/cart/QuantityStepper';
 import {Icon} from '../../../components/Icon';
-import {getCurrentLine, type QuotedLine} from '../quotedLines';
-import {useCartEditor} from '../useCartEditor';
-import {CartLineSheet} from './CartLineSheet';
-import {LineSummary} from './LineSummary';
-import {QuantityStepper} from './QuantityStepper';
+import {useCartEditor} from '../../../hooks/useCartEditor';
+import {getCurrentLine, type QuotedLine} from '../../../utils/quotedLines';
 
 interface CartLineRowProps extends QuotedLine {
   storeId: string;

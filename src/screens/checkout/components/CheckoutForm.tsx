@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
+import {TotalActionRow} from '../../../components/cart/TotalActionRow';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FooterBar} from '../../../components/FooterBar';
 import {getDisplayableData, type QueryResult} from '../../../components/QueryFallback';
@@ -14,7 +15,7 @@ import {ScrollContent} from '../../../components/ScrollContent';
 import {useIsOnline} from '../../../context/networkStatusContext';
 import {countRequestLines, getLineInput} from '../../../features/cartLines';
 import type {Cart} from '../../../features/cartsSlice';
-import {useCartQuote} from '../useCartQuote';
+import {useCartQuote} from '../../../hooks/useCartQuote';
 import {useFulfilmentForm} from '../useFulfilmentForm';
 import {useOrderSubmission} from '../useOrderSubmission';
 import {useUpiAppCheck} from '../useUpiAppCheck';
@@ -24,7 +25,6 @@ import {PaymentSection} from './PaymentSection';
 import {QuoteTotalsCard} from './QuoteTotalsCard';
 import {RefusalSheet} from './RefusalSheet';
 import {StoreClosedBanner} from './StoreClosedBanner';
-import {TotalActionRow} from './TotalActionRow';
 
 interface CheckoutFormProps {
   storeId: string;

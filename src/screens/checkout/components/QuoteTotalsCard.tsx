@@ -2,11 +2,11 @@ import {formatMoney} from '@gallihaat/models/money';
 import type {QuoteTotals} from '@gallihaat/models/quote';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AmountRow} from '../../../components/AmountRow';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {OfferHint} from '../../../components/cart/OfferHint';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {AmountRow} from '../../orders/components/AmountRow';
-import {OfferHint} from './OfferHint';
 
 interface QuoteTotalsCardProps {
   totals: QuoteTotals;

@@ -6,6 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {LineSummary} from '../../../components/cart/LineSummary';
+import {TotalActionRow} from '../../../components/cart/TotalActionRow';
 import {FooterBar} from '../../../components/FooterBar';
 import {QueryView} from '../../../components/QueryView';
 import {ScrollContent} from '../../../components/ScrollContent';
@@ -16,12 +18,10 @@ import {
   getLineInput,
   type CartLine,
 } from '../../../features/cartLines';
+import {useCartEditor} from '../../../hooks/useCartEditor';
 import {useGetReorderQuoteQuery} from '../../../services/checkoutApi';
-import {getCurrentLine, matchQuoteLines, type QuotedLine} from '../quotedLines';
-import {useCartEditor} from '../useCartEditor';
-import {LineSummary} from './LineSummary';
+import {getCurrentLine, matchQuoteLines, type QuotedLine} from '../../../utils/quotedLines';
 import {QuoteTotalsCard} from './QuoteTotalsCard';
-import {TotalActionRow} from './TotalActionRow';
 
 function convertToCartLine(line: OrderLine): CartLine {
   const {storeItemId, globalProductId, name, qty, unit, note, unitPriceMinor} = line;

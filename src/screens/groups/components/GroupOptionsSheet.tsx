@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmRequestSheet} from '../../../components/ConfirmRequestSheet';
 import {LocationMap} from '../../../components/LocationMap';
 import {MenuRow} from '../../../components/MenuRow';
+import {ReportSheet} from '../../../components/ReportSheet';
 import {Sheet} from '../../../components/Sheet';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {useRemoveGroupMemberMutation} from '../../../services/groupsApi';
-import {ReportSheet} from '../../moderation/components/ReportSheet';
 
 function getLeavingRole({memberCount, membership}: Group): 'lastMember' | 'admin' | 'member' {
   if (memberCount === 1) {

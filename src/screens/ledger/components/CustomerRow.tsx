@@ -6,7 +6,7 @@ import {Avatar} from '../../../components/Avatar';
 import {RowCard} from '../../../components/RowCard';
 import {StatusBadge} from '../../../components/StatusBadge';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useLedgerLabels} from '../useLedgerLabels';
+import {useLedgerLabels} from '../../../hooks/useLedgerLabels';
 import {BalanceAmount} from './BalanceAmount';
 
 interface CustomerRowProps {

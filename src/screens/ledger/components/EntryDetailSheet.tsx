@@ -8,9 +8,9 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Sheet} from '../../../components/Sheet';
+import {useLedgerLabels} from '../../../hooks/useLedgerLabels';
 import {useHasPendingLedgerWrite, useLedgerWriteForm} from '../../../hooks/useLedgerWrite';
 import {getCustomerPath} from '../../../services/ledgerApi';
-import {useLedgerLabels} from '../useLedgerLabels';
 import {EntryRow} from './EntryRow';
 import {MergedLedgerLinks} from './MergedLedgerLinks';
 

@@ -12,7 +12,7 @@ import {
   DIRECTION_TONES,
   formatBalanceChange,
   useLedgerLabels,
-} from '../useLedgerLabels';
+} from '../../../hooks/useLedgerLabels';
 
 interface EntryRowProps {
   entry: LedgerEntry;

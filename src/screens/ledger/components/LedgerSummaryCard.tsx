@@ -8,9 +8,9 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {StatusBadge} from '../../../components/StatusBadge';
+import {BALANCE_TONES, useLedgerLabels} from '../../../hooks/useLedgerLabels';
 import {getCustomerParams} from '../../../services/ledgerApi';
-import {ChatReminderButton} from '../../chat/components/ChatReminderButton';
-import {BALANCE_TONES, useLedgerLabels} from '../useLedgerLabels';
+import {ChatReminderButton} from './ChatReminderButton';
 import {ShareReminderButton} from './ShareReminderButton';
 import {StatementSheet} from './StatementSheet';
 

@@ -8,9 +8,9 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Icon} from '../../../components/Icon';
 import {RowCard} from '../../../components/RowCard';
 import {useShowToast} from '../../../context/toastContext';
+import {useLedgerLabels} from '../../../hooks/useLedgerLabels';
 import {useHasPendingLedgerWrite} from '../../../hooks/useLedgerWrite';
 import {getCustomerParams, useMergeCustomersMutation} from '../../../services/ledgerApi';
-import {useLedgerLabels} from '../useLedgerLabels';
 import {BalanceAmount} from './BalanceAmount';
 
 function CustomerBalanceCard({customer}: {customer: Customer}): React.JSX.Element {

@@ -8,11 +8,11 @@ import {Keyboard, View} from 'react-native';
 import {z} from 'zod';
 import {AppText} from '../../../components/AppText';
 import {FormTextField} from '../../../components/FormTextField';
+import {DIRECTION_TONES, useLedgerLabels} from '../../../hooks/useLedgerLabels';
 import {useLedgerWriteForm} from '../../../hooks/useLedgerWrite';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {getCustomerParams, getCustomerPath} from '../../../services/ledgerApi';
 import {applyKeypadKey, formatKeypadText, type KeypadKey} from '../keypadInput';
-import {DIRECTION_TONES, useLedgerLabels} from '../useLedgerLabels';
 import {AmountKeypad} from './AmountKeypad';
 import {LedgerWriteSheet} from './LedgerWriteSheet';
 

@@ -2,9 +2,9 @@ import {isAwaitingPrices, isLineUnpriced, type Order} from '@gallihaat/models/or
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AmountRow} from '../../../components/AmountRow';
 import {Card} from '../../../components/Card';
 import {SectionTitle} from '../../../components/SectionTitle';
-import {AmountRow} from './AmountRow';
 import {LineRow} from './LineRow';
 
 function Totals({order}: {order: Order}): React.JSX.Element {

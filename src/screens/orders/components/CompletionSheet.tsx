@@ -4,12 +4,12 @@ import {findPaymentRefusal, getAmountDueMinor} from '@gallihaat/models/orderPaym
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {AmountRow} from '../../../components/AmountRow';
 import {AppText} from '../../../components/AppText';
 import {FormSheet} from '../../../components/FormSheet';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useOrderAction} from '../useOrderAction';
-import {AmountRow} from './AmountRow';
 import {PaidAmount} from './PaymentAmounts';
 import {ReceivedAmountField, useReceivedAmountForm} from './ReceivedAmountField';
 import type {OrderSheetProps} from './SheetButton';

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MenuRow} from '../../../components/MenuRow';
-import {useLedgerLabels} from '../../ledger/useLedgerLabels';
+import {useLedgerLabels} from '../../../hooks/useLedgerLabels';
 
 /** Shows the seller what the buyer already owes, before they give more credit or collect cash. */
 export function CustomerLedgerRow({order}: {order: OrderDetail}): React.JSX.Element | null {

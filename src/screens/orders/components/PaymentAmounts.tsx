@@ -1,8 +1,8 @@
 import type {OrderDetail} from '@gallihaat/models/order';
 import {getAmountDueMinor} from '@gallihaat/models/orderPayment';
 import {useTranslation} from 'react-i18next';
+import {AmountRow} from '../../../components/AmountRow';
 import {AppText} from '../../../components/AppText';
-import {AmountRow} from './AmountRow';
 
 /** What the buyer claimed or the seller confirmed. */
 export function PaidAmount({order}: {order: OrderDetail}): React.JSX.Element | null {

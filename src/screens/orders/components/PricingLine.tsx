@@ -8,9 +8,9 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FormAmountField, FormTextField} from '../../../components/FormTextField';
 import {IconButton} from '../../../components/IconButton';
+import {QuantityField} from '../../../components/QuantityField';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {QuantityField} from '../../checkout/components/QuantityField';
 import {
   getPricedUnit,
   previewLineTotal,

@@ -2,12 +2,12 @@ import {isCourierOrder} from '@gallihaat/models/order';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AlertBanner} from '../../../components/AlertBanner';
+import {AmountRow} from '../../../components/AmountRow';
 import {FormSheet} from '../../../components/FormSheet';
 import {FormAmountField} from '../../../components/FormTextField';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {buildPricingFields, previewTotal, pricingFormSchema} from '../pricingForm';
 import {useOrderAction} from '../useOrderAction';
-import {AmountRow} from './AmountRow';
 import {PricingLine, type PricingControl} from './PricingLine';
 import type {OrderSheetProps} from './SheetButton';
 

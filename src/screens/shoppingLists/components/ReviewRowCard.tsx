@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {LineSummary} from '../../../components/cart/LineSummary';
 import {Icon} from '../../../components/Icon';
 import {StatusBadge} from '../../../components/StatusBadge';
-import {LineSummary} from '../../checkout/components/LineSummary';
 import type {ReviewRow} from '../reviewRows';
 
 interface ReviewRowCardProps {

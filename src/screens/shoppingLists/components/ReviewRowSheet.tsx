@@ -1,9 +1,9 @@
 import {UNITS} from '@gallihaat/models/units';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {LineSheet} from '../../../components/cart/LineSheet';
 import {ItemPickerSheet} from '../../../components/ItemPickerSheet';
 import {MenuRow} from '../../../components/MenuRow';
-import {LineSheet} from '../../checkout/components/LineSheet';
 import {convertToItemRow, convertToRequestRow, type ReviewRow} from '../reviewRows';
 
 interface ReviewRowSheetProps {

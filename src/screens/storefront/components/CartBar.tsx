@@ -2,11 +2,11 @@ import type {Offer} from '@gallihaat/models/offer';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {OfferHint} from '../../../components/cart/OfferHint';
+import {TotalActionRow} from '../../../components/cart/TotalActionRow';
 import {selectCart} from '../../../features/cartsSlice';
 import {useAppSelector} from '../../../hooks/reduxHooks';
-import {OfferHint} from '../../checkout/components/OfferHint';
-import {TotalActionRow} from '../../checkout/components/TotalActionRow';
-import {useCartQuote} from '../../checkout/useCartQuote';
+import {useCartQuote} from '../../../hooks/useCartQuote';
 
 interface CartBarProps {
   storeId: string;

@@ -2,12 +2,12 @@ import type {StoreItem} from '@gallihaat/models/storeItem';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
+import {CartLineSheet} from '../../../components/cart/CartLineSheet';
+import {QuantityStepper} from '../../../components/cart/QuantityStepper';
 import {buildItemLine} from '../../../features/cartLines';
 import {selectCartLine} from '../../../features/cartsSlice';
 import {useAppSelector} from '../../../hooks/reduxHooks';
-import {CartLineSheet} from '../../checkout/components/CartLineSheet';
-import {QuantityStepper} from '../../checkout/components/QuantityStepper';
-import {useCartEditor} from '../../checkout/useCartEditor';
+import {useCartEditor} from '../../../hooks/useCartEditor';
 
 /** Subscribes to the item's own cart line, so that a change of quantity re-renders one row. */
 export function ItemCartControl({item}: {item: StoreItem}): React.JSX.Element {

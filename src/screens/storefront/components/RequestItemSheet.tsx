@@ -18,15 +18,15 @@ import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
 import {Icon} from '../../../components/Icon';
 import {MenuRow} from '../../../components/MenuRow';
+import {QuantityField} from '../../../components/QuantityField';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {TextField} from '../../../components/TextField';
 import {buildItemLine, buildRequestLine, type CartLine} from '../../../features/cartLines';
+import {useCartEditor} from '../../../hooks/useCartEditor';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
-import {QuantityField} from '../../checkout/components/QuantityField';
-import {getTypedQuantity, typedQuantitySchema} from '../../checkout/quantityEntry';
-import {useCartEditor} from '../../checkout/useCartEditor';
+import {getTypedQuantity, typedQuantitySchema} from '../../../utils/quantityEntry';
 import {useRequestSuggestions} from '../useRequestSuggestions';
 
 const requestFormSchema = z.object({

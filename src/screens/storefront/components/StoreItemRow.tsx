@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {PersonalPriceBadge} from '../../../components/cart/PersonalPriceBadge';
 import {IconButton} from '../../../components/IconButton';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {StatusBadge} from '../../../components/StatusBadge';
@@ -12,7 +13,6 @@ import {Thumbnail} from '../../../components/Thumbnail';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
-import {PersonalPriceBadge} from '../../checkout/components/PersonalPriceBadge';
 import {ItemCartControl} from './ItemCartControl';
 
 interface StoreItemRowProps {

@@ -1,15 +1,15 @@
 import {createReportSchema, REPORT_REASONS, type ReportTarget} from '@gallihaat/models/moderation';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../../components/AppText';
-import {ChipGroup} from '../../../components/ChipGroup';
-import {FieldFrame} from '../../../components/FieldFrame';
-import {FormSheet} from '../../../components/FormSheet';
-import {FormTextField} from '../../../components/FormTextField';
-import {useShowToast} from '../../../context/toastContext';
-import {useSchemaForm} from '../../../hooks/useSchemaForm';
-import {useReportContentMutation} from '../../../services/moderationApi';
+import {useShowToast} from '../context/toastContext';
+import {useSchemaForm} from '../hooks/useSchemaForm';
+import {useReportContentMutation} from '../services/moderationApi';
+import {AppText} from './AppText';
 import {BlockUserRow} from './BlockUserRow';
+import {ChipGroup} from './ChipGroup';
+import {FieldFrame} from './FieldFrame';
+import {FormSheet} from './FormSheet';
+import {FormTextField} from './FormTextField';
 
 interface ReportSheetProps extends ReportTarget {
   /** Adds a row that blocks the target's author. */

@@ -1,7 +1,7 @@
 import {formatMoney} from '@gallihaat/models/money';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import type {Tone} from '../../../utils/theme';
+import type {Tone} from '../utils/theme';
+import {AppText} from './AppText';
 
 interface AmountRowProps {
   label: string;

@@ -2,9 +2,9 @@ import {formatMoney} from '@gallihaat/models/money';
 import type {QuoteLine} from '@gallihaat/models/quote';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {StatusBadge} from '../../../components/StatusBadge';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {useFormatters} from '../../hooks/useFormatters';
+import {AppText} from '../AppText';
+import {StatusBadge} from '../StatusBadge';
 
 type PersonalPrice = Pick<QuoteLine, 'priceSource' | 'priceExpiresAt' | 'listPriceMinor'>;
 

@@ -1,10 +1,10 @@
 import {MAX_ORDER_LINE_COUNT, MAX_QTY} from '@gallihaat/models/limits';
 import {getLineKey} from '@gallihaat/models/quote';
 import {useTranslation} from 'react-i18next';
-import {useShowToast} from '../../context/toastContext';
-import {mergeLines, type CartLine} from '../../features/cartLines';
-import {cartEdited, selectCart, type Cart} from '../../features/cartsSlice';
-import {useReduxStore} from '../../hooks/reduxHooks';
+import {useShowToast} from '../context/toastContext';
+import {mergeLines, type CartLine} from '../features/cartLines';
+import {cartEdited, selectCart, type Cart} from '../features/cartsSlice';
+import {useReduxStore} from './reduxHooks';
 
 /** Each method returns false, after a toast with the reason, when the cart stays unchanged. */
 interface CartEditor {

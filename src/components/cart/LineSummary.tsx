@@ -2,11 +2,11 @@ import {formatMoney} from '@gallihaat/models/money';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Thumbnail} from '../../../components/Thumbnail';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
-import {getCurrentLine, getLineAmounts, type QuotedLine} from '../quotedLines';
+import {useFormatters} from '../../hooks/useFormatters';
+import {ITEM_CATEGORY_ICONS} from '../../utils/categoryIcons';
+import {getCurrentLine, getLineAmounts, type QuotedLine} from '../../utils/quotedLines';
+import {AppText} from '../AppText';
+import {Thumbnail} from '../Thumbnail';
 import {PersonalPriceBadge} from './PersonalPriceBadge';
 
 // At the default text size. The total wraps under a name that would get less.

@@ -1,9 +1,9 @@
 import {formatMoney} from '@gallihaat/models/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppButton, type AppButtonProps} from '../../../components/AppButton';
-import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
-import {countRequestLines, type CartLine} from '../../../features/cartLines';
+import {countRequestLines, type CartLine} from '../../features/cartLines';
+import {AppButton, type AppButtonProps} from '../AppButton';
+import {AppText, MAX_CONTROL_FONT_SCALE} from '../AppText';
 
 interface TotalActionRowProps {
   lines: CartLine[];

@@ -2,9 +2,9 @@ import {formatMoney} from '@gallihaat/models/money';
 import type {NextOffer} from '@gallihaat/models/quote';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, MAX_CONTROL_FONT_SCALE} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {useFormatters} from '../../hooks/useFormatters';
+import {AppText, MAX_CONTROL_FONT_SCALE} from '../AppText';
+import {Icon} from '../Icon';
 
 /** A strip across the edge of a card that says how much more unlocks an offer. */
 export function OfferHint({offer, shortfallMinor}: NextOffer): React.JSX.Element {

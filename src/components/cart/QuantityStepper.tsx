@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
-import type {CartLine} from '../../../features/cartLines';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {getNextQuantity, getPreviousQuantity} from '../quantityEntry';
-import {useCartEditor} from '../useCartEditor';
+import type {CartLine} from '../../features/cartLines';
+import {useCartEditor} from '../../hooks/useCartEditor';
+import {useFormatters} from '../../hooks/useFormatters';
+import {getNextQuantity, getPreviousQuantity} from '../../utils/quantityEntry';
+import {AppText} from '../AppText';
+import {IconButton} from '../IconButton';
 
 interface QuantityStepperProps {
   storeId: string;

@@ -1,6 +1,6 @@
 import {calculateLineTotal} from '@gallihaat/models/quantity';
 import {getLineKey, type Quote, type QuoteLine} from '@gallihaat/models/quote';
-import type {CartLine} from '../../features/cartLines';
+import type {CartLine} from '../features/cartLines';
 
 /** A cart line with its line in the latest quote, whose quantity can be out of date. */
 export interface QuotedLine {

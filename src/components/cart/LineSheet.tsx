@@ -7,15 +7,15 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
-import {AppButton} from '../../../components/AppButton';
-import {AppText} from '../../../components/AppText';
-import {FormSheet} from '../../../components/FormSheet';
-import {FormTextField} from '../../../components/FormTextField';
-import type {CartLine} from '../../../features/cartLines';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useSchemaForm} from '../../../hooks/useSchemaForm';
-import {getTypedQuantity, typedQuantitySchema} from '../quantityEntry';
-import {QuantityField} from './QuantityField';
+import type {CartLine} from '../../features/cartLines';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {getTypedQuantity, typedQuantitySchema} from '../../utils/quantityEntry';
+import {AppButton} from '../AppButton';
+import {AppText} from '../AppText';
+import {FormSheet} from '../FormSheet';
+import {FormTextField} from '../FormTextField';
+import {QuantityField} from '../QuantityField';
 
 const lineFormSchema = z.object({quantity: typedQuantitySchema, note: noteSchema});
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmRequestSheet} from '../../../components/ConfirmRequestSheet';
-import {MenuRow} from '../../../components/MenuRow';
-import {useBlockUserMutation} from '../../../services/moderationApi';
+import {useBlockUserMutation} from '../services/moderationApi';
+import {ConfirmRequestSheet} from './ConfirmRequestSheet';
+import {MenuRow} from './MenuRow';
 
 interface BlockUserRowProps {
   user: {id: string; name: string};

@@ -1,12 +1,12 @@
 import {SUBUNITS, type Unit} from '@gallihaat/models/units';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {FieldFrame} from '../../../components/FieldFrame';
-import {SegmentedControl} from '../../../components/SegmentedControl';
-import {SelectField} from '../../../components/SelectField';
-import {TextField} from '../../../components/TextField';
-import type {TypedQuantity} from '../quantityEntry';
+import type {TypedQuantity} from '../utils/quantityEntry';
+import {AppText} from './AppText';
+import {FieldFrame} from './FieldFrame';
+import {SegmentedControl} from './SegmentedControl';
+import {SelectField} from './SelectField';
+import {TextField} from './TextField';
 
 interface QuantityFieldProps {
   /** Grams and millilitres are offered beside kg and l. */

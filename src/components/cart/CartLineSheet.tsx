@@ -1,5 +1,5 @@
-import type {CartLine} from '../../../features/cartLines';
-import {useCartEditor} from '../useCartEditor';
+import type {CartLine} from '../../features/cartLines';
+import {useCartEditor} from '../../hooks/useCartEditor';
 import {LineSheet} from './LineSheet';
 
 interface CartLineSheetProps {
