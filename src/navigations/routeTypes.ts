@@ -46,7 +46,7 @@ export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScr
 
 /** Metro inlines imports at their use, so a screen's module loads when its loader first runs. */
 export type ScreenLoaders<ParamList> = {
-  [Name in keyof ParamList & keyof StackParamList]?: () => ComponentType<StackScreenProps<Name>>;
+  [Name in keyof ParamList & keyof StackParamList]: () => ComponentType<StackScreenProps<Name>>;
 };
 
 declare global {
