@@ -121,7 +121,8 @@ export class HttpClient {
       throw new axios.CanceledError('signal was aborted before the request started');
     }
     const controller = new AbortController();
-    request.signal?.addEventListener('abort', () => controller.abort());
+    const abortRequest = (): void => controller.abort();
+    request.signal?.addEventListener('abort', abortRequest);
     this.activeRequests.add(controller);
     try {
       const response = await axios.request<Body>({
@@ -137,6 +138,7 @@ export class HttpClient {
       });
       return response.data;
     } finally {
+      request.signal?.removeEventListener('abort', abortRequest);
       this.activeRequests.delete(controller);
     }
   }
