@@ -9,6 +9,7 @@ import {usersApi} from '../services/usersApi';
 import {selectCart} from './cartsSlice';
 import {messageQueued, selectNextOutboxEntry} from './outboxSlice';
 import {createReduxStore} from './reduxStore';
+import {sessionStarted} from './sessionSlice';
 
 async function startReduxStore(platformServices) {
   const {reduxStore} = createReduxStore(platformServices, TEST_SETTINGS);
@@ -89,6 +90,7 @@ describe('a failed read at start-up', () => {
   async function storeUnsentMessage() {
     const platformServices = createFakePlatformServices();
     const reduxStore = await startReduxStore(platformServices);
+    reduxStore.dispatch(sessionStarted({userId: 'buyer'}));
     reduxStore.dispatch(
       messageQueued({storeId: 'store', buyerId: 'buyer'}, {type: 'text', body: 'Unsent'}),
     );
