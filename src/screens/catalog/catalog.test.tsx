@@ -158,6 +158,7 @@ describe('add sheet', () => {
     await attachPhoto(input);
 
     expect(await screen.findByText(/Choose another picture/)).toBeVisible();
+    await pressButtons(input, 'Close');
     expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Chivda');
   });
 
