@@ -4,7 +4,10 @@ import {subMinutes} from 'date-fns/subMinutes';
 import type {ServiceContext} from '../../server/src/context';
 import type {HttpApp} from '../../server/src/http/httpApp';
 import {createSession} from '../../server/src/modules/auth/sessions.service';
-import {findOrCreateActiveUser, updateUser} from '../../server/src/modules/users/users.service';
+import {
+  findOrCreateActiveUser,
+  updateUserProfile,
+} from '../../server/src/modules/users/users.service';
 import type {FakeClock} from '../fakes/server/fakeClock';
 
 export const KOTHRUD: Coordinates = {lat: 18.5074, lng: 73.8077};
@@ -44,7 +47,11 @@ export async function createSeedUser(
   profile: UpdateUserInput,
 ): Promise<SeedUser> {
   const {id} = await findOrCreateActiveUser(context, phone, 'en');
-  await updateUser(context.database, id, {...KOTHRUD, locality: 'Kothrud, Pune', ...profile});
+  await updateUserProfile(context.database, id, {
+    ...KOTHRUD,
+    locality: 'Kothrud, Pune',
+    ...profile,
+  });
   const {accessToken} = await createSession(context, id);
   const identity = context.accessTokens.verifyToken(accessToken);
 

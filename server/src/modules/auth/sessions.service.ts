@@ -4,7 +4,7 @@ import {createHash, createHmac, randomBytes} from 'node:crypto';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
-import {updateUser} from '../users/users.service';
+import {updateUserProfile} from '../users/users.service';
 import type {SessionIdentity} from './accessToken';
 
 const SESSION_IDLE_TIMEOUT_HOURS = 180 * 24;
@@ -91,7 +91,7 @@ export async function revokeSession(context: ServiceContext, refreshToken: strin
   }
   await context.database.transaction().execute(async transaction => {
     // Suspension and account deletion also lock the user before the session.
-    await updateUser(transaction, session.userId, {pushToken: null});
+    await updateUserProfile(transaction, session.userId, {pushToken: null});
     await transaction.deleteFrom('sessions').where('id', '=', session.id).execute();
   });
   context.events.disconnectSession(session.id);

@@ -1,7 +1,7 @@
 import {updateUserSchema, userSchema} from '@gallihaat/models/user';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
-import {getUser, updateUser} from './users.service';
+import {getUser, updateUserProfile} from './users.service';
 
 export function registerUserRoutes(app: HttpApp, {database}: ServiceContext): void {
   app.get('/me', {schema: {response: {200: userSchema}}}, request =>
@@ -9,6 +9,6 @@ export function registerUserRoutes(app: HttpApp, {database}: ServiceContext): vo
   );
 
   app.patch('/me', {schema: {body: updateUserSchema, response: {200: userSchema}}}, request =>
-    updateUser(database, request.userId, request.body),
+    updateUserProfile(database, request.userId, request.body),
   );
 }

@@ -39,7 +39,7 @@ export async function findOrCreateActiveUser(
   return getUser(database, id);
 }
 
-export async function updateUser(
+export async function updateUserProfile(
   database: Database,
   userId: string,
   input: UpdateUserInput,
