@@ -1,4 +1,5 @@
 import type {EventEmitter} from 'node:events';
+import {setImmediate} from 'node:timers/promises';
 import type pg from 'pg';
 import {createPoolWithTimeouts} from '../database/timeouts';
 
@@ -16,6 +17,13 @@ export function subscribeToListenStart(pool: pg.Pool, listener: () => void): voi
       }
     }),
   );
+}
+
+/** Resolves once the adapter listens. If it closes earlier, it never releases that connection. */
+export async function waitForListenStart(pool: pg.Pool): Promise<void> {
+  await new Promise<void>(resolve => subscribeToListenStart(pool, resolve));
+  // The adapter stores its client a few microtasks after "drain".
+  await setImmediate();
 }
 
 /**

@@ -1,6 +1,6 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server} from 'socket.io';
-import {createAdapterPool, subscribeToListenStart} from './adapterPool';
+import {createAdapterPool, waitForListenStart} from './adapterPool';
 import {getUserRoom} from './eventPublisher';
 
 /** Closes the sockets of `userId` in every server process, from a process that serves none. */
@@ -10,8 +10,7 @@ export async function disconnectUserRemotely(databaseUrl: string, userId: string
   const {adapter} = new Server({
     adapter: createAdapter(pool, {errorHandler: error => errors.push(error)}),
   }).sockets;
-  // An adapter that closes before its LISTEN never releases that connection.
-  await new Promise<void>(resolve => subscribeToListenStart(pool, resolve));
+  await waitForListenStart(pool);
 
   // Unlike Server.disconnectSockets, the adapter's method resolves after the NOTIFY.
   await adapter.disconnectSockets({rooms: new Set([getUserRoom(userId)]), except: new Set()}, true);

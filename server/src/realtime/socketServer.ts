@@ -3,7 +3,7 @@ import type {ClientToServerEvents, ServerToClientEvents} from '@gallihaat/models
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server, type DefaultEventsMap} from 'socket.io';
 import type {Caller, HttpApp} from '../http/httpApp';
-import {createAdapterPool, subscribeToListenStart} from './adapterPool';
+import {createAdapterPool, subscribeToListenStart, waitForListenStart} from './adapterPool';
 
 export type SocketCaller = Caller & {sessionId: string};
 
@@ -36,13 +36,14 @@ export function createSocketServer(app: HttpApp, databaseUrl: string): SocketSer
     socketServer.sockets.sockets.forEach(socket => socket.conn.close()),
   );
 
-  const listening = new Promise<void>(resolve => subscribeToListenStart(pool, resolve));
+  const listening = waitForListenStart(pool);
   app.addHook('onReady', () => listening);
   // Closing the transport, unlike a disconnect packet, makes clients reconnect to another process.
   app.addHook('preClose', async () => {
     socketServer.engine.close();
   });
   app.addHook('onClose', async () => {
+    await listening;
     await socketServer.sockets.adapter.close();
     await pool.end();
   });
