@@ -89,3 +89,10 @@ test('the outage monitor aborts a query when PostgreSQL stops responding', async
 
   await expect(pool.query('SELECT 1')).rejects.toSatisfy(isDatabaseUnavailable);
 });
+
+test('a query from a job that outlives the shutdown of its pool fails as unavailability', async () => {
+  const {pool} = await connectThroughProxy();
+  await pool.end();
+
+  await expect(pool.query('SELECT 1')).rejects.toSatisfy(isDatabaseUnavailable);
+});

@@ -23,7 +23,7 @@ const SQL_STATE_PREFIXES = [
 
 // The pg client and pool raise these without an error code.
 const CLIENT_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Cannot use a pool after calling end)/;
 
 /** True when the cause is PostgreSQL's state and not the statement, so a retry can succeed. */
 export function isDatabaseUnavailable(error: unknown): boolean {
