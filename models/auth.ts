@@ -6,7 +6,7 @@ import {withMessage} from './validation';
 
 export const ONE_TIME_CODE_LENGTH = 6;
 
-export const oneTimeCodeSchema = z
+const oneTimeCodeSchema = z
   .string()
   .overwrite(text => convertToLatinDigits(text).replace(/\s/g, ''))
   .regex(/^\d{6}$/, withMessage('invalidOneTimeCode'));

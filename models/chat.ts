@@ -12,7 +12,7 @@ import {unitSchema} from './units';
 /** How long a proposal can be accepted, and how long its price then applies. */
 export const PROPOSAL_VALIDITY_HOURS = 24;
 
-export const messageTextSchema = buildTextSchema(1, MAX_MESSAGE_LENGTH);
+const messageTextSchema = buildTextSchema(1, MAX_MESSAGE_LENGTH);
 export const sequenceNumberSchema = z.int32().min(0);
 
 const messageEnvelopeSchema = z.object({id: idSchema, threadId: idSchema});

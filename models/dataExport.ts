@@ -5,4 +5,3 @@ export const EXPORT_DATASETS = ['customers', 'ledger', 'orders', 'items'] as con
 export type ExportDataset = (typeof EXPORT_DATASETS)[number];
 
 export const exportParamsSchema = z.object({storeId: idSchema, dataset: z.enum(EXPORT_DATASETS)});
-export type ExportParams = z.infer<typeof exportParamsSchema>;

@@ -29,7 +29,7 @@ export function buildBalanceChange(signedAmountMinor: number): BalanceChange {
   };
 }
 
-export type BalanceStatus = 'due' | 'advance' | 'settled';
+type BalanceStatus = 'due' | 'advance' | 'settled';
 
 export function getBalanceStatus(balanceMinor: number): BalanceStatus {
   if (balanceMinor === 0) {
@@ -84,7 +84,7 @@ export const ledgerEntrySchema = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
-export type EntryKind = LedgerEntry['type'] | Exclude<LedgerEntry['source'], 'manual' | 'order'>;
+type EntryKind = LedgerEntry['type'] | Exclude<LedgerEntry['source'], 'manual' | 'order'>;
 
 /** Selects the label of an entry on the ledger screen, in a statement and in an export. */
 export function getEntryKind({source, type}: Pick<LedgerEntry, 'source' | 'type'>): EntryKind {

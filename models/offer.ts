@@ -9,8 +9,7 @@ const MAX_EXPIRY_MS = Date.parse('2100-01-01T00:00:00Z');
 
 export const offerParamsSchema = z.object({offerId: idSchema});
 
-export const offerKindSchema = z.enum(['percent', 'flat']);
-export type OfferKind = z.infer<typeof offerKindSchema>;
+const offerKindSchema = z.enum(['percent', 'flat']);
 
 export const offerSchema = z.object({
   id: idSchema,
@@ -54,7 +53,7 @@ export function calculateDiscount(offer: OfferTerms, subtotalMinor: number): num
     : Math.min(offer.value, subtotalMinor);
 }
 
-export interface AppliedOffer {
+interface AppliedOffer {
   offerId: string | null;
   discountMinor: number;
 }

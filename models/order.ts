@@ -55,7 +55,6 @@ export const PAYMENT_ACTIONS = [
 export type PaymentAction = (typeof PAYMENT_ACTIONS)[number];
 
 export const fulfilmentSchema = z.enum(['delivery', 'pickup']);
-export type Fulfilment = z.infer<typeof fulfilmentSchema>;
 
 export const paymentMethodSchema = z.enum(['cash', 'upi', 'khata']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;

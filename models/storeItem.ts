@@ -11,7 +11,7 @@ import {unitSchema} from './units';
 
 // Both keep a request inside the JSON body limit.
 export const MAX_ITEM_BATCH_SIZE = 100;
-export const MAX_PRICE_UPDATE_COUNT = 1000;
+const MAX_PRICE_UPDATE_COUNT = 1000;
 
 export const itemParamsSchema = z.object({storeId: idSchema, itemId: idSchema});
 

@@ -1,9 +1,9 @@
 import type {z} from 'zod';
 import messages from './locales/en/validation.json';
 
-export type ValidationKey = keyof typeof messages;
+type ValidationKey = keyof typeof messages;
 
-export interface ValidationMessage {
+interface ValidationMessage {
   key: ValidationKey;
   limit?: string;
 }

@@ -9,7 +9,7 @@ import {
   type Weekday,
 } from './openingHours';
 
-export interface WeekdayGroup {
+interface WeekdayGroup {
   firstWeekday: Weekday;
   lastWeekday: Weekday;
   ranges: TimeRange[];
@@ -20,7 +20,7 @@ export interface HoursLabels {
   allDay: string;
 }
 
-export interface WeeklyHoursRow {
+interface WeeklyHoursRow {
   /** `Mon – Sat` */
   days: string;
   /** One entry per period, such as `9:00 am – 1:00 pm`, or one of the labels. */

@@ -23,7 +23,7 @@ export const FAKE_IMAGE: LocalFile = {
 export const FAKE_CAPTURE_DATA_URL = 'data:image/png;base64,iVBORw0KGgo=';
 
 /** The state behind the fake services. A test assigns the results and reads the records. */
-export class FakeDevice {
+class FakeDevice {
   locationResult: LocationResult = {
     status: 'success',
     coordinates: {lat: 18.5074, lng: 73.8077},
@@ -59,7 +59,7 @@ export class FakeDevice {
   }
 }
 
-export type FakePlatformServices = PlatformServices & {device: FakeDevice};
+type FakePlatformServices = PlatformServices & {device: FakeDevice};
 
 /** Drive it with `fireEvent(map, 'coordinatesChange', coordinates)` or `'loadFailure'`. */
 function FakeMapView(props: MapViewProps): React.JSX.Element {

@@ -7,11 +7,11 @@ import {promisify} from 'node:util';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
-export interface PreviewBuildOptions {
+interface PreviewBuildOptions {
   isMinified?: boolean;
 }
 
-export interface PreviewWatcher {
+interface PreviewWatcher {
   /** Serves /app.js and the image assets from the current source. */
   middleware: NextHandleFunction;
   close(): Promise<void>;

@@ -16,7 +16,7 @@ const WATCH_DIRECTORY = path.join(PROJECT_ROOT, 'build/preview-watch');
 const ICON_FONT_PATH =
   require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 
-export interface PreviewServerOptions {
+interface PreviewServerOptions {
   /** 0 selects a free port. */
   port: number;
   apiUrl: string;
@@ -24,7 +24,7 @@ export interface PreviewServerOptions {
   outputDirectory?: string;
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): Promise<void>;
 }

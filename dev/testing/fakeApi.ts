@@ -1,6 +1,6 @@
 import axios, {AxiosError} from 'axios';
 
-export class FakeResponse {
+class FakeResponse {
   constructor(status, body) {
     this.status = status;
     this.body = body;

@@ -22,13 +22,6 @@ export function openLineSheet(page, t, name) {
   return pressRow(page, getLabelPrefix(t, 'checkout:line.editQuantity', 'quantity', {name}));
 }
 
-/** Types the quantity of an item that is in the cart, in the unit that its stepper shows. */
-export async function setItemQuantity(page, t, name, text) {
-  await openLineSheet(page, t, name);
-  await fillField(getSheet(page), t('checkout:line.quantity'), String(text));
-  await pressButton(getSheet(page), t('save'));
-}
-
 export async function requestItem(page, t, text) {
   await pressButton(page, t('storefront:request.open'));
   await fillField(getSheet(page), t('storefront:request.text'), text);

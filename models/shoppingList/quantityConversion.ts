@@ -5,7 +5,7 @@ import {isFractionalUnit, type Unit} from '../units';
 import {parseListEntry, type ListEntry, type Size} from './entryParser';
 
 /** A store item, or a global product with its default unit. */
-export interface ConversionTarget {
+interface ConversionTarget {
   name: string;
   unit: Unit;
   category: ItemCategory;

@@ -59,7 +59,7 @@ const productionSettingsSchema = appSettingsSchema.extend({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
 });
-export type ProductionSettings = z.infer<typeof productionSettingsSchema>;
+type ProductionSettings = z.infer<typeof productionSettingsSchema>;
 
 export class SettingsError extends Error {}
 

@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 import {createTestCart, placeTestOrder} from './checkoutFixtures';
 
-export const DELIVERY_FIELDS = {fulfilment: 'delivery', address: '12 Test Lane'};
+const DELIVERY_FIELDS = {fulfilment: 'delivery', address: '12 Test Lane'};
 export const COURIER_FIELDS = {...DELIVERY_FIELDS, pincode: '110001'};
 export const REQUEST_LINE = {requestText: 'Toor dal', qty: 1, unit: 'kg'};
 

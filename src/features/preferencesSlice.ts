@@ -5,7 +5,7 @@ import {sessionEnded} from './sessionSlice';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
-export interface Preferences {
+interface Preferences {
   language: Language;
   theme: (typeof THEMES)[number];
   mode: Role;

@@ -8,7 +8,7 @@ import * as mr from './mr';
 
 const ENGLISH_RESOURCES = {...SHARED_RESOURCES.en, ...en};
 
-export const RESOURCES: Record<Language, typeof ENGLISH_RESOURCES> = {
+const RESOURCES: Record<Language, typeof ENGLISH_RESOURCES> = {
   en: ENGLISH_RESOURCES,
   hi: {...SHARED_RESOURCES.hi, ...hi},
   mr: {...SHARED_RESOURCES.mr, ...mr},

@@ -12,7 +12,7 @@ type CacheThunk<Result = void> = ThunkAction<
 >;
 
 /** The changed fields of each item, by id. Null removes the item. */
-export type ItemPatches = Map<string, Partial<StoreItem> | null>;
+type ItemPatches = Map<string, Partial<StoreItem> | null>;
 
 function patchPage(page: Page<StoreItem>, patches: ItemPatches): void {
   page.items.forEach(item => Object.assign(item, patches.get(item.id)));

@@ -30,7 +30,7 @@ export function getCustomerParams(customer: Customer): CustomerParams {
   return {storeId: customer.storeId, customerId: customer.id};
 }
 
-export const ledgerApi = api.injectEndpoints({
+const ledgerApi = api.injectEndpoints({
   endpoints: build => ({
     listBalances: build.infiniteQuery<Page<StoreBalance>, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

@@ -12,5 +12,4 @@ const mediaApi = api.injectEndpoints({
   }),
 });
 
-export const {uploadMedia} = mediaApi.endpoints;
 export const {useUploadMediaMutation} = mediaApi;

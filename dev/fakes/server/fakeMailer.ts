@@ -1,6 +1,6 @@
 import type {Mail, Mailer} from '../../../server/src/gateways/mailer';
 
-export interface SentSms {
+interface SentSms {
   phone: string;
   text: string;
   /** The six-digit one-time code in `text`, if it has one. */

@@ -3,7 +3,7 @@ import type pg from 'pg';
 import {createPool} from './database';
 
 // Each is shorter than the app's request timeout of 20 s.
-export const DATABASE_TIMEOUTS = {
+const DATABASE_TIMEOUTS = {
   lockMs: 5000,
   statementMs: 15_000,
   /** Releases the locks of a process that lost its network inside a transaction. */

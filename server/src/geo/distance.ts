@@ -26,7 +26,7 @@ export function buildDistanceKm(table: string, origin: Coordinates): RawBuilder<
  * True inside a box that contains the circle of `radiusKm`; an index on `(lat, lng)` serves it.
  * The box does not wrap at the 180th meridian, which is far from India.
  */
-export function buildBoundingBoxFilter(
+function buildBoundingBoxFilter(
   table: string,
   origin: Coordinates,
   radiusKm: number,

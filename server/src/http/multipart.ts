@@ -2,7 +2,7 @@ import type {FastifyRequest} from 'fastify';
 import {ApiError} from './apiError';
 import type {ErrorCode} from './errorCodes';
 
-export interface Upload {
+interface Upload {
   fileName: string;
   content: Buffer;
   /** The text fields of the form. */

@@ -41,7 +41,7 @@ function formatParameter(value) {
   return typeof value === 'object' ? JSON.stringify(value) : String(value).toWellFormed();
 }
 
-export function buildUrl({path, input: {params, query = {}}}) {
+function buildUrl({path, input: {params, query = {}}}) {
   const pathname = path.replace(PATH_PARAMETER, (_, name) =>
     encodeURIComponent(formatParameter(params[name])),
   );

@@ -1,9 +1,9 @@
 import {addCalendarDays, type CalendarDate} from '@gallihaat/models/calendar';
 
 export const STATEMENT_PERIODS = ['thisMonth', 'lastMonth', 'last90Days'] as const;
-export type StatementPeriod = (typeof STATEMENT_PERIODS)[number];
+type StatementPeriod = (typeof STATEMENT_PERIODS)[number];
 
-export interface DateRange {
+interface DateRange {
   startDate: CalendarDate;
   endDate: CalendarDate;
 }

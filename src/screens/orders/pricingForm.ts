@@ -13,7 +13,7 @@ import {z} from 'zod';
 import {getTypedQuantity, typedQuantitySchema, type TypedQuantity} from '../../utils/quantityEntry';
 
 /** A line as the seller types it. */
-export interface LineFields {
+interface LineFields {
   id: string;
   name: string;
   quantity: TypedQuantity;

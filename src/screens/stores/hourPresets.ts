@@ -7,7 +7,7 @@ import {
 import {areTimeRangesEqual, groupWeekdays} from '@gallihaat/models/weeklyHours';
 
 export const HOUR_PRESETS = ['standard', 'extended', 'afternoonBreak', 'allDay'] as const;
-export type HourPreset = (typeof HOUR_PRESETS)[number];
+type HourPreset = (typeof HOUR_PRESETS)[number];
 
 export const PRESET_RANGES: Record<HourPreset, TimeRange[]> = {
   standard: [{opensAt: '09:00', closesAt: '21:00'}],

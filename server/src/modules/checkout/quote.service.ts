@@ -18,7 +18,7 @@ import {assertTotalWithinLimit} from '../orders/totalLimit';
 import {requireStore, type VisibleStore} from '../stores/storeAccess.service';
 import {priceLines, type PricedLine} from './linePricing.service';
 
-export interface PricedCart extends QuoteTotals {
+interface PricedCart extends QuoteTotals {
   lines: PricedLine[];
 }
 

@@ -11,7 +11,7 @@ const UNSAFE_TEXT = /^[=+\-@\t\r]|^\d{12,}$|^0\d+$/;
 
 type Cell = string | number | null;
 
-export interface CsvSource<SourceRow> {
+interface CsvSource<SourceRow> {
   /** Maps each column's header to the function that reads its cell. */
   columns: Record<string, (row: SourceRow) => Cell>;
   /** Reads up to EXPORT_BATCH_SIZE rows that follow `lastRow`. */

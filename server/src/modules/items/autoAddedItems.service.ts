@@ -12,7 +12,7 @@ import {
   type NewItem,
 } from './itemWrites';
 
-export interface PricedRequestLine {
+interface PricedRequestLine {
   name: string;
   /** The product that the buyer picked; null for free text. */
   globalProductId: string | null;
@@ -22,7 +22,7 @@ export interface PricedRequestLine {
   createdItemId: string | null;
 }
 
-export interface RequestLineItem {
+interface RequestLineItem {
   /** Null when the store is at its item limit, which does not stop the order. */
   storeItemId: string | null;
   globalProductId: string | null;

@@ -14,7 +14,7 @@ import {
   type NewItem,
 } from './itemWrites';
 
-export interface UpsertResult {
+interface UpsertResult {
   createdCount: number;
   /** Items that the store already had, whether or not their price changed. */
   updatedCount: number;

@@ -12,7 +12,7 @@ import {getMediaUrl} from '../media/media.service';
 export type PricedItem = Row<'storeItems'> &
   Pick<StoreItem, 'resolvedPriceMinor' | 'priceSource' | 'priceExpiresAt'>;
 
-export type PricedItemQuery = SelectQueryBuilder<Tables, 'storeItems', PricedItem>;
+type PricedItemQuery = SelectQueryBuilder<Tables, 'storeItems', PricedItem>;
 
 interface PricedItemsRequest {
   storeId: string;

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Database} from '../../database/database';
 
-export interface LedgerMismatch {
+interface LedgerMismatch {
   storeId: string;
   customerId: string;
   balanceMinor: number;

@@ -15,7 +15,7 @@ import {formatReportList} from './reportText';
 
 const DEFAULT_REPORT_COUNT = 50;
 
-export const MODERATION_USAGE = `Usage: DATABASE_URL=postgres://... npm run moderation -- SUBCOMMAND
+const MODERATION_USAGE = `Usage: DATABASE_URL=postgres://... npm run moderation -- SUBCOMMAND
 
   list [COUNT]       Print the oldest open reports (default ${DEFAULT_REPORT_COUNT})
   dismiss REPORT_ID  Resolve a report and keep its content

@@ -8,7 +8,7 @@ import {
 import {convertToLatinDigits} from '@gallihaat/models/text';
 import type {Unit} from '@gallihaat/models/units';
 
-export interface ParsedUnit {
+interface ParsedUnit {
   unit: Unit;
   /** The contents of a pack, such as `500 g`, which the item's name must state. */
   packSize?: string;

@@ -7,7 +7,7 @@ import {buildSearchKey, buildSearchTerms} from '../../search/searchKey';
 
 export type ProductRow = Row<'globalProducts'>;
 
-export interface ProductDraft {
+interface ProductDraft {
   name: string;
   unit: Unit;
   category?: ItemCategory;

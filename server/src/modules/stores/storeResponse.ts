@@ -6,7 +6,7 @@ import type {Settings} from '../../settings';
 import {getMediaUrl} from '../media/media.service';
 import type {VisibleStore} from './storeAccess.service';
 
-export function getShareUrl(settings: Settings, storeId: string): string {
+function getShareUrl(settings: Settings, storeId: string): string {
   return `${settings.PUBLIC_URL}/s/${storeId}`;
 }
 
