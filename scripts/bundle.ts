@@ -67,7 +67,12 @@ for (const platform of ['android', 'ios']) {
   const modulePaths = readModulePaths(`${scriptPath}.map`);
   const byteCount = statSync(bytecodePath).size;
   console.log(`${bytecodePath}: ${(byteCount / 1e6).toFixed(2)} MB, ${modulePaths.length} modules`);
-  for (const violation of findBundleViolations(modulePaths, byteCount)) {
+  const bundle = {
+    script: readFileSync(scriptPath, 'utf8'),
+    modulePaths,
+    bytecodeByteCount: byteCount,
+  };
+  for (const violation of findBundleViolations(bundle)) {
     console.error(`${platform}: ${violation}`);
     process.exitCode = 1;
   }
