@@ -36,6 +36,23 @@ describe('catalog', () => {
     expect(await screen.findByText('Onion')).toBeVisible();
   });
 
+  test('typing a new query aborts the request of the previous one', async () => {
+    const itemsRoute = `GET /stores/${STORE_ID}/items`;
+    const {api, input} = await renderStorefront();
+    const searchField = await screen.findByLabelText('Search this store');
+    api.routes[itemsRoute] = () => new Promise(() => {});
+
+    for (const query of ['on', 'onion']) {
+      await input.paste(searchField, query);
+      await act(() => jest.advanceTimersByTimeAsync(1000));
+    }
+
+    expect(api.getRequests(itemsRoute).filter(request => request.params.query)).toMatchObject([
+      {params: {query: 'on'}, signal: {aborted: true}},
+      {params: {query: 'onion'}, signal: {aborted: false}},
+    ]);
+  });
+
   test('is read-only for the owner', async () => {
     await renderStorefront({user: SELLER});
     await screen.findByText('Onion');
