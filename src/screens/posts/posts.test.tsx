@@ -6,10 +6,9 @@ import {
   POST_ID,
 } from '../../../dev/testing/communityBuilders';
 import {buildErrorResponse, buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
-import {BUYER, renderApp, SELLER, STORE_ID} from '../../../dev/testing/renderApp';
-import {buildStore} from '../../../dev/testing/storeBuilders';
+import {BUYER, SELLER, STORE_ID} from '../../../dev/testing/renderApp';
+import {FEED_ROUTE, renderPostScreen} from '../../../dev/testing/renderPostScreen';
 
-const FEED_ROUTE = `GET /stores/${STORE_ID}/posts`;
 const COMMENT_ROUTE = `POST /posts/${POST_ID}/comments`;
 const PHOTO_URLS = ['https://api.invalid/media/1.jpg', 'https://api.invalid/media/2.jpg'];
 const OFFER = {
@@ -22,29 +21,9 @@ const OFFER = {
   active: true,
 };
 
-async function renderScreen(screenName, params, user, routes) {
-  const app = await renderApp({
-    user,
-    screenName,
-    params,
-    routes: {
-      [`GET /stores/${STORE_ID}`]: buildStore(),
-      [FEED_ROUTE]: buildPage([buildPost()]),
-      ...routes,
-    },
-  });
-  return {
-    ...app,
-    pressButton: async name =>
-      app.input.press((await screen.findAllByRole('button', {name})).at(-1)),
-    fillField: async (label, text) => app.input.paste(await screen.findByLabelText(label), text),
-    getBodies: route => app.api.getRequests(route).map(request => request.body),
-  };
-}
-
 describe('the composer', () => {
   async function renderComposer(routes = {}) {
-    const app = await renderScreen('PostComposer', {}, SELLER, {
+    const app = await renderPostScreen('PostComposer', {}, SELLER, {
       'GET /me/groups': buildPage([buildJoinedGroup()]),
       'POST /media': {url: PHOTO_URLS[0]},
       'POST /posts': buildPost(),
@@ -182,7 +161,7 @@ describe('the composer', () => {
 
 describe("a store's feed", () => {
   function renderFeed(user, post, routes = {}) {
-    return renderScreen('StoreFeed', {storeId: STORE_ID}, user, {
+    return renderPostScreen('StoreFeed', {storeId: STORE_ID}, user, {
       [FEED_ROUTE]: buildPage([post]),
       ...routes,
     });
@@ -267,7 +246,7 @@ describe("a store's feed", () => {
 });
 
 test("blocking a post's author leaves its detail screen", async () => {
-  const {pressButton} = await renderScreen('PostDetail', {postId: POST_ID}, BUYER, {
+  const {pressButton} = await renderPostScreen('PostDetail', {postId: POST_ID}, BUYER, {
     [`GET /posts/${POST_ID}`]: buildPost(),
     [`PUT /me/blocks/${SELLER.id}`]: {},
   });
@@ -280,7 +259,7 @@ test("blocking a post's author leaves its detail screen", async () => {
 });
 
 test('a comment that timed out is sent again with the same id', async () => {
-  const {pressButton, fillField, getBodies} = await renderScreen(
+  const {pressButton, fillField, getBodies} = await renderPostScreen(
     'PostDetail',
     {postId: POST_ID},
     BUYER,
@@ -302,7 +281,7 @@ test('a comment that timed out is sent again with the same id', async () => {
 });
 
 test('unblocking removes the user from the blocked list', async () => {
-  const {api, pressButton} = await renderScreen('BlockedUsers', undefined, BUYER, {
+  const {api, pressButton} = await renderPostScreen('BlockedUsers', undefined, BUYER, {
     'GET /me/blocks': buildPage([{userId: SELLER.id, name: 'Ramesh', storeName: null}]),
     [`DELETE /me/blocks/${SELLER.id}`]: () => {
       api.routes['GET /me/blocks'] = buildPage([]);
