@@ -1,10 +1,6 @@
 import {expect, test} from 'vitest';
-import {
-  calculateLineTotal,
-  getDisplayQuantity,
-  isQuantityValidForUnit,
-  qtyFieldSchema,
-} from './quantity';
+import {calculateLineTotal, getDisplayQuantity, isQuantityValidForUnit} from './quantity';
+import {typedQuantitySchema} from './quantityEntry';
 
 test.each([
   [1.238, 4500, 5571],
@@ -21,13 +17,13 @@ test.each([
   ['२', 2],
   ['10000', 10_000],
 ])('a quantity field reads %s as %d', (text, expectedQty) => {
-  expect(qtyFieldSchema.parse(text)).toBe(expectedQty);
+  expect(typedQuantitySchema.parse({qty: text, unit: 'kg'}).qty).toBe(expectedQty);
 });
 
 test.each(['', '0', '-1', '1e3', '1.2345', '1,5', '10001'])(
   'a quantity field refuses "%s"',
   text => {
-    expect(qtyFieldSchema.safeParse(text).success).toBe(false);
+    expect(typedQuantitySchema.safeParse({qty: text, unit: 'kg'}).success).toBe(false);
   },
 );
 

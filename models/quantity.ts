@@ -29,9 +29,6 @@ export function parseDecimal(text: string): number | null {
   return /^(?:\d+(?:\.\d*)?|\.\d+)$/.test(numberText) ? Number(numberText) : null;
 }
 
-/** A quantity field: typed text in, `qty` out. */
-export const qtyFieldSchema = z.string().trim().min(1).transform(parseDecimal).pipe(qtySchema);
-
 /** Rounds half up to the paisa. The product can exceed 2^53, so it is computed as a bigint. */
 export function calculateLineTotal(qty: number, unitPriceMinor: number): number {
   return Number((BigInt(convertToThousandths(qty)) * BigInt(unitPriceMinor) + 500n) / 1000n);

@@ -1,7 +1,7 @@
+import type {TypedQuantity} from '@gallihaat/models/quantityEntry';
 import {SUBUNITS, type Unit} from '@gallihaat/models/units';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {TypedQuantity} from '../utils/quantityEntry';
 import {AppText} from './AppText';
 import {FieldFrame} from './FieldFrame';
 import {SegmentedControl} from './SegmentedControl';

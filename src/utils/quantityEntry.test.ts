@@ -1,4 +1,8 @@
-import {getNextQuantity, getPreviousQuantity, typedQuantitySchema} from './quantityEntry';
+import {
+  getNextQuantity,
+  getPreviousQuantity,
+  typedQuantitySchema,
+} from '@gallihaat/models/quantityEntry';
 
 describe.each([
   ['kg', [0, 0.25, 0.5, 1, 1.5, 2, 3]],

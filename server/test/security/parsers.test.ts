@@ -2,7 +2,7 @@ import {pincodeSchema} from '@gallihaat/models/checkout';
 import {parseInviteCode} from '@gallihaat/models/inviteCode';
 import {amountFieldSchema, formatAmountInput} from '@gallihaat/models/money';
 import {phoneSchema} from '@gallihaat/models/phone';
-import {qtyFieldSchema} from '@gallihaat/models/quantity';
+import {typedQuantitySchema} from '@gallihaat/models/quantityEntry';
 import {noteSchema} from '@gallihaat/models/text';
 import {buildUpiUrl} from '@gallihaat/models/upi';
 import fc from 'fast-check';
@@ -20,10 +20,14 @@ function fuzzText(validText, checkText) {
   fc.assert(fc.property(mutatedText, checkText), getFuzzParameters(500));
 }
 
+function parseKilograms(text) {
+  return typedQuantitySchema.safeParse({qty: text, unit: 'kg'}).data?.qty;
+}
+
 test.each([
   ['a phone', '+91 98765 43210', text => phoneSchema.safeParse(text).data, /^(\+91[6-9]\d{9})?$/],
   ['a PIN code', '411 038', text => pincodeSchema.safeParse(text).data, /^([1-9]\d{5})?$/],
-  ['a quantity', '1.25', text => qtyFieldSchema.safeParse(text).data, /^(\d{1,5}(\.\d{1,3})?)?$/],
+  ['a quantity', '1.25', parseKilograms, /^(\d{1,5}(\.\d{1,3})?)?$/],
   ['an invite code', 'abcd-2345', parseInviteCode, /^([A-Z\d]{8})?$/],
   ['an invite link', 'https://example.com/g/ABCD2345', parseInviteCode, /^([A-Z\d]{8})?$/],
   ['Accept-Language', 'mr-IN, hi;q=0.8', negotiateLanguage, /^(en|hi|mr)$/],

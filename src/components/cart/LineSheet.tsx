@@ -1,5 +1,6 @@
 import {formatMoney} from '@gallihaat/models/money';
 import {calculateLineTotal} from '@gallihaat/models/quantity';
+import {getTypedQuantity, typedQuantitySchema} from '@gallihaat/models/quantityEntry';
 import {noteSchema} from '@gallihaat/models/text';
 import type {Unit} from '@gallihaat/models/units';
 import type {PropsWithChildren} from 'react';
@@ -10,7 +11,6 @@ import {z} from 'zod';
 import type {CartLine} from '../../features/cartLines';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {getTypedQuantity, typedQuantitySchema} from '../../utils/quantityEntry';
 import {AppButton} from '../AppButton';
 import {AppText} from '../AppText';
 import {FormSheet} from '../FormSheet';

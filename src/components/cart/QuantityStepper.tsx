@@ -1,9 +1,9 @@
+import {getNextQuantity, getPreviousQuantity} from '@gallihaat/models/quantityEntry';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {CartLine} from '../../features/cartLines';
 import {useCartEditor} from '../../hooks/useCartEditor';
 import {useFormatters} from '../../hooks/useFormatters';
-import {getNextQuantity, getPreviousQuantity} from '../../utils/quantityEntry';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
 

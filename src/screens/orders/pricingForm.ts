@@ -6,11 +6,15 @@ import {
 } from '@gallihaat/models/money';
 import type {Order, OrderLine} from '@gallihaat/models/order';
 import {calculateLineTotal} from '@gallihaat/models/quantity';
+import {
+  getTypedQuantity,
+  typedQuantitySchema,
+  type TypedQuantity,
+} from '@gallihaat/models/quantityEntry';
 import {itemNameSchema} from '@gallihaat/models/storeItem';
 import type {Unit} from '@gallihaat/models/units';
 import {withMessage} from '@gallihaat/models/validation';
 import {z} from 'zod';
-import {getTypedQuantity, typedQuantitySchema, type TypedQuantity} from '../../utils/quantityEntry';
 
 /** A line as the seller types it. */
 interface LineFields {

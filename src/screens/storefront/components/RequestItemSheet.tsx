@@ -1,5 +1,6 @@
 import type {StoreCategory} from '@gallihaat/models/categories';
 import type {GlobalProduct} from '@gallihaat/models/product';
+import {getTypedQuantity, typedQuantitySchema} from '@gallihaat/models/quantityEntry';
 import {parseListEntry} from '@gallihaat/models/shoppingList/entryParser';
 import {
   convertEntryQuantity,
@@ -26,7 +27,6 @@ import {useCartEditor} from '../../../hooks/useCartEditor';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
-import {getTypedQuantity, typedQuantitySchema} from '../../../utils/quantityEntry';
 import {useRequestSuggestions} from '../useRequestSuggestions';
 
 const requestFormSchema = z.object({

@@ -1,19 +1,7 @@
-import {
-  getDisplayQuantity,
-  isQuantityValidForUnit,
-  parseDecimal,
-  qtySchema,
-} from '@gallihaat/models/quantity';
-import {
-  isFractionalUnit,
-  SUBUNITS,
-  UNITS,
-  unitSchema,
-  type Subunit,
-  type Unit,
-} from '@gallihaat/models/units';
-import {withMessage} from '@gallihaat/models/validation';
 import {z} from 'zod';
+import {getDisplayQuantity, isQuantityValidForUnit, parseDecimal, qtySchema} from './quantity';
+import {isFractionalUnit, SUBUNITS, UNITS, unitSchema, type Subunit, type Unit} from './units';
+import {withMessage} from './validation';
 
 const FRACTIONAL_STEPS = [0.5, 1, 1.5];
 const SUBUNIT_STEPS = [0.25, ...FRACTIONAL_STEPS];
