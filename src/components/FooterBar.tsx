@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-/** The last child of a Screen: a bar for its main button, which rides above the keyboard. */
+/** The last child of a Screen: a bar for its main button, which stays above the keyboard. */
 export function FooterBar({children}: PropsWithChildren): React.JSX.Element {
   const insets = useSafeAreaInsets();
   return (

@@ -9,10 +9,10 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {useIsOnline} from '../../context/networkStatusContext';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useGetOrderQuery} from '../../services/ordersApi';
-import {BillCard} from './components/BillCard';
 import {ContactCard} from './components/ContactCard';
 import {getCounterpartyName} from './components/Counterparty';
 import {OrderFooter} from './components/OrderFooter';
+import {OrderLinesCard} from './components/OrderLinesCard';
 import {PaymentCard} from './components/PaymentCard';
 import {StateCard} from './components/StateCard';
 import {TimelineCard} from './components/TimelineCard';
@@ -41,11 +41,11 @@ function OrderContent({
         {isOnline && <ErrorBanner error={refetchError} onRetry={onRefresh} />}
         <StateCard order={order} />
         <PaymentCard order={order} />
-        <BillCard order={order}>
+        <OrderLinesCard order={order}>
           {canChangePrices && (
             <TransitionButton order={order} action="set_prices" variant="secondary" />
           )}
-        </BillCard>
+        </OrderLinesCard>
         <ContactCard order={order} />
         {otherActions.map(action => (
           <TransitionButton key={action} order={order} action={action} variant="secondary" />

@@ -9,7 +9,7 @@ import {listTransitionActions, ORDER_TRANSITIONS} from '@gallihaat/models/orderT
 interface TransitionLayout {
   /** The step that moves the order forward. */
   primaryAction: TransitionAction | undefined;
-  /** Changing prices that already exist is optional, and is offered beside the bill. */
+  /** Changing prices that already exist is optional, and is offered with the order's lines. */
   canChangePrices: boolean;
   otherActions: TransitionAction[];
 }

@@ -2,7 +2,7 @@ import type {ScrollViewProps} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {PaginatedList, type PaginatedListProps} from '../../../components/PaginatedList';
 
-// Keeps the focused row above the FooterBar, which rides on the keyboard.
+// Keeps the focused row above the FooterBar, which moves with the keyboard.
 const FOOTER_CLEARANCE = 112;
 
 function renderScrollView(props: ScrollViewProps): React.JSX.Element {

@@ -46,7 +46,7 @@ export function PaymentDifference({order}: {order: OrderDetail}): React.JSX.Elem
   if (order.paymentMethod === 'khata' && ['placed', 'priced'].includes(order.state)) {
     return <AppText tone="muted">{t('payment.ledgerPending')}</AppText>;
   }
-  // Until something is paid or the order is completed, the amount due is just the bill's total.
+  // Until something is paid or the order is completed, the amount due equals totalMinor.
   if (dueMinor > 0 && (order.paidMinor > 0 || order.state === 'completed')) {
     return (
       <AmountRow

@@ -31,7 +31,10 @@ function Totals({order}: {order: Order}): React.JSX.Element {
 }
 
 /** The order's lines and totals. `children` go under the totals. */
-export function BillCard({order, children}: PropsWithChildren<{order: Order}>): React.JSX.Element {
+export function OrderLinesCard({
+  order,
+  children,
+}: PropsWithChildren<{order: Order}>): React.JSX.Element {
   const {t} = useTranslation('orders');
   return (
     <Card>
