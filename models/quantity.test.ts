@@ -1,6 +1,5 @@
 import {expect, test} from 'vitest';
 import {calculateLineTotal, getDisplayQuantity, isQuantityValidForUnit} from './quantity';
-import {typedQuantitySchema} from './quantityEntry';
 
 test.each([
   [1.238, 4500, 5571],
@@ -10,22 +9,6 @@ test.each([
 ])('calculateLineTotal(%d, %i) returns %i', (qty, unitPriceMinor, expectedMinor) => {
   expect(calculateLineTotal(qty, unitPriceMinor)).toBe(expectedMinor);
 });
-
-test.each([
-  ['1.238', 1.238],
-  ['.5', 0.5],
-  ['२', 2],
-  ['10000', 10_000],
-])('a quantity field reads %s as %d', (text, expectedQty) => {
-  expect(typedQuantitySchema.parse({qty: text, unit: 'kg'}).qty).toBe(expectedQty);
-});
-
-test.each(['', '0', '-1', '1e3', '1.2345', '1,5', '10001'])(
-  'a quantity field refuses "%s"',
-  text => {
-    expect(typedQuantitySchema.safeParse({qty: text, unit: 'kg'}).success).toBe(false);
-  },
-);
 
 test.each(['kg', 'l', 'dozen', 'metre'])('unit %s allows a fractional qty', unit => {
   expect(isQuantityValidForUnit(1.5, unit)).toBe(true);

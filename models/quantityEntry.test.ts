@@ -1,3 +1,4 @@
+import {describe, expect, test} from 'vitest';
 import {
   getNextQuantity,
   getPreviousQuantity,
@@ -17,6 +18,22 @@ describe.each([
     expect(steps.slice(1).map(qty => getPreviousQuantity(qty, unit))).toEqual(steps.slice(0, -1));
   });
 });
+
+test.each([
+  ['1.238', 1.238],
+  ['.5', 0.5],
+  ['२', 2],
+  ['10000', 10_000],
+])('a quantity field reads %s as %d', (text, expectedQty) => {
+  expect(typedQuantitySchema.parse({qty: text, unit: 'kg'}).qty).toBe(expectedQty);
+});
+
+test.each(['', '0', '-1', '1e3', '1.2345', '1,5', '10001'])(
+  'a quantity field refuses "%s"',
+  text => {
+    expect(typedQuantitySchema.safeParse({qty: text, unit: 'kg'}).success).toBe(false);
+  },
+);
 
 test('millilitres convert to litres', () => {
   expect(typedQuantitySchema.parse({qty: '1250', unit: 'ml'})).toEqual({qty: 1.25, unit: 'l'});
