@@ -58,7 +58,7 @@ export function buildWorkbook(rowsBySheetName: Record<string, Cell[][]>): Buffer
 }
 
 /** A CSV file of items named `Article 1`, `Article 2` and so on. */
-export function buildNumberedCsv(rowCount) {
+export function buildNumberedCsv(rowCount: number): string {
   const lines = Array.from({length: rowCount}, (_, index) => `Article ${index + 1},10`);
   return ['Name,Price', ...lines].join('\n');
 }
