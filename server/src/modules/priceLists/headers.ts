@@ -15,6 +15,8 @@ function buildPatterns(...sources: string[]): RegExp[] {
 const ITEM = `(?:items?|products?|articles?|goods|books?|dish|dishes|vegetables?|fruits?|medicines?|
   services?|commodity|stockitem|menuitem|saman|samaan|वस्तू|वस्तु|सामान|माल|मालाचे|आइटम|उत्पाद|उत्पादन|पदार्थ|भाजी|सब्जी)`;
 const NAME = '(?:name|naam|title|नाम|नाव)';
+const DESCRIPTION = `description(?:of${ITEM})? | विवरण | तपशील`;
+const ITEM_DESCRIPTION = `${ITEM}(?:description|desc|details)`;
 const PRICE = '(?:prices?|rates?|bhav|bhaav|daam|kimat|keemat|भाव|दर|दाम|रेट|कीमत|किंमत|किमत|मूल्य)';
 
 /**
@@ -25,9 +27,9 @@ const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
   name: buildPatterns(
     `${ITEM}(?:का|चे)?${NAME} | nameof(?:the)?${ITEM}`,
     NAME,
-    `${ITEM}(?:description|desc|details) | particulars?`,
+    `${ITEM_DESCRIPTION} | particulars?`,
     ITEM,
-    `description(?:of${ITEM})? | विवरण | तपशील`,
+    DESCRIPTION,
   ),
   price: buildPatterns(
     `(?:unit|item)?(?:s|sales?|sell|selling|retail|our|बिक्री|विक्री|विक्रीचा|विक्रीची|विक्रय)${PRICE} | sp`,
@@ -42,16 +44,23 @@ const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
   ),
 };
 
-/** Lower is better. Returns -1 when `header` does not name a column of `role`. */
-export function rankHeader(header: string, role: ColumnRole): number {
+const DESCRIPTION_PATTERNS = buildPatterns(DESCRIPTION, ITEM_DESCRIPTION);
+
+function normalizeHeader(header: string): string {
   const spacedHeader = normalizeWord(header.normalize('NFC')).replaceAll('_', ' ');
-  const letters = splitUnitSuffix(spacedHeader)
+  return splitUnitSuffix(spacedHeader)
     .text.replace(NEUTRAL_WORDS, '')
     .replace(/[^\p{L}\p{M}%]/gu, '');
+}
+
+/** Lower is better. Returns -1 when `header` does not name a column of `role`. */
+export function rankHeader(header: string, role: ColumnRole): number {
+  const letters = normalizeHeader(header);
   return HEADER_PATTERNS[role].findIndex(pattern => pattern.test(letters));
 }
 
-/** True for "Description", which is the name in some files and extra text in others. */
+/** True for "Description" and "Item description": the name in some files, extra text in others. */
 export function isDescriptionHeader(header: string): boolean {
-  return rankHeader(header, 'name') === HEADER_PATTERNS.name.length - 1;
+  const letters = normalizeHeader(header);
+  return DESCRIPTION_PATTERNS.some(pattern => pattern.test(letters));
 }

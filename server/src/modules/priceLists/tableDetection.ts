@@ -3,6 +3,7 @@ import {parsePriceCell} from './priceCell';
 import {HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow} from './sheetReader';
 
 const SAMPLE_ROW_COUNT = 100;
+const WORD = /(?:^| )[\p{L}\p{M}]{2,}(?: |$)/u;
 
 export interface DetectedTable {
   /** Empty when the sheet has no recognizable header row. */
@@ -10,6 +11,8 @@ export interface DetectedTable {
   dataRows: SheetRow[];
   /** The indexes of the best columns for each role. More than one is a tie. */
   candidates: Record<ColumnRole, number[]>;
+  /** True when the best name candidate is a description column that may not hold the names. */
+  isNameUncertain: boolean;
 }
 
 function isPrice(cell: string): boolean {
@@ -70,19 +73,44 @@ function findNameCandidates(headers: string[], sampleRows: SheetRow[]): number[]
   return [...earlierIndexes.filter(index => hasDistinctPhrases(index, sampleRows)), ...candidates];
 }
 
+/** True when most cells of the column have a word, unlike numbers and codes such as "TEA-01". */
+function isTextColumn(columnIndex: number, sampleRows: SheetRow[]): boolean {
+  const cells = sampleRows.map(row => row.cells[columnIndex] ?? '');
+  return cells.filter(cell => WORD.test(cell) && !isPrice(cell)).length > cells.length / 2;
+}
+
+/** A description is certainly the name only without another name header or another text column. */
+function isUncertainDescription(
+  nameIndex: number,
+  headers: string[],
+  sampleRows: SheetRow[],
+): boolean {
+  const isAlternative = (header: string, index: number): boolean =>
+    rankHeader(header, 'name') >= 0 ||
+    (rankHeader(header, 'price') < 0 &&
+      rankHeader(header, 'unit') < 0 &&
+      isTextColumn(index, sampleRows));
+  return (
+    isDescriptionHeader(headers[nameIndex] ?? '') &&
+    headers.some((header, index) => index !== nameIndex && isAlternative(header, index))
+  );
+}
+
 export function detectTable({rows}: Sheet): DetectedTable {
   const headerIndex = findHeaderIndex(rows);
   const headers = rows[headerIndex]?.cells ?? [];
   const dataRows = rows.slice(headerIndex + 1);
   const sampleInterval = Math.ceil(dataRows.length / SAMPLE_ROW_COUNT);
   const sampleRows = dataRows.filter((_, index) => index % sampleInterval === 0);
+  const nameCandidates = findNameCandidates(headers, sampleRows);
   return {
     headers,
     dataRows,
     candidates: {
-      name: findNameCandidates(headers, sampleRows),
+      name: nameCandidates,
       price: findCandidates('price', headers, sampleRows),
       unit: findCandidates('unit', headers, sampleRows),
     },
+    isNameUncertain: isUncertainDescription(nameCandidates[0] ?? -1, headers, sampleRows),
   };
 }

@@ -62,6 +62,31 @@ test('refuses to choose between a description and names under an unknown header'
   expectRefusal(['Blend|Description|Rate', 'Green tea|Mild taste|95'], 'IMPORT_COLUMNS_AMBIGUOUS');
 });
 
+test.each([
+  ['empty', ['Item name|Description|Rate', '|Mild taste|95']],
+  ['empty beside "Item description"', ['Name|Item description|Rate', '|Mild taste|95']],
+  ['mostly empty', ['Name|Description|Rate', 'Tea|Mild|95', '|Iodised|20', '|Refined|45']],
+  ['missing', ['id|description|availability|price', 'T1|Mild taste|in stock|95']],
+])('asks for the name column when it is %s', (_description, lines) => {
+  expectRefusal(lines, 'IMPORT_NAME_COLUMN_UNCERTAIN');
+});
+
+test.each(['Description', 'Item description'])(
+  'the only text column, "%s", is the name',
+  header => {
+    const lines = [`No.|${header}|Unit|Rate`, '1|Green tea|kg|Rs 95'];
+
+    expect(selectFromLines(lines).columnMapping.name).toBe(1);
+  },
+);
+
+test('columnMapping can choose the description beside an empty name column', () => {
+  const columnMapping = {name: 1, price: 2};
+  const table = selectFromLines(['Name|Description|Rate', '|Green tea|95'], {columnMapping});
+
+  expect(table.columnMapping).toEqual(columnMapping);
+});
+
 test('refuses to guess the columns of a sheet without a header', () => {
   expectRefusal(['Tea|95', 'Salt|20'], 'IMPORT_NAME_COLUMN_MISSING');
 });

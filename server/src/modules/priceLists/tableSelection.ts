@@ -39,7 +39,7 @@ function listColumns({headers, dataRows}: DetectedTable): FileLayout['columns'] 
 }
 
 function requireDetectedMapping(
-  {candidates, headers}: DetectedTable,
+  {candidates, headers, isNameUncertain}: DetectedTable,
   details: FileLayout,
 ): ColumnMapping {
   const tiedIndexes = [candidates.price, candidates.name].find(indexes => indexes.length > 1);
@@ -49,6 +49,13 @@ function requireDetectedMapping(
       details,
       values: {columns: labels.join(', ')},
     });
+  }
+  if (isNameUncertain) {
+    throw new ApiError(
+      'IMPORT_NAME_COLUMN_UNCERTAIN',
+      `Column ${candidates.name} is a description`,
+      {details},
+    );
   }
   const {name, price, unit} = details.columnMapping;
   if (name === undefined) {
@@ -85,7 +92,7 @@ export function selectTable(sheets: Sheet[], options: ImportOptions): PriceTable
     sheetIndex,
     columns: listColumns(table),
     columnMapping: {
-      name: candidates.name[0],
+      name: table.isNameUncertain ? undefined : candidates.name[0],
       price: candidates.price.length === 1 ? candidates.price[0] : undefined,
       unit: candidates.unit[0],
     },
