@@ -43,7 +43,9 @@ const FIXED_PHRASES = [
 
 // In "bhej do" (send it), "do" is not the number 2. In "bhaiya ji", "ji" is not the G of Parle-G.
 const FILLER_PHRASES = [
-  '(?:bhej|de|la|kar|भेज|दे|ला|कर) ?(?:do|dena|दो|देना)',
+  '(?:can|could|will) (?:you|u)|thank you|would like|if (?:available|possible)|(?:ho|hai) toh?|हो तो',
+  'gheun ya|घेऊन या|ghar (?:pe|par)|घर (?:पे|पर)',
+  '(?:bhej|bhij[vw]a|de|la|kar|rakh|भेज|भिजवा|दे|ला|कर|रख) ?(?:do|dena|दो|देना)',
   '(?:bhaiy?ya|uncle|aunty|sir|भैया|अंकल|आंटी) ?(?:ji|जी)',
 ];
 

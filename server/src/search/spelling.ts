@@ -47,3 +47,13 @@ function correctWord(word: string, vocabulary: Vocabulary): string {
 export function correctSpelling(text: string, vocabulary: Vocabulary): string {
   return text.replace(/[\p{L}\p{M}]+/gu, word => correctWord(word, vocabulary));
 }
+
+/** Adds the missing last letter to each long word of `text`: "colgat" becomes "colgate". */
+export function completeWords(text: string, vocabulary: Vocabulary): string {
+  return text.replace(/[a-z]{5,}/gi, word => {
+    const key = buildSearchKey(word);
+    const knownWords = vocabulary.get(key.charAt(0)) ?? [];
+    const completion = knownWords.find(knownWord => knownWord.slice(0, -1) === key);
+    return completion && !knownWords.includes(key) ? completion : word;
+  });
+}

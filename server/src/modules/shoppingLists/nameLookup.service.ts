@@ -1,3 +1,4 @@
+import {listProductBrands} from '@gallihaat/models/shoppingList/packagedGoods';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import {buildTextRank} from '../../search/textMatch';
@@ -53,8 +54,12 @@ function listQueries({name, product, brandedProduct}: Omit<NameLookup, 'candidat
   const brandedName = brandedProduct && `${brand} ${brandedProduct.name}`;
   // "Tomato ketchup" is sold as "Kissan Ketchup", and "Tea powder" as "Red Label Tea".
   const productWords = product?.name.split(' ') ?? [];
-  return [name, product?.name, ...productWords, brand, brandedName].filter(
-    query => query !== undefined,
+  // Asafoetida is sold as "Hing 50g", and toilet cleaner as "Harpic".
+  const productNames = product
+    ? [product.name, product.nameHi, ...listProductBrands(product.name)]
+    : [];
+  return [name, ...productNames, ...productWords, brand, brandedName].filter(
+    query => typeof query === 'string',
   );
 }
 

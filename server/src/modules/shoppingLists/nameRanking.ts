@@ -1,8 +1,13 @@
 import {parseListEntry, type ListEntry} from '@gallihaat/models/shoppingList/entryParser';
-import {isPackagedGood, isProductBrand} from '@gallihaat/models/shoppingList/packagedGoods';
+import {
+  isPackagedGood,
+  isProductBrand,
+  listProductBrands,
+} from '@gallihaat/models/shoppingList/packagedGoods';
 import {tokenizeText} from '@gallihaat/models/shoppingList/tokens';
 import {buildKeyVariants, buildSearchKey, TERM_SEPARATOR} from '../../search/searchKey';
 import type {PricedItem} from '../items/itemPrices.service';
+import {buildWordMatcher} from './descriptors';
 import {splitBrand} from './entryName';
 import type {NameLookup} from './nameLookup.service';
 
@@ -24,6 +29,11 @@ export const NAME_RANKS = {
   brandOnly: 4,
 };
 
+// One brand sells these as separate products: "Surf Excel bar" is not "Surf Excel 1kg".
+const isFormWord = buildWordMatcher('bar soap sabun saban tikiya liquid gel spray refill');
+const LIQUID_KEY = buildSearchKey('liquid');
+const isSoapWord = buildWordMatcher('soap soaps sabun saban bar bars tikiya tikki vadi');
+
 function hasAllWords(item: PricedItem, key: string): boolean {
   const itemWords = item.searchTerms.split(' ');
   return key.split(' ').every(word => itemWords.includes(word) || itemWords.includes(`${word}s`));
@@ -33,6 +43,9 @@ function hasAllWords(item: PricedItem, key: string): boolean {
 function listPhraseKeys({name, brandedProduct}: NameLookup, brand: string): string[] {
   const brandKeys = buildKeyVariants(brand);
   const nounKeys = brandedProduct?.searchTerms.split(TERM_SEPARATOR) ?? [];
+  if (splitBrand(name)?.noun.split(' ').some(isSoapWord)) {
+    nounKeys.push('bar', 'soap');
+  }
   return [
     ...buildKeyVariants(name).filter(key => key.includes(' ')),
     ...brandKeys.flatMap(brandKey => nounKeys.map(nounKey => `${brandKey} ${nounKey}`)),
@@ -53,10 +66,13 @@ export function buildNameRanker(
   const nameKey = buildSearchKey(name);
   const brand = splitBrand(name)?.brand ?? name;
   const phraseKeys = listPhraseKeys(lookup, brand);
-  const isBrandName = isPackagedGood(tokenizeText(entry.productName));
+  const isBrandName = [entry.productName, name].map(tokenizeText).some(isPackagedGood);
+  const productBrandKeys = listProductBrands(product?.name ?? '').map(buildSearchKey);
+  const formWords = nameKey.split(' ').filter(isFormWord);
 
   return item => {
-    const unsizedKeys = buildKeyVariants(parseListEntry(item.name).productName);
+    const {productName, packSize} = parseListEntry(item.name);
+    const unsizedKeys = buildKeyVariants(productName);
     const itemKeys = [...item.searchTerms.split(TERM_SEPARATOR), ...unsizedKeys].map(sortWords);
     if (writtenKeys.some(key => itemKeys.includes(sortWords(key)))) {
       return NAME_RANKS.asWritten;
@@ -79,6 +95,14 @@ export function buildNameRanker(
     }
     if (phraseKeys.some(key => hasAllWords(item, key))) {
       return NAME_RANKS.partial;
+    }
+    if (unsizedKeys.some(key => productBrandKeys.includes(key))) {
+      return NAME_RANKS.brandOnly;
+    }
+    const hasForm = (word: string): boolean =>
+      hasAllWords(item, word) || (word === LIQUID_KEY && packSize?.unit === 'l');
+    if (!formWords.every(hasForm)) {
+      return null;
     }
     const isShorterName =
       isBrandName && unsizedKeys.some(itemKey => nameKey.startsWith(`${itemKey} `));

@@ -13,11 +13,11 @@ import type {Caller} from '../../http/httpApp';
 import {getLocalizedName} from '../../locales/localizedName';
 import {buildItemResponse} from '../items/itemPrices.service';
 import type {ProductRow} from '../products/products.service';
-import {loadProductVocabulary} from '../products/spelling.service';
 import {requireStore} from '../stores/storeAccess.service';
-import {correctName, splitRemark} from './entryName';
+import {correctName, getSearchName, splitRemark} from './entryName';
 import {selectItem, type ItemSelection} from './itemSelection';
 import {lookUpNames} from './nameLookup.service';
+import {loadProductIndex} from './productIndex';
 
 const QUOTED_ENTRY_LENGTH = 30;
 
@@ -41,13 +41,9 @@ function assertEntriesFitOrder(entries: ListEntry[]): void {
   }
 }
 
-function getSearchName(entry: ListEntry): string {
-  return splitRemark(entry.productName).baseName.toLowerCase();
-}
-
 function getItemNote(entry: ListEntry, selection: ItemSelection): string {
   const mayDiffer = selection.isPartialName || (entry.packSize !== null && selection.isAssumed);
-  return entry.note || splitRemark(entry.productName).remark || (mayDiffer ? entry.name : '');
+  return entry.note || (mayDiffer ? entry.name : splitRemark(entry.productName).remark);
 }
 
 function buildRequestMatch(
@@ -85,19 +81,26 @@ export async function matchShoppingList(
   assertEntriesFitOrder(entries);
   await requireStore(context.database, storeId);
 
-  const vocabulary = await loadProductVocabulary(context.database);
-  const baseNames = entries.map(getSearchName).filter(Boolean);
-  const names = new Set(baseNames.flatMap(name => [name, correctName(name, vocabulary)]));
+  const index = await loadProductIndex(context.database);
+  const baseNames = entries.map(entry => getSearchName(entry.productName, index)).filter(Boolean);
+  const corrections = new Map(baseNames.map(name => [name, correctName(name, index)]));
+  const names = new Set([...corrections].flatMap(([name, correction]) => [name, correction.name]));
   const lookups = await lookUpNames(context, caller.userId, storeId, [...names]);
 
   function selectItemByCorrectedName(entry: ListEntry, name: string): ItemSelection | undefined {
-    const lookup = lookups.get(correctName(name, vocabulary));
+    const correction = corrections.get(name);
+    const lookup = correction && lookups.get(correction.name);
     const selection = lookup && selectItem(entry, lookup);
-    return selection && {...selection, isAssumed: true};
+    // Litres of an item sold by weight indicate that the correction named another product.
+    if (!selection || (entry.unit === 'l' && selection.item.unit === 'kg')) {
+      return undefined;
+    }
+    const isPartialName = selection.isPartialName || correction.isPartial;
+    return {...selection, isAssumed: true, isPartialName};
   }
 
   function matchEntry(entry: ListEntry): EntryMatch {
-    const baseName = getSearchName(entry);
+    const baseName = getSearchName(entry.productName, index);
     const lookup = lookups.get(baseName);
     const product = lookup?.product;
     let selection = lookup && selectItem(entry, lookup);

@@ -24,6 +24,11 @@ const ITEMS = [
   {name: 'Kissan Ketchup 500g', unit: 'pack'},
   {name: 'Red Label Tea 250g', unit: 'pack'},
   {name: 'Britannia Marie Gold', unit: 'pack'},
+  {name: 'Coriander powder', unit: 'kg'},
+  {name: 'Cardamom', unit: 'kg'},
+  {name: 'Hing 50g', unit: 'pack'},
+  {name: 'Surf Excel 1kg', unit: 'pack'},
+  {name: 'Vim bar', unit: 'piece'},
   {name: 'Spinach', unit: 'bunch'},
   {name: 'Classmate 172', unit: 'piece'},
   {name: 'Sugar', unit: 'kg', inStock: false},
@@ -103,6 +108,47 @@ test.each([
   ['fortune besan 1 packet', 1, 'pack'],
 ])('"%s" becomes a request line', async (text, qty, unit) => {
   expect(await matchEntry(text)).toMatchObject({item: null, qty, unit});
+});
+
+test.each([
+  ['a polite request', 'can you send 1 kg tomatoes', 'Tomato'],
+  ['a delivery time', 'doodh 2 liter kal subah', 'Milk'],
+  ["the product's usual colour", 'लाल कांदा २ किलो', 'Onion'],
+  ['two descriptors', 'organic toor dal unpolished 1 kg', 'Toor dal'],
+  ['a purpose', 'salad ke liye tamatar 1 kg', 'Tomato'],
+  ['joined words', 'मसूरडाळ पाव किलो', 'Masoor dal'],
+  ['mixed languages', 'बासमती राइस 1 किलो', 'Basmati rice'],
+  ['another word for powder', 'pisa dhaniya 200g', 'Coriander powder'],
+  ['a traditional unit', 'वेलची १ तोळा', 'Cardamom'],
+  ['a container', 'हिंगाची डबी १', 'Hing 50g'],
+  ['the English name of an item named in Hindi', 'asafoetida 50g', 'Hing 50g'],
+  ['a trailing brand', 'namak tata 1 pkt', 'Tata Salt 1kg'],
+  ['a manufacturer before the brand', 'britannia good day 2', 'Good Day 100g'],
+  ['a misspelled brand', 'colgat 1', 'Colgate Strong Teeth'],
+  ['the product of an item named by its brand', 'washing powder 1 kg', 'Surf Excel 1kg'],
+  ['another word for a bar', 'vim sabun 2', 'Vim bar'],
+  ['a large pack', 'Parle G bada packet 1', 'Parle-G 250 gm'],
+  ['a small pack', 'पार्ले जी छोटा २', 'Parle-G 100g'],
+])('matches an entry with %s', async (_description, text, name) => {
+  expect(await matchEntry(text)).toMatchObject({item: {name}});
+});
+
+test.each([
+  ['litres of a misspelled solid', 'tomoto 1 litre'],
+  ['an unusual colour', 'white onion 1 kg'],
+  ['a quality word that names another product', 'badi elaichi 50 g'],
+  ['the powder of a whole product', 'onion powder 100 g'],
+  ['a purpose that changes the product', 'oil for hair 1 l'],
+  ["another form of a brand's product", 'surf excel bar 2'],
+])('requests an entry with %s', async (_description, text) => {
+  expect((await matchEntry(text)).item).toBeNull();
+});
+
+test('a name with a descriptor is kept as the note', async () => {
+  expect(await matchEntry('desi tamatar 1 kg')).toMatchObject({
+    note: 'desi tamatar',
+    isAssumed: true,
+  });
 });
 
 test('a request line names the default product that it means', async () => {
