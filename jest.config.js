@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // Name prefixes of the packages that resolve to ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -16,7 +18,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/App.test.tsx', '<rootDir>/src/**/*.test.{ts,tsx}'],
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 // Guards against hangs only; no test measures speed.
@@ -7,6 +8,8 @@ export default defineConfig({
   test: {
     env: {TZ: 'UTC'},
     restoreMocks: true,
+    // More workers would use up PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     projects: [
