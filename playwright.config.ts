@@ -1,4 +1,5 @@
 import {defineConfig} from '@playwright/test';
+import {availableParallelism} from 'node:os';
 import {findChromium} from './e2e/support/chromium';
 
 const TOUR_OPTIONS = {testDir: 'e2e/tours', testMatch: '*.tour.ts'};
@@ -8,7 +9,7 @@ export default defineConfig<{language: string}>({
   outputDir: 'build/playwright',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   // Guards against hangs only; no test measures speed.
   timeout: 240_000,
   expect: {timeout: 30_000},

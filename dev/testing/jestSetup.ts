@@ -10,3 +10,6 @@ jest.mock(
 
 // The drawer reads this deprecated export, whose getter logs a warning, and works without it.
 Object.defineProperty(require('react-native'), 'InteractionManager', {value: undefined});
+
+// React's development build captures a stack for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;

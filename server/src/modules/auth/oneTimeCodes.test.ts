@@ -1,6 +1,7 @@
 import {expect, test, vi} from 'vitest';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
 import {createTestUser, generatePhone} from '../../../test/userFixtures';
+import {setUserSuspendedAt} from '../users/users.service';
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});
 
@@ -135,7 +136,8 @@ test('a failed SMTP delivery returns 503', async () => {
 });
 
 test('a suspended user cannot sign in', async () => {
-  const user = await createTestUser(server, {suspendedAt: TEST_START_TIME});
+  const user = await createTestUser(server);
+  await setUserSuspendedAt(server.database, user.id, TEST_START_TIME);
   const {phone, code} = await createCode(user.phone);
 
   expect(await verifyCode(phone, code)).toMatchObject({
