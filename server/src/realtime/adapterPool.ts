@@ -3,7 +3,8 @@ import {setImmediate} from 'node:timers/promises';
 import type pg from 'pg';
 import {createPoolWithTimeouts} from '../database/timeouts';
 
-const ADAPTER_POOL_SIZE = 3;
+// One connection listens. With too few others, events time out in the queue under full load.
+const ADAPTER_POOL_SIZE = 6;
 
 /**
  * Calls `listener` each time the adapter has run LISTEN, which the adapter does not report. It adds

@@ -1,6 +1,7 @@
 import type {ThreadKey} from '@gallihaat/models/chat';
 import type {Role} from '@gallihaat/models/primitives';
 import type {Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
 import {lockStoreAgainstDeletion} from '../stores/storeLock';
 import {lockUserAgainstDeletion} from '../users/userLock';
@@ -17,28 +18,32 @@ export interface Participant extends ThreadKey {
   peerRole: Role;
 }
 
+const findReadableThreads = prepareQuery(
+  (database, {threadId, userId}: Operands<{threadId: string; userId: string}>) =>
+    database
+      .selectFrom('threads')
+      .innerJoin('stores', 'stores.id', 'threads.storeId')
+      .innerJoin('customers', 'customers.id', 'threads.customerId')
+      .select([
+        'threads.storeId',
+        'threads.buyerId',
+        'stores.ownerId as sellerId',
+        'stores.name as storeName',
+        'customers.name as customerName',
+      ])
+      .where('threads.id', '=', threadId)
+      .where('stores.hiddenAt', 'is', null)
+      .where(({or}) => or({'threads.buyerId': userId, 'stores.ownerId': userId}))
+      .$narrowType<{sellerId: string}>(),
+);
+
 /** To everyone but its participants, and once its store is hidden, a thread does not exist. */
 export async function requireParticipant(
   database: Database,
   threadId: string,
   userId: string,
 ): Promise<Participant> {
-  const thread = await database
-    .selectFrom('threads')
-    .innerJoin('stores', 'stores.id', 'threads.storeId')
-    .innerJoin('customers', 'customers.id', 'threads.customerId')
-    .select([
-      'threads.storeId',
-      'threads.buyerId',
-      'stores.ownerId as sellerId',
-      'stores.name as storeName',
-      'customers.name as customerName',
-    ])
-    .where('threads.id', '=', threadId)
-    .where('stores.hiddenAt', 'is', null)
-    .where(({or}) => or({'threads.buyerId': userId, 'stores.ownerId': userId}))
-    .$narrowType<{sellerId: string}>()
-    .executeTakeFirst();
+  const [thread] = await findReadableThreads(database, {threadId, userId});
   if (!thread) {
     throw new ApiError('NOT_FOUND', `User ${userId} is not a participant of thread ${threadId}`);
   }

@@ -1,5 +1,17 @@
 import type {Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
+
+const lockOwnerAndStore = prepareQuery((transaction, {storeId}: Operands<{storeId: string}>) =>
+  transaction
+    // Rows are locked in the order of these tables, which is also the order of account deletion.
+    .selectFrom('users')
+    .innerJoin('stores', 'stores.ownerId', 'users.id')
+    .select('stores.id')
+    .where('stores.id', '=', storeId)
+    .where('stores.hiddenAt', 'is', null)
+    .forKeyShare(),
+);
 
 /**
  * Makes the deletion of `storeId`, or of its owner's account, wait for `transaction`. Take it before
@@ -9,13 +21,8 @@ export async function lockStoreAgainstDeletion(
   transaction: Database,
   storeId: string,
 ): Promise<void> {
-  await transaction
-    // Rows are locked in the order of these tables, which is also the order of account deletion.
-    .selectFrom('users')
-    .innerJoin('stores', 'stores.ownerId', 'users.id')
-    .select('stores.id')
-    .where('stores.id', '=', storeId)
-    .where('stores.hiddenAt', 'is', null)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `Store ${storeId} does not exist`));
+  const [store] = await lockOwnerAndStore(transaction, {storeId});
+  if (!store) {
+    throw new ApiError('NOT_FOUND', `Store ${storeId} does not exist`);
+  }
 }
