@@ -4,7 +4,7 @@ import {ensureCustomer} from '../src/modules/ledger/customerLifecycle.service';
 import {findProductsByNames} from '../src/modules/products/products.service';
 import {createTestStore} from './storeFixtures';
 
-/** A store with helpers that create and list its items through the API. */
+/** A store with functions that create and list its items through the API. */
 export async function createTestCatalog(server, storeColumns = {}) {
   const {seller, store} = await createTestStore(server, storeColumns);
   const itemsUrl = `/stores/${store.id}/items`;

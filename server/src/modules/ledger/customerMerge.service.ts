@@ -34,7 +34,6 @@ async function transferBalance(
     ...adjustment,
     ...buildBalanceChange(source.balanceMinor),
     mergedDueSince: source.dueSince,
-    note: source.name,
   });
 }
 

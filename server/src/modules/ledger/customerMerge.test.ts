@@ -155,3 +155,20 @@ test('mergedIntoCustomerId lists every source of a chain of merges', async () =>
 
   expect(response.body.items.map(customer => customer.name).sort()).toEqual(['Oldest', 'Walk-in']);
 });
+
+test("account deletion removes a merged record's name from the ledger export", async () => {
+  const {seller, store, buyer, ledger} = await createTestLedger(server);
+  const source = await addUnregisteredCustomer(seller, store.id, {
+    name: 'Walk-in Name',
+    openingBalanceMinor: 45_000,
+  });
+  await ledger.mergeCustomer(source);
+  await ledger.addEntry('payment', 45_000);
+
+  await buyer.delete('/me');
+
+  expect(await seller.get(`/stores/${store.id}/exports/ledger`)).toMatchObject({
+    status: 200,
+    body: expect.not.stringContaining('Walk-in Name'),
+  });
+});
