@@ -19,7 +19,6 @@ export const test = base.extend({
   language: ['en', {option: true}],
 
   servers: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const apiServer = await startApiServer();
       const preview = await startPreviewServer({
@@ -50,7 +49,6 @@ export const test = base.extend({
   t: ({language}, provide) => provide(createI18n(language).t),
 
   /** Over 20 km from every other test's location, so that tests never list each other's stores. */
-  // eslint-disable-next-line no-empty-pattern
   location: ({}, provide) => provide({lat: 10 + 0.2 * locationCount++, lng: 78}),
 
   /** Creates a session for `phone`. The result has the user's fields and their API client. */
