@@ -122,5 +122,5 @@ export function addStorePhotoUrl<OrderRow extends {storePhotoId: string | null}>
   settings: Settings,
   row: OrderRow,
 ): OrderRow & Pick<OrderSummary, 'storePhotoUrl'> {
-  return {...row, storePhotoUrl: getMediaUrl(settings, row.storePhotoId)};
+  return {storePhotoUrl: getMediaUrl(settings, row.storePhotoId), ...row};
 }
