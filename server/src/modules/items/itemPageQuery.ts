@@ -1,9 +1,11 @@
 import type {Timestamp} from '@gallihaat/models/primitives';
 import type {ItemFilters} from '@gallihaat/models/storeItem';
-import {sql} from 'kysely';
-import {prepareQuery, type Operands} from '../../database/preparedQuery';
+import {sql, type Expression} from 'kysely';
+import type {Database} from '../../database/database';
+import {prepareListQuery} from '../../database/preparedListQuery';
+import type {Operands} from '../../database/preparedQuery';
 import {buildKeyRank} from '../../search/textMatch';
-import {selectPricedItems} from './itemPrices.service';
+import {selectPricedItems, type PricedItem} from './itemPrices.service';
 import {buildItemWordFilter} from './itemTextFilter';
 
 interface ItemPageRequest extends Omit<ItemFilters, 'query'> {
@@ -21,7 +23,10 @@ interface ItemPageRequest extends Omit<ItemFilters, 'query'> {
 }
 
 /** Sorts by `sortGroup`, which is the category or a search's text rank, and then by name. */
-export const loadItemPage = prepareQuery((database, request: Operands<ItemPageRequest>) => {
+function selectItemPage(
+  database: Database,
+  request: Operands<ItemPageRequest>,
+): Expression<PricedItem & {sortGroup: string | number}> {
   const {storeId, category, inStock, autoAdded, wordTemplate, queryKeys} = request;
   const {cursorGroup, cursorSearchKey, cursorId} = request;
   const sortGroup = queryKeys
@@ -45,4 +50,24 @@ export const loadItemPage = prepareQuery((database, request: Operands<ItemPageRe
     )
     .orderBy(sql`sort_group, ${tiebreaker}`)
     .limit(request.rowCount);
-});
+}
+
+export const loadItemPage = prepareListQuery(selectItemPage, [
+  'id',
+  'storeId',
+  'globalProductId',
+  'name',
+  'nameHi',
+  'nameMr',
+  'searchKey',
+  'category',
+  'priceMinor',
+  'unit',
+  'photoId',
+  'inStock',
+  'autoAdded',
+  'resolvedPriceMinor',
+  'priceSource',
+  'priceExpiresAt',
+  'sortGroup',
+]);

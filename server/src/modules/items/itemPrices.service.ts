@@ -93,7 +93,7 @@ export async function loadPricedItems(
 
 export function buildItemResponse(
   settings: Settings,
-  item: PricedItem,
+  item: Omit<PricedItem, 'searchTerms'>,
   language: Language,
 ): StoreItem {
   return {

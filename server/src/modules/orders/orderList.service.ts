@@ -7,10 +7,11 @@ import {
   type OrderState,
   type OrderSummary,
 } from '@gallihaat/models/order';
-import {sql, type Compilable} from 'kysely';
+import {sql} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
+import {prepareListQuery} from '../../database/preparedListQuery';
 import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import type {Caller} from '../../http/httpApp';
 import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
@@ -63,20 +64,30 @@ function selectFullPage(database: Database, request: Operands<PageRequest>): Ord
   return selectFullOrders(selectSummaryPage(database, request), request.language);
 }
 
-/** A seller's page is planned for its values, because the best index depends on the filter. */
-function createPageLoader<Row>(
-  selectPage: (
-    database: Database,
-    request: Operands<PageRequest>,
-  ) => Compilable<Row> & {execute(): Promise<Row[]>},
-): (database: Database, request: PageRequest) => Promise<Row[]> {
-  const loadBuyerPage = prepareQuery(selectPage);
-  return (database, request) =>
-    request.buyerId ? loadBuyerPage(database, request) : selectPage(database, request).execute();
-}
-
-const loadSummaryPage = createPageLoader(selectSummaryPage);
-const loadFullPage = createPageLoader(selectFullPage);
+// A seller's page is not prepared, because its best index depends on the filter's values.
+const loadBuyerSummaries = prepareListQuery(selectSummaryPage, [
+  'id',
+  'number',
+  'storeId',
+  'storeName',
+  'storeCategory',
+  'storePhotoId',
+  'buyerId',
+  'buyerName',
+  'lineCount',
+  'linePreview',
+  'hasUnpricedLine',
+  'totalMinor',
+  'fulfilment',
+  'pincode',
+  'paymentMethod',
+  'paymentStatus',
+  'paidMinor',
+  'isRefundDue',
+  'state',
+  'createdAt',
+]);
+const loadBuyerOrders = prepareQuery(selectFullPage);
 
 /** The caller's orders as a buyer or as a seller, newest first, in one statement. */
 export async function listOrders(
@@ -95,10 +106,16 @@ export async function listOrders(
     ...(payment === 'refund_due' && {isRefundDue: true}),
   };
   if (view === 'summary') {
-    const rows = await loadSummaryPage(database, request);
+    const rows =
+      role === 'buyer'
+        ? await loadBuyerSummaries(database, request)
+        : await selectSummaryPage(database, request).execute();
     return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
   }
-  const rows = await loadFullPage(database, request);
+  const rows =
+    role === 'buyer'
+      ? await loadBuyerOrders(database, request)
+      : await selectFullPage(database, request).execute();
   return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
 }
 
