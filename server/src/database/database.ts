@@ -10,6 +10,17 @@ export type Row<TableName extends keyof Tables> = Selectable<Tables[TableName]>;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 3000;
+// With pg's default of 10 s, each burst of requests waits for new connections.
+const IDLE_TIMEOUT_MS = 60_000;
+
+const SESSION_SETTINGS = [
+  // Index probes on large tables get high cost estimates. Compiling them, or starting parallel
+  // workers for them, takes longer than running them.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default assumes a spinning disk.
+  'random_page_cost=1.1',
+];
 
 // Rows use the API's representations: amounts (far below 2^53) and quantities are numbers,
 // instants are ISO 8601 strings, and dates are YYYY-MM-DD.
@@ -28,10 +39,9 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     types: TYPE_PARSERS,
-    // Index probes on large tables get high cost estimates, and compiling takes longer than running.
-    // The default random_page_cost assumes a spinning disk.
-    options: '-c jit=off -c random_page_cost=1.1',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     ...config,
   });
   // A lost connection rejects its query and also emits "error", which is fatal without a listener.
