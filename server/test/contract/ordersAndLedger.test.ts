@@ -143,8 +143,8 @@ describe('orders', () => {
     await parties.sendTransition(parties.seller, 'accept');
 
     await expect
-      .poll(() => events.at(-1), {timeout: 20_000})
-      .toMatchObject({...expectedFields, storeId: parties.store.id});
+      .poll(() => events, {timeout: 20_000})
+      .toContainEqual(expect.objectContaining({...expectedFields, storeId: parties.store.id}));
   });
 
   test('GET /stores/:storeId/dashboard has totals for three periods', async () => {

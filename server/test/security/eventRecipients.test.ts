@@ -1,5 +1,6 @@
+import {PostgresAdapter} from '@socket.io/postgres-adapter';
 import {readFile} from 'node:fs/promises';
-import {afterEach, describe, expect, test} from 'vitest';
+import {afterEach, describe, expect, test, vi} from 'vitest';
 import {connectSocket, waitForSocketEvent} from '../userFixtures';
 import {REQUEST_NAMES} from './accessMatrix';
 import {findLeaks} from './privateValues';
@@ -45,9 +46,13 @@ async function connectListener(callerName) {
 async function captureEvents(eventName, requestName) {
   const listeners = await Promise.all(LISTENER_NAMES.map(connectListener));
   const waitForAll = name => listeners.map(({socket}) => waitForSocketEvent(socket, name));
+  const broadcast = vi.spyOn(PostgresAdapter.prototype, 'broadcast');
   const firstDelivery = Promise.race(waitForAll(eventName));
   await sendRequest(scenario, buildRequest(scenario, requestName));
   await firstDelivery;
+  // The adapter delivers an event once its own NOTIFY returns, so a later one can overtake it.
+  expect(broadcast).toHaveBeenCalled();
+  await Promise.all(broadcast.mock.results.map(result => result.value));
 
   // A socket delivers in order, so each listener has the event before it has this marker.
   const markerDeliveries = Promise.all(waitForAll('marker'));
