@@ -57,3 +57,12 @@ export function createAdapterPool(databaseUrl: string): pg.Pool {
   );
   return pool;
 }
+
+/** `pool.end` abandons the queries that wait for a connection, which would lose their events. */
+export async function closeAdapterPool(pool: pg.Pool): Promise<void> {
+  if (pool.waitingCount > 0) {
+    // The queue is first in, first out, so this query starts after every waiting one.
+    await Promise.allSettled([pool.query('SELECT 1')]);
+  }
+  await pool.end();
+}

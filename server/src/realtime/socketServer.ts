@@ -3,7 +3,12 @@ import type {ClientToServerEvents, ServerToClientEvents} from '@gallihaat/models
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server, type DefaultEventsMap} from 'socket.io';
 import type {Caller, HttpApp} from '../http/httpApp';
-import {createAdapterPool, subscribeToListenStart, waitForListenStart} from './adapterPool';
+import {
+  closeAdapterPool,
+  createAdapterPool,
+  subscribeToListenStart,
+  waitForListenStart,
+} from './adapterPool';
 
 export type SocketCaller = Caller & {sessionId: string};
 
@@ -45,7 +50,7 @@ export function createSocketServer(app: HttpApp, databaseUrl: string): SocketSer
   app.addHook('onClose', async () => {
     await listening;
     await socketServer.sockets.adapter.close();
-    await pool.end();
+    await closeAdapterPool(pool);
   });
   return socketServer;
 }

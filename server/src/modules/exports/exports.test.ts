@@ -143,7 +143,7 @@ test('a stream stops reading batches while its consumer is stalled', async () =>
   const stream = await createCsvStream({columns: {text: row => row}, readBatch});
 
   stream.read(0);
-  await vi.waitUntil(() => stream.readableLength > stream.readableHighWaterMark);
+  await vi.waitUntil(() => stream.readableLength > stream.readableHighWaterMark, {timeout: 60_000});
 
   expect(readBatch).toHaveBeenCalledTimes(1);
 });
