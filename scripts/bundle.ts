@@ -2,6 +2,7 @@
 import dotenv from 'dotenv';
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {findBundleViolations} from './bundleChecks';
 
@@ -26,6 +27,8 @@ function buildScript(platform: string, scriptPath: string): void {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    // Metro's default leaves one core idle.
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${scriptPath}.map`,
     `--assets-dest=${path.dirname(scriptPath)}`,
