@@ -5,6 +5,7 @@ import {userSchema} from './user';
 import {withMessage} from './validation';
 
 export const ONE_TIME_CODE_LENGTH = 6;
+export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
 const oneTimeCodeSchema = z
   .string()

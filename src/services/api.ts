@@ -46,3 +46,5 @@ export const api = createApi({
     action.type === REHYDRATE && action.key === reducerPath ? (action.payload as never) : undefined,
   endpoints: () => ({}),
 });
+
+export type CacheTags = Parameters<typeof api.util.invalidateTags>[0];

@@ -29,6 +29,21 @@ test('retries a request with the refreshed token', async () => {
   expect(await getProfile()).toEqual({name: 'Test'});
 });
 
+test.each([
+  [14, ['Bearer access-1', 'Bearer access-2']],
+  [15, ['Bearer access-2']],
+])('%i minutes after sign-in, a request is sent with %j', async (minuteCount, expectedHeaders) => {
+  jest.useFakeTimers();
+  const {api, getProfile} = await createClientWithExpiredToken();
+  jest.advanceTimersByTime(minuteCount * 60_000);
+
+  await getProfile();
+
+  expect(api.getRequests('GET /me').map(({headers}) => headers.Authorization)).toEqual(
+    expectedHeaders,
+  );
+});
+
 test('five requests that fail together cause one refresh', async () => {
   const {api, getProfile} = await createClientWithExpiredToken();
 

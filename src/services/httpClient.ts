@@ -2,7 +2,7 @@ import type {SessionTokens} from '@gallihaat/models/auth';
 import type {Language} from '@gallihaat/models/language';
 import axios, {type AxiosRequestConfig} from 'axios';
 import type {SecureStorage} from '../platform/platformServices';
-import {TokenStorage} from './tokenStorage';
+import {TokenStorage, type StoredTokens} from './tokenStorage';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -48,14 +48,16 @@ export class HttpClient {
     }
   }
 
+  /** Refreshes an expired token first, so that no request is sent only to receive a 401. */
   async getAccessToken(): Promise<string> {
-    return (await this.requireTokens()).accessToken;
+    const {accessToken, accessTokenExpiresAt = Infinity} = await this.requireTokens();
+    return Date.now() < accessTokenExpiresAt ? accessToken : this.refreshAccessToken(accessToken);
   }
 
-  /** Returns a successor of `refusedToken`. Concurrent callers, REST or socket, share one refresh. */
-  async refreshAccessToken(refusedToken: string): Promise<string> {
+  /** Returns a successor of `invalidToken`. Concurrent callers, REST or socket, share one refresh. */
+  async refreshAccessToken(invalidToken: string): Promise<string> {
     const {accessToken, refreshToken} = await this.requireTokens();
-    if (accessToken !== refusedToken) {
+    if (accessToken !== invalidToken) {
       return accessToken;
     }
     this.activeRefresh ??= this.rotateTokens(refreshToken).finally(() => {
@@ -88,7 +90,7 @@ export class HttpClient {
     await this.tokenStorage.removeUnrevokedToken();
   }
 
-  private async requireTokens(): Promise<SessionTokens> {
+  private async requireTokens(): Promise<StoredTokens> {
     const tokens = await this.tokenStorage.readTokens();
     if (!tokens) {
       this.options.onSessionExpired();
@@ -106,7 +108,7 @@ export class HttpClient {
       });
       await this.tokenStorage.saveTokens(tokens);
       // Rejects if the session ended during the keychain write.
-      return await this.getAccessToken();
+      return (await this.requireTokens()).accessToken;
     } catch (error) {
       // Only a 401 ends the session; a network or server failure keeps the tokens.
       if (isUnauthorized(error)) {

@@ -1,19 +1,24 @@
-import type {SessionTokens} from '@gallihaat/models/auth';
+import {ACCESS_TOKEN_LIFETIME_SECONDS, type SessionTokens} from '@gallihaat/models/auth';
 import type {SecureStorage} from '../platform/platformServices';
 import {createSerialQueue} from '../utils/serialQueue';
 
 const TOKENS_KEY = 'sessionTokens';
 const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
 
+export interface StoredTokens extends SessionTokens {
+  /** In milliseconds on the device's clock, which can differ from the server's. */
+  accessTokenExpiresAt?: number;
+}
+
 /** Keeps the session's tokens in the keychain, and in memory after the first read. */
 export class TokenStorage {
-  private tokens: Promise<SessionTokens | null> | undefined;
+  private tokens: Promise<StoredTokens | null> | undefined;
   // A slow save must not finish after the removal that followed it.
   private readonly enqueueWrite = createSerialQueue();
 
   constructor(private readonly secureStorage: SecureStorage) {}
 
-  readTokens(): Promise<SessionTokens | null> {
+  readTokens(): Promise<StoredTokens | null> {
     this.tokens ??= this.secureStorage.getItem(TOKENS_KEY).then(
       json => JSON.parse(json ?? 'null'),
       error => {
@@ -25,7 +30,9 @@ export class TokenStorage {
     return this.tokens;
   }
 
-  saveTokens(tokens: SessionTokens): Promise<void> {
+  saveTokens(issuedTokens: SessionTokens): Promise<void> {
+    const accessTokenExpiresAt = Date.now() + ACCESS_TOKEN_LIFETIME_SECONDS * 1000;
+    const tokens = {...issuedTokens, accessTokenExpiresAt};
     this.tokens = Promise.resolve(tokens);
     return this.enqueueWrite(() => this.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)));
   }

@@ -248,6 +248,7 @@ describe('after a request without a response', () => {
   test('an hour later, an order that never arrived is not sent again', async () => {
     const {api, pressButton} = await createPendingOrder();
     api.routes[`GET /orders/${getOrderBodies(api)[0].id}`] = buildErrorResponse(404, 'NOT_FOUND');
+    api.routes['POST /auth/refresh'] = {accessToken: 'access-2', refreshToken: 'refresh-2'};
     jest.setSystemTime(Date.now() + 3_600_000);
 
     await pressButton('Check order');

@@ -1,8 +1,7 @@
+import {ACCESS_TOKEN_LIFETIME_SECONDS} from '@gallihaat/models/auth';
 import {createSigner, createVerifier} from 'fast-jwt';
 import type {Clock} from '../../gateways/clock';
 import {ApiError} from '../../http/apiError';
-
-const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
 export interface SessionIdentity {
   userId: string;
