@@ -71,7 +71,7 @@ test('past MAX_ENTRY_COUNT, drops the oldest entry other than the profile', asyn
     buildEntry({fulfilledTimeStamp: index + 2}),
   ]);
   const queries = {
-    profile: buildEntry({endpointName: 'getCurrentUser'}),
+    'getCurrentUser(undefined)': buildEntry(),
     ...Object.fromEntries(stores),
   };
 

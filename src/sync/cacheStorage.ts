@@ -1,3 +1,4 @@
+import {userSchema} from '@gallihaat/models/user';
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Storage} from 'redux-persist';
 import {z} from 'zod';
@@ -15,10 +16,12 @@ interface EntryChange {
   data: unknown;
 }
 
-/** Raise this when a cached response changes shape; entries of other versions are deleted. */
+/** Raise this when a cached response changes shape. Of other versions, only the profile is kept. */
 const CACHE_VERSION = 1;
 const CACHE_PREFIX = 'cache:';
 const ENTRY_PREFIX = `${CACHE_PREFIX}${CACHE_VERSION}:`;
+// Every screen waits for the profile: without it a start is a round slower, and fails offline.
+const PROFILE_CACHE_KEY = 'getCurrentUser(undefined)';
 
 export const MAX_ENTRY_COUNT = 200;
 // Android fails to read a value over 2 MB, and a character takes up to 3 bytes.
@@ -27,22 +30,22 @@ const MAX_TOTAL_LENGTH = 2_000_000;
 const MAX_PAGE_COUNT = 20;
 
 const storedEntrySchema = z.object({status: z.literal('fulfilled'), endpointName: z.string()});
+const profileEntrySchema = storedEntrySchema.extend({data: userSchema});
 
 function isPersistable({data, error, originalArgs}: QueryEntry): boolean {
   const isSearch = Boolean((originalArgs as {query?: string} | undefined)?.query);
   return Boolean(data) && !isSearch && !isRefusal(error);
 }
 
-function getPriority(entry: QueryEntry): number {
-  // The app cannot start offline without the profile.
-  return entry.endpointName === 'getCurrentUser' ? Infinity : (entry.fulfilledTimeStamp ?? 0);
+function getPriority([cacheKey, entry]: [string, QueryEntry]): number {
+  return cacheKey === PROFILE_CACHE_KEY ? Infinity : (entry.fulfilledTimeStamp ?? 0);
 }
 
 /** The most recently fetched entries that have data, by cache key, highest priority first. */
 export function selectPersistableEntries(queries: Queries): Map<string, QueryEntry> {
   const entries = Object.entries(queries as Record<string, QueryEntry>)
     .filter(([, entry]) => isPersistable(entry))
-    .sort(([, first], [, second]) => getPriority(second) - getPriority(first));
+    .sort((first, second) => getPriority(second) - getPriority(first));
   return new Map(entries.slice(0, MAX_ENTRY_COUNT));
 }
 
@@ -68,14 +71,17 @@ export function createCacheStorage(
   const storedEntries = new Map<string, {data: unknown; length: number}>();
   const enqueueWrite = createSerialQueue();
 
-  async function listStorageKeys(prefix: string): Promise<string[]> {
-    return (await storage.getAllKeys()).filter(storageKey => storageKey.startsWith(prefix));
+  async function listStorageKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter(storageKey => storageKey.startsWith(CACHE_PREFIX));
   }
 
-  async function readEntry(storageKey: string): Promise<QueryEntry> {
+  async function readEntry(
+    storageKey: string,
+    schema: z.ZodType = storedEntrySchema,
+  ): Promise<QueryEntry> {
     const json = (await storage.getItem(storageKey)) ?? '';
     const entry: QueryEntry = JSON.parse(json);
-    storedEntrySchema.parse(entry);
+    schema.parse(entry);
     storedEntries.set(storageKey, {data: entry.data, length: json.length});
     return entry;
   }
@@ -83,11 +89,15 @@ export function createCacheStorage(
   /** Skips an unreadable entry, which the next write deletes. */
   async function readQueries(): Promise<Queries> {
     const queries: Queries = {};
-    const storageKeys = await listStorageKeys(ENTRY_PREFIX);
+    const storageKeys = await listStorageKeys();
     await Promise.all(
       storageKeys.map(async storageKey => {
         try {
-          queries[storageKey.slice(ENTRY_PREFIX.length)] = await readEntry(storageKey);
+          if (storageKey.startsWith(ENTRY_PREFIX)) {
+            queries[storageKey.slice(ENTRY_PREFIX.length)] = await readEntry(storageKey);
+          } else if (storageKey.endsWith(`:${PROFILE_CACHE_KEY}`)) {
+            queries[PROFILE_CACHE_KEY] = await readEntry(storageKey, profileEntrySchema);
+          }
         } catch (error) {
           crashReporter.reportError(error);
         }
@@ -121,7 +131,7 @@ export function createCacheStorage(
   // Deletions come first, so that they also happen when a full disk fails the writes.
   async function writeQueries(queries: Queries): Promise<void> {
     const {retainedKeys, changes} = planWrite(queries);
-    for (const storageKey of await listStorageKeys(CACHE_PREFIX)) {
+    for (const storageKey of await listStorageKeys()) {
       if (!retainedKeys.has(storageKey)) {
         storedEntries.delete(storageKey);
         await storage.removeItem(storageKey);

@@ -14,8 +14,11 @@ async function submitPhone(phoneText, routes = {}) {
   return app;
 }
 
-async function submitCode(verifyResponse) {
-  const app = await submitPhone('98765 43210', {'POST /auth/otp/verify': verifyResponse});
+async function submitCode(verifyResponse, routes = {}) {
+  const app = await submitPhone('98765 43210', {
+    'POST /auth/otp/verify': verifyResponse,
+    ...routes,
+  });
   await app.input.paste(await screen.findByLabelText('6-digit code'), '123456');
   await app.input.press(screen.getByRole('button', {name: 'Sign in'}));
   return app;
@@ -91,4 +94,10 @@ test('the language picker translates the screen', async () => {
   await input.press(screen.getByRole('radio', {name: 'मराठी'}));
 
   expect(screen.getByRole('button', {name: 'कोड पाठवा'})).toBeVisible();
+});
+
+test('Home opens without waiting for a request of the profile', async () => {
+  await submitCode(SIGN_IN_RESULT, {'GET /me': () => new Promise(() => {})});
+
+  expect(await screen.findByRole('heading', {name: 'Kothrud, Pune'})).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
-import {renderApp, SELLER} from '../../../dev/testing/renderApp';
+import {BUYER, renderApp, SELLER} from '../../../dev/testing/renderApp';
 import {buildStore} from '../../../dev/testing/storeBuilders';
 
 function buildStorePage(fields = {}) {
@@ -65,6 +65,33 @@ test('cached stores show after a restart without the server', async () => {
   await restartApp();
 
   expect(await screen.findByText('Test Kirana')).toBeVisible();
+});
+
+describe('after a change of CACHE_VERSION', () => {
+  /** Restarts while `GET /me` hangs, and returns the handler of `GET /stores`. */
+  async function restartWithOlderCache(user) {
+    const {api, platformServices, restartApp} = await renderHome(buildPage([]), {user});
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+    const storage = platformServices.keyValueStorage;
+    for (const key of await storage.getAllKeys()) {
+      const value = await storage.getItem(key);
+      await storage.removeItem(key);
+      await storage.setItem(key.replace(/^cache:\d+/, 'cache:0'), value);
+    }
+    api.routes['GET /me'] = () => new Promise(() => {});
+    api.routes['GET /stores'] = jest.fn(() => buildStorePage());
+    await restartApp();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    return api.routes['GET /stores'];
+  }
+
+  test('the stores are requested without waiting for the profile', async () => {
+    expect(await restartWithOlderCache(BUYER)).toHaveBeenCalledTimes(1);
+  });
+
+  test('a stored profile of another shape is not used', async () => {
+    expect(await restartWithOlderCache({...BUYER, createdAt: 0})).not.toHaveBeenCalled();
+  });
 });
 
 test('a store owner is not invited to open a store', async () => {
