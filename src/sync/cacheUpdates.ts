@@ -1,7 +1,7 @@
 import type {Message} from '@gallihaat/models/chat';
 import type {ThreadReadEvent} from '@gallihaat/models/socketEvents';
 import type {AppDispatch, AppThunk} from '../features/reduxStore';
-import {api} from '../services/api';
+import {api, type CacheTags} from '../services/api';
 import {chatApi, THREAD_LIST_TAG} from '../services/chatApi';
 import {LEDGER_TAGS} from '../services/ledgerApi';
 import {hasSequenceGap, insertMessage} from '../services/messageHistory';
@@ -10,6 +10,7 @@ import type {RealtimeSocket} from './socketConnection';
 
 /** The queries that socket events keep current. */
 const LIVE_TAGS = ['Order', 'Dashboard', 'Badge', 'Balance', 'Thread', 'Message'] as const;
+const EVENT_BATCH_MS = 50;
 
 /** Adds `message` to its thread's history, and refetches the history if earlier ones are missing. */
 export function cacheMessage(message: Message): AppThunk {
@@ -41,8 +42,20 @@ function cachePeerReadMark({storeId, buyerId, sequenceNumber}: ThreadReadEvent):
   };
 }
 
+/** Events that arrive together, as `order:state` and `dashboard:tick` do, cause one refetch. */
+function createBatchedInvalidator(dispatch: AppDispatch): (tags: CacheTags) => void {
+  const batchedTags: CacheTags = [];
+  return tags => {
+    if (batchedTags.length === 0) {
+      setTimeout(() => dispatch(api.util.invalidateTags(batchedTags.splice(0))), EVENT_BATCH_MS);
+    }
+    batchedTags.push(...tags);
+  };
+}
+
 /** Applies the socket's events to the query cache. */
 export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispatch): void {
+  const invalidateTags = createBatchedInvalidator(dispatch);
   let wasInterrupted = false;
   function recordInterruption(): void {
     wasInterrupted = true;
@@ -59,19 +72,17 @@ export function registerCacheUpdates(socket: RealtimeSocket, dispatch: AppDispat
     }
   });
 
-  socket.on('order:state', ({action}) =>
-    dispatch(api.util.invalidateTags(listOrderActionTags(action))),
-  );
-  socket.on('balance:update', () => dispatch(api.util.invalidateTags([...LEDGER_TAGS])));
-  socket.on('dashboard:tick', () => dispatch(api.util.invalidateTags(['Dashboard'])));
+  socket.on('order:state', ({action}) => invalidateTags(listOrderActionTags(action)));
+  socket.on('balance:update', () => invalidateTags([...LEDGER_TAGS]));
+  socket.on('dashboard:tick', () => invalidateTags(['Dashboard']));
 
   socket.on('message:new', message => {
     dispatch(cacheMessage(message));
-    dispatch(api.util.invalidateTags([THREAD_LIST_TAG, 'Badge']));
+    invalidateTags([THREAD_LIST_TAG, 'Badge']);
   });
   // An accepted proposal also ends the price of an earlier one, so the history is refetched.
   socket.on('proposal:update', ({threadId}) =>
-    dispatch(api.util.invalidateTags([{type: 'Message', id: threadId}, 'Item', 'Quote'])),
+    invalidateTags([{type: 'Message', id: threadId}, 'Item', 'Quote']),
   );
   socket.on('thread:read', event => dispatch(cachePeerReadMark(event)));
 }

@@ -1,6 +1,6 @@
 import type {ReduxStore, RootState} from '../features/reduxStore';
 import type {Unsubscribe} from '../platform/platformServices';
-import {api} from '../services/api';
+import {api, type CacheTags} from '../services/api';
 import {isRequestFailure, type RequestFailure} from '../services/requestFailure';
 import {getBackoffDelayMs} from './backoff';
 import type {RealtimeSocket} from './socketConnection';
@@ -8,19 +8,17 @@ import type {RealtimeSocket} from './socketConnection';
 /** No response, or a server or proxy that is temporarily unavailable. */
 const TEMPORARY_FAILURE_STATUSES = [null, 502, 503, 504];
 
-type Tags = Parameters<typeof api.util.invalidateTags>[0];
-
 interface FailedQuery {
   failure: RequestFailure;
   isRefetching: boolean;
-  tags: Tags;
+  tags: CacheTags;
 }
 
 function selectFailedQueries({api: {queries, provided}}: RootState): FailedQuery[] {
   return Object.entries(provided.keys).flatMap(([cacheKey, tags]) => {
     const failure: unknown = queries[cacheKey]?.error;
     return isRequestFailure(failure) && TEMPORARY_FAILURE_STATUSES.includes(failure.status)
-      ? {failure, isRefetching: queries[cacheKey]?.status === 'pending', tags: tags as Tags}
+      ? {failure, isRefetching: queries[cacheKey]?.status === 'pending', tags: tags as CacheTags}
       : [];
   });
 }

@@ -80,6 +80,30 @@ test('a failed refetch shows an error beside the earlier totals', async () => {
   expect(screen.getByText('₹300')).toBeVisible();
 });
 
+test('the two events of an order cause one refetch', async () => {
+  const {api, socketServer} = await renderDashboard(buildDashboard());
+  await screen.findByText(/^First steps ·/);
+  api.routes[DASHBOARD_ROUTE] = jest.fn(() => buildDashboard());
+
+  await act(async () => {
+    socketServer.emitEvent('order:state', {action: 'place'});
+    socketServer.emitEvent('dashboard:tick', {storeId: STORE_ID});
+    await jest.advanceTimersByTimeAsync(1000);
+  });
+
+  expect(api.routes[DASHBOARD_ROUTE]).toHaveBeenCalledTimes(1);
+});
+
+test('a change between the first response and the socket connection is shown', async () => {
+  const {api, socketServer} = await renderDashboard(buildDashboard({dueMinor: 30_000}));
+  await screen.findByText('₹300');
+  api.routes[DASHBOARD_ROUTE] = buildDashboard({dueMinor: 45_000});
+
+  await act(async () => socketServer.acceptHandshake());
+
+  expect(await screen.findByText('₹450')).toBeVisible();
+});
+
 test('the switch closes the store', async () => {
   let store = buildStore();
   const {input} = await renderDashboard(buildDashboard(), {
