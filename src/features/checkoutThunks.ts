@@ -4,43 +4,36 @@ import type {Quote} from '@gallihaat/models/quote';
 import {v4 as generateUuid} from 'uuid';
 import {checkoutApi} from '../services/checkoutApi';
 import {ordersApi} from '../services/ordersApi';
-import {isRefusal} from '../services/requestFailure';
+import {getWriteOutcome, sendPersistedWrite, type WriteOutcome} from '../services/persistedWrite';
 import {orderPlaced, orderRefused, orderSent, selectCart, type PendingOrder} from './cartsSlice';
 import type {AppThunk} from './reduxStore';
 
 // Longer than any request stays in flight, and short enough that the buyer still wants the order.
 const RESEND_WINDOW_MS = 10 * 60_000;
 
-/** `abandoned`: an old request never reached the server. `unknown`: the order stays pending. */
-export type CheckoutResult =
-  | {status: 'placed'; order: OrderDetail}
-  | {status: 'refused' | 'abandoned' | 'unknown'; error: unknown};
+/** `abandoned`: an old request never reached the server. */
+export type CheckoutOutcome = WriteOutcome<OrderDetail> | {status: 'abandoned'};
 
-type CheckoutThunk = AppThunk<Promise<CheckoutResult>>;
+type CheckoutThunk = AppThunk<Promise<CheckoutOutcome>>;
 
-function recordOutcome(input: CreateOrderInput, response: Promise<OrderDetail>): CheckoutThunk {
-  return async dispatch => {
-    try {
-      const order = await response;
-      dispatch(orderPlaced(input));
-      return {status: 'placed', order};
-    } catch (error) {
-      if (!isRefusal(error)) {
-        return {status: 'unknown', error};
-      }
-      dispatch(orderRefused(input));
-      return {status: 'refused', error};
+function recordOutcome(input: CreateOrderInput, {status}: WriteOutcome): AppThunk {
+  return dispatch => {
+    if (status !== 'unconfirmed') {
+      dispatch(status === 'saved' ? orderPlaced(input) : orderRefused(input));
     }
   };
 }
 
 function sendOrder(input: CreateOrderInput, quote: Quote): CheckoutThunk {
-  return async (dispatch, _getState, {flushPersistedState}) => {
+  return async (dispatch, getState) => {
+    const isResend = selectCart(getState(), input.storeId).pendingOrder !== null;
+    const placeOrder = (): Promise<OrderDetail> =>
+      dispatch(checkoutApi.endpoints.placeOrder.initiate(input, {track: false})).unwrap();
+
     dispatch(orderSent({input, quote, sentAt: Date.now()}));
-    // The id must be in storage before the server can see it.
-    await flushPersistedState();
-    const request = dispatch(checkoutApi.endpoints.placeOrder.initiate(input, {track: false}));
-    return dispatch(recordOutcome(input, request.unwrap()));
+    const outcome = await dispatch(sendPersistedWrite(placeOrder, {isResend}));
+    dispatch(recordOutcome(input, outcome));
+    return outcome;
   };
 }
 
@@ -53,8 +46,9 @@ export function resolvePendingOrder({input, quote, sentAt}: PendingOrder): Check
     const request = dispatch(
       ordersApi.endpoints.getOrder.initiate(input.id, {subscribe: false, forceRefetch: true}),
     );
-    const result = await dispatch(recordOutcome(input, request.unwrap()));
-    return result.status === 'refused' ? {...result, status: 'abandoned'} : result;
+    const outcome = await getWriteOutcome(request.unwrap());
+    dispatch(recordOutcome(input, outcome));
+    return outcome.status === 'refused' ? {status: 'abandoned'} : outcome;
   };
 }
 

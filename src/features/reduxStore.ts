@@ -12,7 +12,7 @@ import type {AppSettings, PlatformServices} from '../platform/platformServices';
 import {api} from '../services/api';
 import {HttpClient} from '../services/httpClient';
 import {createCachePersistConfig, retainCachedQueries} from '../sync/cachePersistence';
-import {createSliceStorage} from '../sync/sliceStorage';
+import {createSliceStorage, type SliceStorage} from '../sync/sliceStorage';
 import {createWebSocket, type SocketFactory} from '../sync/socketConnection';
 import {cartsSlice} from './cartsSlice';
 import {draftsSlice} from './draftsSlice';
@@ -37,8 +37,8 @@ export interface ThunkServices {
   createSocket: SocketFactory;
   platformServices: PlatformServices;
   settings: AppSettings;
-  /** Resolves once every state change so far is in storage. */
-  flushPersistedState: () => Promise<void>;
+  /** Writes every state change so far. Resolves to false if a slice could not be written. */
+  flushPersistedState: () => Promise<boolean>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
@@ -48,8 +48,10 @@ export type ReduxStore = Store<RootState> & {dispatch: AppDispatch};
 /** Changing the shape of a persisted slice needs a new version and a redux-persist migration. */
 const PERSISTED_STATE_VERSION = 1;
 
-function createRootReducer(platformServices: PlatformServices): Reducer<RootState> {
-  const {keyValueStorage, crashReporter} = platformServices;
+function createRootReducer(
+  {keyValueStorage, crashReporter}: PlatformServices,
+  sliceStorage: SliceStorage,
+): Reducer<RootState> {
   const commonConfig = {
     // The default gives up on a slow read after 5 s and then overwrites the stored state.
     timeout: 0,
@@ -66,7 +68,7 @@ function createRootReducer(platformServices: PlatformServices): Reducer<RootStat
     const config = {
       ...commonConfig,
       key: name,
-      storage: createSliceStorage(platformServices),
+      storage: sliceStorage,
       version: PERSISTED_STATE_VERSION,
     };
     return persistReducer(config, reducer) as unknown as Reducer<State>;
@@ -91,6 +93,7 @@ export function createReduxStore(
   settings: AppSettings,
   createSocket: SocketFactory = createWebSocket,
 ): {reduxStore: ReduxStore; persistor: Persistor} {
+  const sliceStorage = createSliceStorage(platformServices);
   const extraArgument: ThunkServices = {
     platformServices,
     settings,
@@ -106,10 +109,13 @@ export function createReduxStore(
         }
       },
     }),
-    flushPersistedState: () => persistor.flush(),
+    flushPersistedState: async () => {
+      await persistor.flush();
+      return sliceStorage.retryFailedWrites();
+    },
   };
   const reduxStore: ReduxStore = configureStore({
-    reducer: createRootReducer(platformServices),
+    reducer: createRootReducer(platformServices, sliceStorage),
     // The development checks walk the whole query cache on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

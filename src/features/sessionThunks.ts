@@ -6,8 +6,11 @@ import type {AppThunk} from './reduxStore';
 import {sessionEnded, sessionStarted} from './sessionSlice';
 
 export function startSession({user, ...tokens}: SignInResult): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {httpClient, flushPersistedState}) => {
-    await httpClient.saveTokens(tokens);
+  return async (dispatch, _getState, {httpClient, platformServices, flushPersistedState}) => {
+    // The code is already used, so after a failed write the session continues in memory.
+    await httpClient
+      .saveTokens(tokens)
+      .catch(error => platformServices.crashReporter.reportError(error));
     await dispatch(usersApi.util.upsertQueryData('getCurrentUser', undefined, user));
     dispatch(preferencesChanged({mode: user.storeId ? 'seller' : 'buyer'}));
     dispatch(sessionStarted({userId: user.id}));

@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../context/networkStatusContext';
 import {useShowToast} from '../context/toastContext';
-import {isRequestFailure} from '../services/requestFailure';
+import {isRequestFailure, STORAGE_FAILURE} from '../services/requestFailure';
 
 /** Returns a function that gives the user's text for a failed query or mutation. */
 export function useErrorMessage(): (error: unknown) => string {
@@ -13,6 +13,9 @@ export function useErrorMessage(): (error: unknown) => string {
     error => {
       if (!isRequestFailure(error)) {
         return t('errors.unexpected');
+      }
+      if (error.code === STORAGE_FAILURE.code) {
+        return t('errors.storageFull');
       }
       return error.message ?? t(isOnline ? 'errors.unreachable' : 'errors.offline');
     },

@@ -10,7 +10,7 @@ import {
   useSubmitLedgerWriteMutation,
   type LedgerWrite,
 } from '../services/ledgerWritesApi';
-import {isRefusal} from '../services/requestFailure';
+import type {WriteOutcome} from '../services/persistedWrite';
 import {useAppDispatch, useAppSelector} from './reduxHooks';
 import {useAbortOnUnmount} from './useAbortOnUnmount';
 
@@ -27,12 +27,10 @@ export function useHasPendingLedgerWrite(): boolean {
   return useAppSelector(state => LEDGER_WRITE_DRAFT_KEY in state.drafts);
 }
 
-type WriteOutcome = 'saved' | 'refused' | 'unconfirmed';
-
 interface LedgerWriteForm {
   /** Fixed for the lifetime of the form, so a double tap sends one id. */
   writeId: string;
-  submitWrite: (write: LedgerWrite) => Promise<WriteOutcome>;
+  submitWrite: (write: LedgerWrite) => Promise<WriteOutcome['status']>;
   isSubmitting: boolean;
   refusal: unknown;
 }
@@ -44,14 +42,13 @@ export function useLedgerWriteForm(): LedgerWriteForm {
   // A closed form cannot show a refusal. Aborting leaves the write unconfirmed, so the banner does.
   const abortOnUnmount = useAbortOnUnmount();
 
-  async function submitWrite(write: LedgerWrite): Promise<WriteOutcome> {
+  async function submitWrite(write: LedgerWrite): Promise<WriteOutcome['status']> {
     setRefusal(undefined);
-    const {error} = await abortOnUnmount(submitLedgerWrite(write));
-    if (isRefusal(error)) {
-      setRefusal(error);
-      return 'refused';
+    const {data: outcome} = await abortOnUnmount(submitLedgerWrite(write));
+    if (outcome?.status === 'refused') {
+      setRefusal(outcome.error);
     }
-    return error ? 'unconfirmed' : 'saved';
+    return outcome?.status ?? 'unconfirmed';
   }
 
   return {writeId, submitWrite, isSubmitting: isLoading, refusal};
@@ -79,8 +76,7 @@ export function useUnconfirmedLedgerWrite(): UnconfirmedLedgerWrite {
   );
 
   const resendWrite = useCallback(async () => {
-    const result = write && (await resendLedgerWrite(write));
-    if (result && !result.error) {
+    if (write && (await resendLedgerWrite(write)).data?.status === 'saved') {
       showToast({tone: 'success', message: t('write.saved', {entry: formatLedgerWrite(write)})});
     }
   }, [resendLedgerWrite, showToast, t, write]);
@@ -97,6 +93,6 @@ export function useUnconfirmedLedgerWrite(): UnconfirmedLedgerWrite {
     resendWrite,
     dismissWrite,
     isResending: resendState.isLoading,
-    refusal: isRefusal(resendState.error) ? resendState.error : undefined,
+    refusal: resendState.data?.status === 'refused' ? resendState.data.error : undefined,
   };
 }

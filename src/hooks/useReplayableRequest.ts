@@ -1,8 +1,7 @@
 import {useMemo, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {draftDiscarded, draftSaved} from '../features/draftsSlice';
-import type {AppThunk} from '../features/reduxStore';
-import {isRefusal} from '../services/requestFailure';
+import {sendPersistedWrite} from '../services/persistedWrite';
 import {useAppDispatch, useAppSelector} from './reduxHooks';
 
 interface ReplayableRequest<Fields> {
@@ -14,20 +13,15 @@ interface ReplayableRequest<Fields> {
   error: unknown;
 }
 
-function persistDraft(draftKey: string, value: unknown): AppThunk<Promise<void>> {
-  return (dispatch, _getState, {flushPersistedState}) => {
-    dispatch(draftSaved({draftKey, json: JSON.stringify(value)}));
-    return flushPersistedState();
-  };
-}
-
 /**
  * Sends the create request of the form at `draftKey` under a persisted id, so that a retry after a
  * timeout or a restart creates no duplicate. Success discards the form's draft; a refusal keeps it.
+ * `sendRequest` rejects with the request's failure.
  */
 export function useReplayableRequest<Fields>(
   draftKey: string,
-  sendRequest: (input: Fields & {id: string}) => Promise<{error?: unknown}>,
+  sendRequest: (input: Fields & {id: string}) => Promise<void>,
+  onError?: (error: unknown) => void,
 ): ReplayableRequest<Fields> {
   const requestKey = `${draftKey}:request`;
   const dispatch = useAppDispatch();
@@ -42,12 +36,16 @@ export function useReplayableRequest<Fields>(
 
   async function sendInput(input: Fields & {id: string}): Promise<void> {
     setAttempt({isSending: true});
-    await dispatch(persistDraft(requestKey, input));
-    const {error} = await sendRequest(input);
-    if (!error) {
+    dispatch(draftSaved({draftKey: requestKey, json: JSON.stringify(input)}));
+    const {status, error} = await dispatch(
+      sendPersistedWrite(() => sendRequest(input), {isResend: input === pendingInput}),
+    );
+    if (status === 'saved') {
       dispatch(draftDiscarded(draftKey));
+    } else {
+      onError?.(error);
     }
-    if (!error || isRefusal(error)) {
+    if (status !== 'unconfirmed') {
       dispatch(draftDiscarded(requestKey));
       setRequestId(generateUuid());
     }

@@ -1,10 +1,12 @@
 import type {CreateCustomerInput} from '@gallihaat/models/customer';
 import type {CreateLedgerEntryRequest} from '@gallihaat/models/ledger';
+import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import {draftDiscarded, draftSaved} from '../features/draftsSlice';
-import type {AppThunk, ThunkServices} from '../features/reduxStore';
+import type {AppDispatch, AppThunk, ThunkServices} from '../features/reduxStore';
 import {api} from './api';
 import {LEDGER_TAGS} from './ledgerApi';
-import {isRefusal} from './requestFailure';
+import {sendPersistedWrite, type WriteOutcome} from './persistedWrite';
+import {convertToRequestFailure} from './requestFailure';
 
 /** A request that changes a balance. `data.id` makes it safe to send again. */
 export interface LedgerWrite {
@@ -26,30 +28,42 @@ export function discardLedgerWrite(write: LedgerWrite): AppThunk {
   };
 }
 
+function postLedgerWrite(
+  {url, data}: LedgerWrite,
+  {dispatch, extra, signal}: BaseQueryApi,
+  options: {isResend: boolean},
+): Promise<WriteOutcome> {
+  const sendRequest = (): Promise<unknown> =>
+    (extra as ThunkServices).httpClient
+      .sendRequest({method: 'POST', url, data, signal})
+      .catch(error => Promise.reject(convertToRequestFailure(error)));
+  return (dispatch as AppDispatch)(sendPersistedWrite(sendRequest, options));
+}
+
 const ledgerWritesApi = api.injectEndpoints({
   endpoints: build => ({
-    submitLedgerWrite: build.mutation<unknown, LedgerWrite>({
-      queryFn: async (write, {dispatch, extra}, _options, sendRequest) => {
-        dispatch(draftSaved({draftKey: LEDGER_WRITE_DRAFT_KEY, json: JSON.stringify(write)}));
-        await (extra as ThunkServices).flushPersistedState();
-
-        const result = await sendRequest({method: 'POST', url: write.url, data: write.data});
+    submitLedgerWrite: build.mutation<WriteOutcome, LedgerWrite>({
+      queryFn: async (write, queryApi) => {
+        queryApi.dispatch(
+          draftSaved({draftKey: LEDGER_WRITE_DRAFT_KEY, json: JSON.stringify(write)}),
+        );
+        const outcome = await postLedgerWrite(write, queryApi, {isResend: false});
         // After a refusal the form is still open, with everything that was typed.
-        if (!result.error || isRefusal(result.error)) {
-          dispatch(discardLedgerWrite(write));
+        if (outcome.status !== 'unconfirmed') {
+          queryApi.dispatch(discardLedgerWrite(write));
         }
-        return result;
+        return {data: outcome};
       },
       invalidatesTags: LEDGER_TAGS,
     }),
-    resendLedgerWrite: build.mutation<unknown, LedgerWrite>({
-      queryFn: async (write, {dispatch}, _options, sendRequest) => {
-        const result = await sendRequest({method: 'POST', url: write.url, data: write.data});
+    resendLedgerWrite: build.mutation<WriteOutcome, LedgerWrite>({
+      queryFn: async (write, queryApi) => {
+        const outcome = await postLedgerWrite(write, queryApi, {isResend: true});
         // A refused write stays on screen until the seller dismisses it.
-        if (!result.error) {
-          dispatch(discardLedgerWrite(write));
+        if (outcome.status === 'saved') {
+          queryApi.dispatch(discardLedgerWrite(write));
         }
-        return result;
+        return {data: outcome};
       },
       invalidatesTags: LEDGER_TAGS,
     }),

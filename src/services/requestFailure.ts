@@ -7,6 +7,9 @@ export interface RequestFailure extends Partial<ErrorResponse> {
   status: number | null;
 }
 
+/** The request was not sent, because the device could not persist it first. */
+export const STORAGE_FAILURE = {status: null, code: 'DEVICE_STORAGE_FULL'} satisfies RequestFailure;
+
 export function convertToRequestFailure(error: unknown): RequestFailure {
   const response = axios.isAxiosError(error) ? error.response : undefined;
   // A proxy's error page does not match the schema and leaves only the status.

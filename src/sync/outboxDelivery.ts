@@ -11,7 +11,7 @@ import type {AppThunk} from '../features/reduxStore';
 import type {LocalFile} from '../platform/platformServices';
 import {chatApi} from '../services/chatApi';
 import {uploadFile} from '../services/fileUpload';
-import {isRequestFailure, type RequestFailure} from '../services/requestFailure';
+import {isRequestFailure, STORAGE_FAILURE, type RequestFailure} from '../services/requestFailure';
 import {cacheMessage} from './cacheUpdates';
 import type {RealtimeSocket} from './socketConnection';
 
@@ -72,7 +72,9 @@ function buildSendInput(entry: OutboxEntry, threadId: string): SendMessageInput 
 function sendEntry(socket: RealtimeSocket, entry: OutboxEntry, threadId: string): DeliveryStep {
   return async (dispatch, _getState, {flushPersistedState}) => {
     // After a crash, the same id and content are sent again.
-    await flushPersistedState();
+    if (!(await flushPersistedState())) {
+      return STORAGE_FAILURE;
+    }
 
     let acknowledgement: SendAcknowledgement;
     try {

@@ -9,7 +9,11 @@ import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../../context/networkStatusContext';
 import {useShowToast} from '../../context/toastContext';
 import type {PendingOrder} from '../../features/cartsSlice';
-import {resolvePendingOrder, submitOrder, type CheckoutResult} from '../../features/checkoutThunks';
+import {
+  resolvePendingOrder,
+  submitOrder,
+  type CheckoutOutcome,
+} from '../../features/checkoutThunks';
 import {useAppDispatch} from '../../hooks/reduxHooks';
 import {useErrorMessage, useShowErrorToast} from '../../hooks/useErrorMessage';
 import {isRefusal} from '../../services/requestFailure';
@@ -63,30 +67,30 @@ export function useOrderSubmission(
     setRefusal({message, quoteDiff});
   }
 
-  async function showResult(
-    request: Promise<CheckoutResult>,
+  async function showOutcome(
+    request: Promise<CheckoutOutcome>,
     {canStartPayment}: {canStartPayment: boolean},
   ): Promise<void> {
     showToast(null);
     setIsSubmitting(true);
-    const result = await request;
+    const outcome = await request;
     setIsSubmitting(false);
-    switch (result.status) {
-      case 'placed':
-        return openOrder(result.order, canStartPayment);
+    switch (outcome.status) {
+      case 'saved':
+        return openOrder(outcome.data, canStartPayment);
       case 'refused':
-        return showRefusal(result.error);
+        return showRefusal(outcome.error);
       case 'abandoned':
         return setRefusal({message: t('pending.abandoned'), quoteDiff: []});
-      case 'unknown':
-        return showErrorToast(result.error);
+      case 'unconfirmed':
+        return showErrorToast(outcome.error);
     }
   }
 
   async function checkPendingOrder(): Promise<void> {
     if (pendingOrder && !isSubmitting) {
       // This also runs without a tap, so it must not open a UPI app.
-      await showResult(dispatch(resolvePendingOrder(pendingOrder)), {canStartPayment: false});
+      await showOutcome(dispatch(resolvePendingOrder(pendingOrder)), {canStartPayment: false});
     }
   }
 
@@ -102,7 +106,7 @@ export function useOrderSubmission(
     refusal,
     dismissRefusal: () => setRefusal(null),
     placeOrder: (fields, quote) =>
-      showResult(dispatch(submitOrder(fields, quote)), {canStartPayment: true}),
+      showOutcome(dispatch(submitOrder(fields, quote)), {canStartPayment: true}),
     checkPendingOrder,
   };
 }

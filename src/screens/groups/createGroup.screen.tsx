@@ -18,12 +18,11 @@ export function CreateGroupScreen({
   const [createGroup, {isSuccess}] = useCreateGroupMutation();
 
   const request = useReplayableRequest<CreateGroupInput>(GROUP_DRAFT_KEY, async input => {
-    const result = await createGroup(input);
-    if (result.data && navigation.isFocused()) {
+    const group = await createGroup(input).unwrap();
+    if (navigation.isFocused()) {
       showToast({tone: 'success', message: t('create.done')});
-      navigation.popTo('GroupDetail', {groupId: result.data.id});
+      navigation.popTo('GroupDetail', {groupId: group.id});
     }
-    return result;
   });
 
   return (

@@ -19,8 +19,8 @@ export function selectActivePaymentOrderId(state: RootState): string | null {
   return JSON.parse(state.drafts[ACTIVE_ORDER_KEY] ?? 'null');
 }
 
-/** Resolves once the attempt is in storage. */
-export function saveUpiAttempt(orderId: string, amountMinor: number): AppThunk<Promise<void>> {
+/** Resolves to whether the attempt is in storage. */
+export function saveUpiAttempt(orderId: string, amountMinor: number): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, {flushPersistedState}) => {
     dispatch(draftSaved({draftKey: getAttemptKey(orderId), json: JSON.stringify(amountMinor)}));
     dispatch(draftSaved({draftKey: ACTIVE_ORDER_KEY, json: JSON.stringify(orderId)}));

@@ -34,16 +34,13 @@ export function PostComposerScreen({
   }
 
   const request = useReplayableRequest<PostSubmission>(draftKey, async ({photoFiles, ...input}) => {
-    const result = await createPost(input);
-    if (result.data) {
-      photoFiles.forEach(file => fileStorage.deletePersistedFile(file));
-      showToast({tone: 'success', message: t('composer.done')});
-      // The user can leave the screen before a slow response arrives.
-      if (navigation.isFocused()) {
-        openFeed(result.data);
-      }
+    const post = await createPost(input).unwrap();
+    photoFiles.forEach(file => fileStorage.deletePersistedFile(file));
+    showToast({tone: 'success', message: t('composer.done')});
+    // The user can leave the screen before a slow response arrives.
+    if (navigation.isFocused()) {
+      openFeed(post);
     }
-    return result;
   });
   const pendingPost = request.pendingInput;
 

@@ -23,15 +23,12 @@ export function ChatReminderButton({
   const storeId = useOwnStoreId();
   const [sendReminder] = useSendReminderMutation();
 
-  const request = useReplayableRequest(`reminder:${customerId}`, async ({id}) => {
-    const result = await sendReminder({id, storeId, customerId});
-    if (result.data) {
-      navigation.navigate('Thread', {storeId, buyerId: result.data.buyerId});
-    } else {
-      showErrorToast(result.error);
-    }
-    return result;
-  });
+  const request = useReplayableRequest(`reminder:${customerId}`, postReminder, showErrorToast);
+
+  async function postReminder({id}: {id: string}): Promise<void> {
+    const {buyerId} = await sendReminder({id, storeId, customerId}).unwrap();
+    navigation.navigate('Thread', {storeId, buyerId});
+  }
 
   return (
     <AppButton

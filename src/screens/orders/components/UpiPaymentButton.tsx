@@ -7,7 +7,9 @@ import {AppButton} from '../../../components/AppButton';
 import {usePlatformServices} from '../../../context/platformContext';
 import {useShowToast} from '../../../context/toastContext';
 import {useAppDispatch, useAppSelector} from '../../../hooks/reduxHooks';
-import {saveUpiAttempt, selectAttemptedAmountMinor} from '../upiAttempts';
+import {useShowErrorToast} from '../../../hooks/useErrorMessage';
+import {STORAGE_FAILURE} from '../../../services/requestFailure';
+import {discardUpiAttempt, saveUpiAttempt, selectAttemptedAmountMinor} from '../upiAttempts';
 import {UpiPaymentSheet} from './UpiPaymentSheet';
 
 interface UpiPaymentButtonProps {
@@ -26,19 +28,34 @@ export function UpiPaymentButton({
   const {t} = useTranslation('orders');
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
   const {urlOpener} = usePlatformServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const attemptedMinor = useAppSelector(state => selectAttemptedAmountMinor(state, order.id));
 
-  async function openUpiApp(): Promise<void> {
-    const url = buildUpiUrl(payment);
-    if (await urlOpener.canOpenUrl(url)) {
-      await dispatch(saveUpiAttempt(order.id, payment.amountMinor));
-      if (await urlOpener.openUrl(url)) {
-        return;
+  /** Without a stored attempt, a restart behind the UPI app would offer to pay a second time. */
+  async function persistAttempt(): Promise<boolean> {
+    const isSaved = await dispatch(saveUpiAttempt(order.id, payment.amountMinor));
+    if (!isSaved) {
+      showErrorToast(STORAGE_FAILURE);
+      if (attemptedMinor === null) {
+        dispatch(discardUpiAttempt(order.id));
+      } else {
+        dispatch(saveUpiAttempt(order.id, attemptedMinor));
       }
     }
-    showToast({tone: 'warning', message: t('upi.noApp')});
+    return isSaved;
+  }
+
+  async function openUpiApp(): Promise<void> {
+    const url = buildUpiUrl(payment);
+    const hasUpiApp = await urlOpener.canOpenUrl(url);
+    if (hasUpiApp && !(await persistAttempt())) {
+      return;
+    }
+    if (!hasUpiApp || !(await urlOpener.openUrl(url))) {
+      showToast({tone: 'warning', message: t('upi.noApp')});
+    }
   }
 
   function startPayment(): void {

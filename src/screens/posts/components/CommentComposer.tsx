@@ -54,11 +54,7 @@ export function CommentComposer({postId, onSent}: CommentComposerProps): React.J
   const {t} = useTranslation(['posts', 'common']);
   const [createComment] = useCreateCommentMutation();
   const request = useReplayableRequest<{text: string}>(draftKey, async input => {
-    const result = await createComment({...input, postId});
-    if (result.data) {
-      onSent(result.data);
-    }
-    return result;
+    onSent(await createComment({...input, postId}).unwrap());
   });
 
   return (
