@@ -1,7 +1,7 @@
 import type {Page} from '@gallihaat/models/pagination';
 import {useMemo, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, FlatList, type FlatListProps} from 'react-native';
+import {ActivityIndicator, FlatList, View, type FlatListProps} from 'react-native';
 import {usePalette} from '../context/colorSchemeContext';
 import {useIsOnline} from '../context/networkStatusContext';
 import {useRefreshControl} from '../hooks/useRefreshControl';
@@ -10,7 +10,7 @@ import {getDisplayableData, QueryFallback, type QueryResult} from './QueryFallba
 
 export interface PaginatedQuery<Item> extends QueryResult<{pages: Page<Item>[]}> {
   hasNextPage: boolean;
-  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
 }
 
@@ -40,6 +40,7 @@ export function PaginatedList<Item>({
   const isOnline = useIsOnline();
   const items = usePageItems(query);
   const refreshControl = useRefreshControl(query.refetch);
+  const hasFailed = Boolean(items && query.error && !query.isFetching && isOnline);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -51,30 +52,33 @@ export function PaginatedList<Item>({
     if (query.isFetching && query.hasNextPage) {
       return <ActivityIndicator aria-label={t('loading')} color={palette.accent} />;
     }
-    if (items && query.error && !query.isFetching && isOnline) {
-      return (
-        <ErrorBanner
-          error={query.error}
-          onRetry={query.hasNextPage ? loadNextPage : query.refetch}
-        />
-      );
+    if (hasFailed && query.isFetchNextPageError) {
+      return <ErrorBanner error={query.error} onRetry={loadNextPage} />;
     }
     return null;
   }
 
   return (
-    <FlatList
-      data={items}
-      contentContainerClassName={`grow gap-3 px-4 pt-3 ${hasFloatingControl ? 'pb-28' : 'pb-4'}`}
-      keyboardShouldPersistTaps="handled"
-      windowSize={7}
-      refreshControl={refreshControl}
-      // A failure resizes the footer, which fires onEndReached again and would loop without end.
-      onEndReached={query.error ? undefined : loadNextPage}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
-      ListFooterComponent={renderFooter()}
-      {...listProps}
-    />
+    <>
+      {/* Outside the list, because the rows are outdated wherever it is scrolled to. */}
+      {hasFailed && !query.isFetchNextPageError && (
+        <View className="px-4 pt-3">
+          <ErrorBanner error={query.error} onRetry={query.refetch} />
+        </View>
+      )}
+      <FlatList
+        data={items}
+        contentContainerClassName={`grow gap-3 px-4 pt-3 ${hasFloatingControl ? 'pb-28' : 'pb-4'}`}
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        refreshControl={refreshControl}
+        // A failure resizes the footer, which fires onEndReached again and would loop without end.
+        onEndReached={query.error ? undefined : loadNextPage}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
+        ListFooterComponent={renderFooter()}
+        {...listProps}
+      />
+    </>
   );
 }

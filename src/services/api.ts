@@ -1,23 +1,25 @@
-import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {createApi, type BaseQueryApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import {REHYDRATE} from 'redux-persist';
 import type {ThunkServices} from '../features/reduxStore';
 import type {HttpRequest} from './httpClient';
 import {convertToRequestFailure, type RequestFailure} from './requestFailure';
 
-const sendApiRequest: BaseQueryFn<HttpRequest, unknown, RequestFailure> = async (
-  request,
-  {extra, signal},
-) => {
+export async function sendApiRequest<Body>(
+  request: HttpRequest,
+  {extra, signal}: BaseQueryApi,
+): Promise<{data: Body} | {error: RequestFailure}> {
   try {
-    return {data: await (extra as ThunkServices).httpClient.sendRequest({...request, signal})};
+    return {
+      data: await (extra as ThunkServices).httpClient.sendRequest<Body>({...request, signal}),
+    };
   } catch (error) {
     return {error: convertToRequestFailure(error)};
   }
-};
+}
 
 /** Each area adds its endpoints with `injectEndpoints`. Cached data shows while it is refetched. */
 export const api = createApi({
-  baseQuery: sendApiRequest,
+  baseQuery: sendApiRequest as BaseQueryFn<HttpRequest, unknown, RequestFailure>,
   tagTypes: [
     'Badge',
     'Balance',

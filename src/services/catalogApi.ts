@@ -12,7 +12,7 @@ import {
 import {api} from './api';
 import {commitItemPatches, patchItemLists} from './itemCache';
 import {ITEM_SUMMARY_TAG, type ItemArguments} from './itemsApi';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 interface StoreArguments {
   storeId: string;
@@ -27,10 +27,10 @@ export const catalogApi = api.injectEndpoints({
       Cursor
     >({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: {storeId, query}, pageParam}) => ({
+      queryFn: createPageQuery(({storeId, query}) => ({
         url: `/stores/${storeId}/products`,
-        params: {query, cursor: pageParam},
-      }),
+        params: {query},
+      })),
       providesTags: ['Item'],
     }),
     createItem: build.mutation<StoreItem, StoreArguments & CreateItemInput>({

@@ -15,7 +15,7 @@ import {
   replaceMessage,
   type MessageHistory,
 } from './messageHistory';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 const MESSAGE_PAGE_SIZE = 40;
 
@@ -25,7 +25,7 @@ export const chatApi = api.injectEndpoints({
   endpoints: build => ({
     listThreads: build.infiniteQuery<Page<Thread>, Role, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: role, pageParam: cursor}) => ({url: '/threads', params: {role, cursor}}),
+      queryFn: createPageQuery(role => ({url: '/threads', params: {role}})),
       providesTags: [THREAD_LIST_TAG],
     }),
     // The request is idempotent, and as a query its result stays readable offline.

@@ -9,18 +9,18 @@ import type {
 import {MAX_PAGE_SIZE} from '@gallihaat/models/limits';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 const groupsApi = api.injectEndpoints({
   endpoints: build => ({
     listNearbyGroups: build.infiniteQuery<Page<Group>, Coordinates, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam: cursor}) => ({url: '/groups', params: {...queryArg, cursor}}),
+      queryFn: createPageQuery(params => ({url: '/groups', params})),
       providesTags: ['Group'],
     }),
     listOwnGroups: build.infiniteQuery<Page<Group>, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({pageParam: cursor}) => ({url: '/me/groups', params: {cursor, limit: MAX_PAGE_SIZE}}),
+      queryFn: createPageQuery(() => ({url: '/me/groups', pageSize: MAX_PAGE_SIZE})),
       providesTags: ['Group'],
     }),
     getGroup: build.query<Group, string>({
@@ -37,10 +37,7 @@ const groupsApi = api.injectEndpoints({
     }),
     listGroupMembers: build.infiniteQuery<Page<GroupUser>, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: groupId, pageParam: cursor}) => ({
-        url: `/groups/${groupId}/members`,
-        params: {cursor},
-      }),
+      queryFn: createPageQuery(groupId => ({url: `/groups/${groupId}/members`})),
       providesTags: ['Group'],
     }),
     removeGroupMember: build.mutation<void, GroupUserKey>({
@@ -52,10 +49,7 @@ const groupsApi = api.injectEndpoints({
     }),
     listJoinRequests: build.infiniteQuery<Page<GroupUser>, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: groupId, pageParam: cursor}) => ({
-        url: `/groups/${groupId}/join-requests`,
-        params: {cursor},
-      }),
+      queryFn: createPageQuery(groupId => ({url: `/groups/${groupId}/join-requests`})),
       providesTags: ['Group'],
     }),
     createJoinRequest: build.mutation<Group, string>({

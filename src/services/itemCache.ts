@@ -23,7 +23,7 @@ function patchPage(page: Page<StoreItem>, patches: ItemPatches): void {
   }
 }
 
-/** Edits the cached lists of `storeId` in place; an invalidation would refetch each loaded page. */
+/** Edits the cached lists of `storeId` in place; an invalidation would refetch the loaded items. */
 export function patchItemLists(storeId: string, patches: ItemPatches): CacheThunk {
   return (dispatch, getState) => {
     const cachedArguments = itemsApi.util.selectCachedArgsForQuery(getState(), 'listItems');

@@ -1,7 +1,7 @@
 import type {Page} from '@gallihaat/models/pagination';
 import type {CategoryCount, ItemFilters, StoreItem} from '@gallihaat/models/storeItem';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 const ITEM_PAGE_SIZE = 50;
 
@@ -21,10 +21,11 @@ export const itemsApi = api.injectEndpoints({
   endpoints: build => ({
     listItems: build.infiniteQuery<Page<StoreItem>, ItemListArguments, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: {storeId, ...filters}, pageParam}) => ({
+      queryFn: createPageQuery(({storeId, ...params}) => ({
         url: `/stores/${storeId}/items`,
-        params: {...filters, cursor: pageParam, limit: ITEM_PAGE_SIZE},
-      }),
+        params,
+        pageSize: ITEM_PAGE_SIZE,
+      })),
       providesTags: ['Item'],
     }),
     listItemCategories: build.query<CategoryCount[], string>({

@@ -9,7 +9,7 @@ import type {
 import type {BalanceSummary, LedgerEntry, StoreBalance} from '@gallihaat/models/ledger';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 /** The queries that a ledger entry changes. */
 export const LEDGER_TAGS = ['Balance', 'Customer', 'LedgerEntry'] as const;
@@ -34,7 +34,7 @@ const ledgerApi = api.injectEndpoints({
   endpoints: build => ({
     listBalances: build.infiniteQuery<Page<StoreBalance>, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({pageParam}) => ({url: '/me/balances', params: {cursor: pageParam}}),
+      queryFn: createPageQuery(() => ({url: '/me/balances'})),
       providesTags: ['Balance'],
     }),
     getBuyerBalanceSummary: build.query<BalanceSummary, void>({
@@ -47,10 +47,10 @@ const ledgerApi = api.injectEndpoints({
     }),
     listCustomers: build.infiniteQuery<Page<Customer>, CustomerListArguments, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: {storeId, ...filters}, pageParam}) => ({
+      queryFn: createPageQuery(({storeId, ...params}) => ({
         url: `/stores/${storeId}/customers`,
-        params: {...filters, cursor: pageParam},
-      }),
+        params,
+      })),
       providesTags: ['Customer'],
     }),
     getCustomer: build.query<Customer, CustomerParams>({
@@ -71,18 +71,12 @@ const ledgerApi = api.injectEndpoints({
     }),
     listLedgerEntries: build.infiniteQuery<Page<LedgerEntry>, CustomerParams, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam}) => ({
-        url: `${getCustomerPath(queryArg)}/ledger-entries`,
-        params: {cursor: pageParam},
-      }),
+      queryFn: createPageQuery(params => ({url: `${getCustomerPath(params)}/ledger-entries`})),
       providesTags: ['LedgerEntry'],
     }),
     listCustomPrices: build.infiniteQuery<Page<CustomPrice>, CustomerParams, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam}) => ({
-        url: `${getCustomerPath(queryArg)}/prices`,
-        params: {cursor: pageParam},
-      }),
+      queryFn: createPageQuery(params => ({url: `${getCustomerPath(params)}/prices`})),
       providesTags: ['CustomPrice'],
     }),
     setCustomPrice: build.mutation<CustomPrice, CustomPriceParams & {priceMinor: number}>({

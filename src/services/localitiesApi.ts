@@ -2,16 +2,13 @@ import type {Coordinates} from '@gallihaat/models/geo';
 import type {Locality} from '@gallihaat/models/locality';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 const localitiesApi = api.injectEndpoints({
   endpoints: build => ({
     searchLocalities: build.infiniteQuery<Page<Locality>, {query: string}, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam}) => ({
-        url: '/localities',
-        params: {...queryArg, cursor: pageParam},
-      }),
+      queryFn: createPageQuery(params => ({url: '/localities', params})),
     }),
     getNearestLocality: build.query<Locality, Coordinates>({
       query: params => ({url: '/localities/nearest', params}),

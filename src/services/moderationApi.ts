@@ -1,7 +1,7 @@
 import type {BlockedUser, ContentReport, CreateReportInput} from '@gallihaat/models/moderation';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 const BLOCK_TAGS = ['Block', 'Comment', 'Post'] as const;
 
@@ -12,7 +12,7 @@ const moderationApi = api.injectEndpoints({
     }),
     listBlockedUsers: build.infiniteQuery<Page<BlockedUser>, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({pageParam: cursor}) => ({url: '/me/blocks', params: {cursor}}),
+      queryFn: createPageQuery(() => ({url: '/me/blocks'})),
       providesTags: ['Block'],
     }),
     blockUser: build.mutation<void, string>({

@@ -25,7 +25,7 @@ const SIDE_EFFECT_TAGS: Record<OrderEvent['action'], readonly OrderActionTag[]> 
   change_method: [],
 };
 
-/** An invalidated list refetches each of its loaded pages, so only the affected tags are listed. */
+/** An invalidated list refetches its loaded items, so only the affected tags are listed. */
 export function listOrderActionTags(action: OrderEvent['action']): OrderActionTag[] {
   return [...ORDER_TAGS, ...SIDE_EFFECT_TAGS[action]];
 }

@@ -4,7 +4,7 @@ import {ORDER_TRANSITIONS} from '@gallihaat/models/orderTransitions';
 import type {Page} from '@gallihaat/models/pagination';
 import {api} from './api';
 import {listOrderActionTags} from './orderTags';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 export type OrderActionInput = TransitionInput | PaymentInput;
 
@@ -12,10 +12,11 @@ export const ordersApi = api.injectEndpoints({
   endpoints: build => ({
     listOrders: build.infiniteQuery<Page<OrderSummary>, OrderFilter & {limit?: number}, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam}) => ({
+      queryFn: createPageQuery(({limit, ...filter}) => ({
         url: '/orders',
-        params: {...queryArg, state: queryArg.state?.join(','), view: 'summary', cursor: pageParam},
-      }),
+        params: {...filter, state: filter.state?.join(','), view: 'summary'},
+        pageSize: limit,
+      })),
       providesTags: ['Order'],
     }),
     getOrder: build.query<OrderDetail, string>({

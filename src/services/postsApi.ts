@@ -3,7 +3,7 @@ import type {Offer} from '@gallihaat/models/offer';
 import type {Page} from '@gallihaat/models/pagination';
 import type {CreateCommentInput, CreatePostInput, Post, PostComment} from '@gallihaat/models/post';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 /** A post can start or end an offer, which stores and quotes show too. */
 const POST_WRITE_TAGS = ['Post', 'Store', 'Quote'] as const;
@@ -12,10 +12,7 @@ const postsApi = api.injectEndpoints({
   endpoints: build => ({
     listStorePosts: build.infiniteQuery<Page<Post>, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: storeId, pageParam: cursor}) => ({
-        url: `/stores/${storeId}/posts`,
-        params: {cursor},
-      }),
+      queryFn: createPageQuery(storeId => ({url: `/stores/${storeId}/posts`})),
       providesTags: ['Post'],
     }),
     getLatestStorePost: build.query<Post | null, string>({
@@ -25,10 +22,7 @@ const postsApi = api.injectEndpoints({
     }),
     listGroupPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: groupId, pageParam: cursor}) => ({
-        url: `/groups/${groupId}/posts`,
-        params: {cursor},
-      }),
+      queryFn: createPageQuery(groupId => ({url: `/groups/${groupId}/posts`})),
       providesTags: ['Post'],
     }),
     getPost: build.query<Post, string>({
@@ -49,10 +43,10 @@ const postsApi = api.injectEndpoints({
     }),
     listComments: build.infiniteQuery<Page<PostComment>, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg: postId, pageParam: cursor}) => ({
+      queryFn: createPageQuery(postId => ({
         url: `/posts/${postId}/comments`,
-        params: {cursor, limit: MAX_PAGE_SIZE},
-      }),
+        pageSize: MAX_PAGE_SIZE,
+      })),
       providesTags: ['Comment'],
     }),
     createComment: build.mutation<PostComment, CreateCommentInput & {postId: string}>({

@@ -1,7 +1,7 @@
 import type {Page} from '@gallihaat/models/pagination';
 import type {GlobalProduct, ProductQuery} from '@gallihaat/models/product';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 
 type ProductFilters = Pick<ProductQuery, 'query' | 'storeCategory'>;
 
@@ -9,10 +9,7 @@ const productsApi = api.injectEndpoints({
   endpoints: build => ({
     listProducts: build.infiniteQuery<Page<GlobalProduct>, ProductFilters, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam}) => ({
-        url: '/products',
-        params: {...queryArg, cursor: pageParam},
-      }),
+      queryFn: createPageQuery(params => ({url: '/products', params})),
     }),
   }),
 });

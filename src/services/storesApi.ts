@@ -7,17 +7,14 @@ import type {
   UpdateStoreInput,
 } from '@gallihaat/models/store';
 import {api} from './api';
-import {CURSOR_PAGINATION, type Cursor} from './pagination';
+import {createPageQuery, CURSOR_PAGINATION, type Cursor} from './pagination';
 import {usersApi} from './usersApi';
 
 const storesApi = api.injectEndpoints({
   endpoints: build => ({
     listNearbyStores: build.infiniteQuery<Page<NearbyStore>, NearbyStoreFilter, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({queryArg, pageParam}) => ({
-        url: '/stores',
-        params: {...queryArg, cursor: pageParam},
-      }),
+      queryFn: createPageQuery(params => ({url: '/stores', params})),
       providesTags: ['Store', 'Block'],
     }),
     getStore: build.query<Store, string>({

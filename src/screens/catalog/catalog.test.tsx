@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {FlatList} from 'react-native';
+import {AppState, FlatList} from 'react-native';
 import {
   buildCatalogItem,
   ITEMS_PATH,
@@ -30,8 +30,6 @@ async function loadNextPage() {
   fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'endReached');
   await flushTimers();
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('grid', () => {
   test.each([
@@ -65,6 +63,63 @@ describe('grid', () => {
     await input.press(await screen.findByRole('radio', {name: 'Auto-added · 1'}));
 
     expect(api.getRequests(LIST_ROUTE).at(-1).params).toMatchObject({autoAdded: true});
+  });
+});
+
+describe('returning to the foreground', () => {
+  function createListHandler(priceMinor) {
+    const items = Array.from({length: 5000}, (_, index) => buildCatalogItem(index, {priceMinor}));
+    return jest.fn(({params: {cursor, limit}}) => {
+      const endIndex = Number(cursor) + limit;
+      return buildPage(items.slice(Number(cursor), endIndex), String(endIndex));
+    });
+  }
+
+  async function resumeApp(loadedPageCount, listHandler) {
+    AppState.addEventListener.mockClear();
+    const app = await renderCatalog({[LIST_ROUTE]: createListHandler(4000)});
+    await screen.findByText('Item 0');
+    for (let pageCount = 1; pageCount < loadedPageCount; pageCount += 1) {
+      await loadNextPage();
+    }
+    app.api.routes[LIST_ROUTE] = listHandler;
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await flushTimers();
+    return app;
+  }
+
+  const getListedItems = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props.data;
+
+  test.each([
+    [1, [50]],
+    [3, [100, 50]],
+    [14, [100, 100, 100, 100, 100]],
+  ])('with %i loaded pages requests the limits %j', async (pageCount, expectedLimits) => {
+    const listHandler = createListHandler(4000);
+
+    await resumeApp(pageCount, listHandler);
+
+    expect(listHandler.mock.calls.map(([{params}]) => params.limit)).toEqual(expectedLimits);
+  });
+
+  test('keeps no old price, and pages on from the last refetched item', async () => {
+    await resumeApp(14, createListHandler(4500));
+
+    await loadNextPage();
+
+    expect(getListedItems()).toEqual(
+      Array.from({length: 550}, (_, index) => buildCatalogItem(index, {priceMinor: 4500})),
+    );
+  });
+
+  test('the retry of a failed refetch replaces the old prices', async () => {
+    const {api, input} = await resumeApp(1, NETWORK_FAILURE);
+    api.routes[LIST_ROUTE] = createListHandler(4500);
+
+    await pressButtons(input, 'Try again');
+    await flushTimers();
+
+    expect(getListedItems()[0].priceMinor).toBe(4500);
   });
 });
 

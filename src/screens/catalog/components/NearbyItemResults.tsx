@@ -52,8 +52,12 @@ export function NearbyItemResults(filter: NearbyItemFilter): React.JSX.Element {
         <NearbyItemRow key={item.id} item={item} />
       ))}
       {items?.length === 0 && <ItemRequestCard {...filter} />}
-      {items ? <ErrorBanner error={itemsQuery.error} /> : <QueryFallback query={itemsQuery} />}
-      {items && itemsQuery.hasNextPage && (
+      {items ? (
+        <ErrorBanner error={itemsQuery.error} onRetry={itemsQuery.refetch} />
+      ) : (
+        <QueryFallback query={itemsQuery} />
+      )}
+      {items && itemsQuery.hasNextPage && !itemsQuery.error && (
         <AppButton
           variant="secondary"
           label={t('nearby.more')}
