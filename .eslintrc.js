@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+
 const TEST_FILES = ['**/*.test.*', 'server/test/**', 'dev/testing/**', 'e2e/**'];
 
 const DEVICE_LIBRARIES = [
@@ -73,6 +75,12 @@ module.exports = {
                 ].map(directory => `./src/${directory}`),
                 from: './src/screens',
               },
+              ...readdirSync(`${__dirname}/src/screens`).map(area => ({
+                target: `./src/screens/${area}`,
+                from: './src/screens',
+                except: [`./${area}`],
+                message: 'Move what two areas share to src/components or src/hooks.',
+              })),
             ],
           },
         ],

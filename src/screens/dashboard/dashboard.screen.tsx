@@ -10,13 +10,13 @@ import {QueryView} from '../../components/QueryView';
 import {RowCard} from '../../components/RowCard';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {StoreOpenSwitch} from '../../components/StoreOpenSwitch';
 import {useCurrentUser, useOwnStoreId} from '../../context/currentUserContext';
 import {useIsOnline} from '../../context/networkStatusContext';
+import type {StackParamList} from '../../navigations/routeTypes';
 import {useGetStoreDashboardQuery} from '../../services/dashboardApi';
 import {useListOrdersInfiniteQuery} from '../../services/ordersApi';
 import {useGetStoreQuery} from '../../services/storesApi';
-import type {OrderFilterName} from '../orders/orderFilters';
-import {StoreOpenSwitch} from '../stores/components/StoreOpenSwitch';
 import {DailySalesCard} from './components/DailySalesCard';
 import {OnboardingChecklist} from './components/OnboardingChecklist';
 import {OrderPreviewSection} from './components/OrderPreviewSection';
@@ -47,7 +47,7 @@ export function SalesDashboardScreen(): React.JSX.Element {
     return Promise.all(queries.map(query => query.refetch()));
   }
 
-  function openOrders(filterName: OrderFilterName): void {
+  function openOrders(filterName: StackParamList['FilteredOrders']['filterName']): void {
     navigation.navigate('FilteredOrders', {filterName});
   }
 

@@ -3,15 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {PendingRequestView} from '../../components/PendingRequestView';
+import {OfferSummary} from '../../components/posts/OfferSummary';
+import {PostPhotoGrid} from '../../components/posts/PostPhotoGrid';
 import {Screen} from '../../components/Screen';
 import {usePlatformServices} from '../../context/platformContext';
 import {useShowToast} from '../../context/toastContext';
 import {useReplayableRequest} from '../../hooks/useReplayableRequest';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useCreatePostMutation} from '../../services/postsApi';
-import {OfferSummary} from './components/OfferSummary';
 import {PostForm} from './components/PostForm';
-import {PostPhotoGrid} from './components/PostPhotoGrid';
 import type {PostSubmission} from './usePostForm';
 
 export function PostComposerScreen({

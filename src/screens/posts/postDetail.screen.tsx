@@ -5,6 +5,7 @@ import {StyleSheet, View, type FlatList} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {AppText} from '../../components/AppText';
 import {PaginatedList, usePageItems} from '../../components/PaginatedList';
+import {PostCard} from '../../components/posts/PostCard';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
@@ -12,7 +13,6 @@ import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useGetPostQuery, useListCommentsInfiniteQuery} from '../../services/postsApi';
 import {CommentComposer} from './components/CommentComposer';
 import {CommentRow} from './components/CommentRow';
-import {PostCard} from './components/PostCard';
 
 export function PostDetailScreen({
   navigation,

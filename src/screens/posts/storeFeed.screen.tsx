@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
+import {PostFeed} from '../../components/posts/PostFeed';
 import {Screen} from '../../components/Screen';
 import {useCurrentUser} from '../../context/currentUserContext';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {useListStorePostsInfiniteQuery} from '../../services/postsApi';
 import {useGetStoreQuery} from '../../services/storesApi';
-import {PostFeed} from './components/PostFeed';
 import {ValidOffersCard} from './components/ValidOffersCard';
 
 export function StoreFeedScreen({

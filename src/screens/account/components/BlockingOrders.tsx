@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {AlertBanner} from '../../../components/AlertBanner';
 import {AppButton} from '../../../components/AppButton';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {OrderCard} from '../../../components/orders/OrderCard';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {usePerformOrderActionMutation} from '../../../services/ordersApi';
-import {OrderCard} from '../../orders/components/OrderCard';
 
 export function BlockingOrders({orders}: {orders: Order[]}): React.JSX.Element {
   const {t} = useTranslation('account');

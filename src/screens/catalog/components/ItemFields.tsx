@@ -10,10 +10,10 @@ import {PhotoField} from '../../../components/PhotoField';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {SelectField} from '../../../components/SelectField';
 import {SwitchRow} from '../../../components/SwitchRow';
-import {UnitField} from '../../../components/UnitField';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 import type {ItemForm} from '../useItemForm';
 import {ProductSuggestions} from './ProductSuggestions';
+import {UnitField} from './UnitField';
 
 interface ItemFieldsProps {
   itemForm: ItemForm;

@@ -8,9 +8,9 @@ import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {StatusBadge} from '../../../components/StatusBadge';
-import {useUnitOptions} from '../../../components/UnitField';
 import type {PriceEntry} from '../usePriceEntries';
 import {PriceEntryCard, type PriceEntryProps} from './PriceEntryCard';
+import {useUnitOptions} from './UnitField';
 
 /** A product is added when its `priceText` is not empty. */
 export interface ProductEntry extends PriceEntry {

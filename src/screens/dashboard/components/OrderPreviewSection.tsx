@@ -1,9 +1,9 @@
 import type {OrderSummary} from '@gallihaat/models/order';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
+import {OrderCard} from '../../../components/orders/OrderCard';
 import {usePageItems, type PaginatedQuery} from '../../../components/PaginatedList';
 import {SectionTitle} from '../../../components/SectionTitle';
-import {OrderCard} from '../../orders/components/OrderCard';
 
 interface OrderPreviewSectionProps {
   title: string;

@@ -6,8 +6,8 @@ import {View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {EmptyState} from '../../../components/EmptyState';
 import {MenuRow} from '../../../components/MenuRow';
+import {PostFeed} from '../../../components/posts/PostFeed';
 import {useListGroupPostsInfiniteQuery} from '../../../services/postsApi';
-import {PostFeed} from '../../posts/components/PostFeed';
 import {GroupHeaderCard} from './GroupHeaderCard';
 import {InviteSheet} from './InviteSheet';
 

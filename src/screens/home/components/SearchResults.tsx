@@ -7,7 +7,7 @@ import {QueryFallback} from '../../../components/QueryFallback';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {useListNearbyStoresInfiniteQuery} from '../../../services/storesApi';
-import {NearbyItemResults} from '../../catalog/components/NearbyItemResults';
+import {NearbyItemResults} from './NearbyItemResults';
 import {NearbyStoreRow} from './NearbyStoreRow';
 import {WidenRadiusButton} from './WidenRadiusButton';
 

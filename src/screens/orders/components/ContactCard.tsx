@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {Card} from '../../../components/Card';
+import {Counterparty} from '../../../components/orders/Counterparty';
 import {useCallPhone} from '../../../hooks/useCallPhone';
 import {CopyableRow} from './CopyableRow';
-import {Counterparty} from './Counterparty';
 
 export function AddressRow({order}: {order: OrderDetail}): React.JSX.Element | null {
   const {t} = useTranslation('orders');

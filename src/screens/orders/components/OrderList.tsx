@@ -1,8 +1,8 @@
 import type {OrderFilter} from '@gallihaat/models/order';
 import type {ReactElement} from 'react';
+import {OrderCard} from '../../../components/orders/OrderCard';
 import {PaginatedList} from '../../../components/PaginatedList';
 import {useListOrdersInfiniteQuery} from '../../../services/ordersApi';
-import {OrderCard} from './OrderCard';
 
 interface OrderListProps {
   filter: OrderFilter;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
+import {PaymentBadge} from '../../../components/orders/OrderBadges';
 import {BuyerPaymentActions} from './BuyerPaymentActions';
 import {CustomerLedgerRow} from './CustomerLedgerRow';
-import {PaymentBadge} from './OrderBadges';
 import {PaidAmount, PaymentDifference} from './PaymentAmounts';
 import {SellerPaymentActions} from './SellerPaymentActions';
 

@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
-import {STATE_STYLES} from '../orderStatus';
+import {FulfilmentBadge} from '../../../components/orders/OrderBadges';
+import {STATE_STYLES} from '../../../components/orders/orderStatus';
 import {CopyableRow} from './CopyableRow';
-import {FulfilmentBadge} from './OrderBadges';
 
 const PROGRESS_STEPS: Record<OrderDetail['fulfilment'], OrderState[]> = {
   pickup: ['placed', 'accepted', 'ready', 'completed'],

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
-import {ContentHeader} from './ContentHeader';
+import {ContentHeader} from '../../../components/posts/ContentHeader';
 
 export const CommentRow = memo(function CommentRowContent({
   comment,

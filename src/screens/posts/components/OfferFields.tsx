@@ -8,8 +8,8 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {DateField} from '../../../components/DateField';
 import {FormAmountField, FormTextField} from '../../../components/FormTextField';
+import {OfferSummary} from '../../../components/posts/OfferSummary';
 import {offerFormSchema, type PostFormControl} from '../postFormSchema';
-import {OfferSummary} from './OfferSummary';
 
 function canMakeOrderFree({kind, value, minOrderMinor}: CreateOfferInput): boolean {
   return kind === 'percent' ? value === 100 : value >= minOrderMinor;

@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
 import {Card} from '../../../components/Card';
+import {EndOfferSheet} from '../../../components/posts/EndOfferSheet';
+import {OfferSummary} from '../../../components/posts/OfferSummary';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {EndOfferSheet} from './EndOfferSheet';
-import {OfferSummary} from './OfferSummary';
 
 /** Lets the owner end any valid offer, including one posted to a group that they have since left. */
 export function ValidOffersCard({offers}: {offers: Offer[]}): React.JSX.Element {

@@ -5,11 +5,11 @@ import {Card} from '../../../components/Card';
 import {MenuRow} from '../../../components/MenuRow';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {StoreOpenSwitch} from '../../../components/StoreOpenSwitch';
 import {UnsavedChangesGuard} from '../../../components/UnsavedChangesGuard';
 import {useStoreSettingsForm} from '../useStoreSettingsForm';
 import {StoreFormFields} from './StoreFormFields';
 import {StoreFormFooter} from './StoreFormFooter';
-import {StoreOpenSwitch} from './StoreOpenSwitch';
 
 export function StoreSettingsForm({store}: {store: Store}): React.JSX.Element {
   const {t} = useTranslation('stores');

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Pressable, View} from 'react-native';
-import {PhotoViewer} from '../../../components/PhotoViewer';
-import {Thumbnail} from '../../../components/Thumbnail';
+import {PhotoViewer} from '../PhotoViewer';
+import {Thumbnail} from '../Thumbnail';
 
 const MAX_ROW_LENGTH = 3;
 const FIRST_ROW_LENGTH = 2;

@@ -1,8 +1,8 @@
 import {UNITS, type Unit} from '@gallihaat/models/units';
 import {useTranslation} from 'react-i18next';
-import type {ChoiceOption} from './choice';
-import type {FieldFrameProps} from './FieldFrame';
-import {SelectField} from './SelectField';
+import type {ChoiceOption} from '../../../components/choice';
+import type {FieldFrameProps} from '../../../components/FieldFrame';
+import {SelectField} from '../../../components/SelectField';
 
 interface UnitFieldProps extends Partial<FieldFrameProps> {
   value: Unit | undefined;

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
-import {useDayLabel} from '../../../hooks/useDayLabel';
-import {useFormatters} from '../../../hooks/useFormatters';
+import {useDayLabel} from '../../hooks/useDayLabel';
+import {useFormatters} from '../../hooks/useFormatters';
+import {AppText} from '../AppText';
+import {IconButton} from '../IconButton';
 import {ContentOptionsSheet, type ContentOptionsProps} from './ContentOptionsSheet';
 
 /** The author, time and options button of a post or comment. It fills a row. */

@@ -1,13 +1,13 @@
 import type {AuthoredContent, Post} from '@gallihaat/models/post';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BlockUserRow} from '../../../components/BlockUserRow';
-import {ConfirmRequestSheet} from '../../../components/ConfirmRequestSheet';
-import {MenuRow} from '../../../components/MenuRow';
-import {ReportSheet} from '../../../components/ReportSheet';
-import {Sheet} from '../../../components/Sheet';
-import {useCurrentUser} from '../../../context/currentUserContext';
-import {useDeleteCommentMutation, useDeletePostMutation} from '../../../services/postsApi';
+import {useCurrentUser} from '../../context/currentUserContext';
+import {useDeleteCommentMutation, useDeletePostMutation} from '../../services/postsApi';
+import {BlockUserRow} from '../BlockUserRow';
+import {ConfirmRequestSheet} from '../ConfirmRequestSheet';
+import {MenuRow} from '../MenuRow';
+import {ReportSheet} from '../ReportSheet';
+import {Sheet} from '../Sheet';
 import {EndOfferSheet} from './EndOfferSheet';
 
 export interface ContentOptionsProps {

@@ -1,10 +1,10 @@
 import type {Store} from '@gallihaat/models/store';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../../components/Card';
-import {SwitchRow} from '../../../components/SwitchRow';
-import {useIsOnline} from '../../../context/networkStatusContext';
-import {useShowErrorToast} from '../../../hooks/useErrorMessage';
-import {useUpdateStoreMutation} from '../../../services/storesApi';
+import {useIsOnline} from '../context/networkStatusContext';
+import {useShowErrorToast} from '../hooks/useErrorMessage';
+import {useUpdateStoreMutation} from '../services/storesApi';
+import {Card} from './Card';
+import {SwitchRow} from './SwitchRow';
 
 function getOpenState({isOpen, isOpenNow}: Store): 'open' | 'outsideHours' | 'closed' {
   if (!isOpen) {

@@ -1,8 +1,8 @@
 import {isCourierOrder, type OrderSummary} from '@gallihaat/models/order';
 import {useTranslation} from 'react-i18next';
-import {StatusBadge} from '../../../components/StatusBadge';
-import type {StatusTone} from '../../../utils/theme';
-import {getPaymentSummary, STATE_STYLES, type PaymentSummary} from '../orderStatus';
+import type {StatusTone} from '../../utils/theme';
+import {StatusBadge} from '../StatusBadge';
+import {getPaymentSummary, STATE_STYLES, type PaymentSummary} from './orderStatus';
 
 const PAYMENT_TONES: Record<PaymentSummary, StatusTone> = {
   unpaid: 'foreground',

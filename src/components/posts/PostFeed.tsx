@@ -1,8 +1,8 @@
 import type {Post} from '@gallihaat/models/post';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FloatingActionButton} from '../../../components/FloatingActionButton';
-import {PaginatedList, type PaginatedQuery} from '../../../components/PaginatedList';
+import {FloatingActionButton} from '../FloatingActionButton';
+import {PaginatedList, type PaginatedQuery} from '../PaginatedList';
 import {PostCard} from './PostCard';
 
 // A post is tall, and each of its photos starts a download when it mounts.

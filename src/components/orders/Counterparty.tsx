@@ -3,10 +3,10 @@ import type {Role} from '@gallihaat/models/primitives';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Avatar} from '../../../components/Avatar';
-import {Thumbnail} from '../../../components/Thumbnail';
-import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
+import {STORE_CATEGORY_ICONS} from '../../utils/categoryIcons';
+import {AppText} from '../AppText';
+import {Avatar} from '../Avatar';
+import {Thumbnail} from '../Thumbnail';
 
 // It grows with the text size, which wraps `children` under the name.
 const MIN_NAME_WIDTH = 100;

@@ -6,9 +6,9 @@ import {
 } from '@gallihaat/models/order';
 import {getAmountDueMinor, getPayableMinor} from '@gallihaat/models/orderPayment';
 import type {Role} from '@gallihaat/models/primitives';
-import type {IconName} from '../../components/Icon';
 import type messages from '../../locales/en/orders.json';
 import type {StatusTone} from '../../utils/theme';
+import type {IconName} from '../Icon';
 
 export const STATE_STYLES: Record<OrderState, {tone: StatusTone; icon: IconName}> = {
   placed: {tone: 'warning', icon: 'clock-outline'},

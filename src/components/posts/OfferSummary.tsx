@@ -2,10 +2,10 @@ import type {Offer} from '@gallihaat/models/offer';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {TINT_CLASSES} from '../../../utils/theme';
+import {useFormatters} from '../../hooks/useFormatters';
+import {TINT_CLASSES} from '../../utils/theme';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
 
 interface OfferSummaryProps extends PropsWithChildren {
   offer: Pick<Offer, 'kind' | 'value' | 'minOrderMinor' | 'expiresAt'>;

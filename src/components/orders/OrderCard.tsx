@@ -1,17 +1,17 @@
-import {PREVIEW_LINE_COUNT, type OrderSummary} from '@gallihaat/models/order';
 import {formatMoney} from '@gallihaat/models/money';
+import {PREVIEW_LINE_COUNT, type OrderSummary} from '@gallihaat/models/order';
 import type {Role} from '@gallihaat/models/primitives';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {getNextStep} from '../orderStatus';
+import {useFormatters} from '../../hooks/useFormatters';
+import {AppText} from '../AppText';
+import {Card} from '../Card';
+import {Icon} from '../Icon';
 import {Counterparty} from './Counterparty';
 import {FulfilmentBadge, PaymentBadge, StateBadge} from './OrderBadges';
+import {getNextStep} from './orderStatus';
 
 interface OrderCardProps {
   order: OrderSummary;

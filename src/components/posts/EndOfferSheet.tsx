@@ -1,8 +1,8 @@
 import type {Offer} from '@gallihaat/models/offer';
 import {useTranslation} from 'react-i18next';
-import {ConfirmRequestSheet} from '../../../components/ConfirmRequestSheet';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useEndOfferMutation} from '../../../services/postsApi';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useEndOfferMutation} from '../../services/postsApi';
+import {ConfirmRequestSheet} from '../ConfirmRequestSheet';
 
 interface EndOfferSheetProps {
   offer: Offer;
