@@ -4,7 +4,11 @@ import {ApiError} from './apiError';
 
 export type CursorKey = readonly (string | number)[];
 
-/** Reads the sort key that `buildPage` encoded. `keySchema` must bound each value for its column. */
+export function encodeCursor(sortKey: CursorKey): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
+/** `keySchema` must bound each value of the sort key for its column. */
 export function decodeCursor<Key extends CursorKey>(
   cursor: string | undefined,
   keySchema: z.ZodType<Key>,
@@ -29,8 +33,6 @@ export function buildPage<SourceRow, Item>(
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(mapRow),
-    nextCursor: lastRow
-      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
-      : null,
+    nextCursor: lastRow ? encodeCursor(getSortKey(lastRow)) : null,
   };
 }

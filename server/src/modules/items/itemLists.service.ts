@@ -1,5 +1,4 @@
 import {itemCategorySchema} from '@gallihaat/models/categories';
-import type {Page} from '@gallihaat/models/pagination';
 import {idSchema} from '@gallihaat/models/primitives';
 import type {CategoryCount, ItemQuery, StoreItem} from '@gallihaat/models/storeItem';
 import {z} from 'zod';
@@ -7,9 +6,11 @@ import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
-import {buildPage, decodeCursor} from '../../http/pagination';
+import {decodeCursor} from '../../http/pagination';
+import {isEmptyPage, readSerializedPage, type SerializedPage} from '../../http/serializedPage';
 import {buildKeyVariants} from '../../search/searchKey';
 import {textRankSchema} from '../../search/textMatch';
+import {getMediaUrlTemplate} from '../media/media.service';
 import {requireStore} from '../stores/storeAccess.service';
 import {loadItemPage} from './itemPageQuery';
 import {buildItemResponse, loadPricedItems} from './itemPrices.service';
@@ -24,32 +25,30 @@ export async function listItems(
   caller: Caller,
   storeId: string,
   {query, cursor, limit, ...columnFilters}: ItemQuery,
-): Promise<Page<StoreItem>> {
+): Promise<SerializedPage> {
   const cursorKey = query
     ? decodeCursor(cursor, rankCursorSchema)
     : decodeCursor(cursor, categoryCursorSchema);
   const [cursorGroup, cursorSearchKey, cursorId] = cursorKey ?? [];
-  const items = await loadItemPage(database, {
+  const rows = await loadItemPage(database, {
     storeId,
     buyerId: caller.userId,
     timestamp: clock.getTimestamp(),
     cursorGroup,
     cursorSearchKey,
     cursorId,
-    rowCount: limit + 1,
+    limit,
+    language: caller.language,
+    mediaUrlTemplate: getMediaUrlTemplate(settings),
     ...columnFilters,
     ...(query && {wordTemplate: buildWordTemplate(query), queryKeys: buildKeyVariants(query)}),
   });
 
-  if (items.length === 0) {
+  const page = readSerializedPage(rows);
+  if (isEmptyPage(page)) {
     await requireStore(database, storeId);
   }
-  return buildPage(
-    items,
-    limit,
-    item => [item.sortGroup, item.searchKey, item.id],
-    item => buildItemResponse(settings, item, caller.language),
-  );
+  return page;
 }
 
 /** Those of `itemIds` that `storeId` has, in that order, as `caller` sees them. */

@@ -1,10 +1,13 @@
+import type {Language} from '@gallihaat/models/language';
 import type {Timestamp} from '@gallihaat/models/primitives';
-import type {ItemFilters} from '@gallihaat/models/storeItem';
+import {storeItemSchema, type ItemFilters} from '@gallihaat/models/storeItem';
 import {sql, type Expression} from 'kysely';
 import type {Database} from '../../database/database';
-import {prepareListQuery} from '../../database/preparedListQuery';
-import type {Operands} from '../../database/preparedQuery';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
+import {selectSerializedPage} from '../../http/serializedPage';
+import {buildLocalizedName} from '../../locales/localizedName';
 import {buildKeyRank} from '../../search/textMatch';
+import {buildMediaUrl} from '../media/media.service';
 import {selectPricedItems, type PricedItem} from './itemPrices.service';
 import {buildItemWordFilter} from './itemTextFilter';
 
@@ -19,11 +22,13 @@ interface ItemPageRequest extends Omit<ItemFilters, 'query'> {
   cursorGroup?: string | number;
   cursorSearchKey?: string;
   cursorId?: string;
-  rowCount: number;
+  limit: number;
+  language: Language;
+  mediaUrlTemplate: string;
 }
 
 /** Sorts by `sortGroup`, which is the category or a search's text rank, and then by name. */
-function selectItemPage(
+function selectPageRows(
   database: Database,
   request: Operands<ItemPageRequest>,
 ): Expression<PricedItem & {sortGroup: string | number}> {
@@ -49,25 +54,18 @@ function selectItemPage(
       ),
     )
     .orderBy(sql`sort_group, ${tiebreaker}`)
-    .limit(request.rowCount);
+    .limit(sql<number>`${request.limit} + 1`);
 }
 
-export const loadItemPage = prepareListQuery(selectItemPage, [
-  'id',
-  'storeId',
-  'globalProductId',
-  'name',
-  'nameHi',
-  'nameMr',
-  'searchKey',
-  'category',
-  'priceMinor',
-  'unit',
-  'photoId',
-  'inStock',
-  'autoAdded',
-  'resolvedPriceMinor',
-  'priceSource',
-  'priceExpiresAt',
-  'sortGroup',
-]);
+export const loadItemPage = prepareQuery((database, request: Operands<ItemPageRequest>) =>
+  selectSerializedPage(database, {
+    itemSchema: storeItemSchema,
+    rows: selectPageRows(database, request),
+    computedFields: {
+      name: buildLocalizedName(request.language),
+      photoUrl: buildMediaUrl(request.mediaUrlTemplate, 'photoId'),
+    },
+    sortColumns: ['sortGroup', 'searchKey', 'id'],
+    limit: request.limit,
+  }),
+);

@@ -16,6 +16,7 @@ import {
 } from '@gallihaat/models/storeItem';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
+import {sendSerializedPage} from '../../http/serializedPage';
 import {searchWithSpellingFallback} from '../products/spelling.service';
 import {requireOwnedStore, requireStore} from '../stores/storeAccess.service';
 import {getItem, listCategoryCounts, listItems} from './itemLists.service';
@@ -34,10 +35,12 @@ export function registerItemRoutes(app: HttpApp, context: ServiceContext): void 
         response: {200: buildPageSchema(storeItemSchema)},
       },
     },
-    request =>
-      searchWithSpellingFallback(database, request.query, input =>
+    async (request, reply) => {
+      const page = await searchWithSpellingFallback(database, request.query, input =>
         listItems(context, request, request.params.storeId, input),
-      ),
+      );
+      return sendSerializedPage(reply, page);
+    },
   );
 
   app.get(

@@ -1,6 +1,8 @@
 import {getThumbnailUrl} from '@gallihaat/models/media';
 import {idSchema} from '@gallihaat/models/primitives';
+import {sql, type RawBuilder} from 'kysely';
 import type {ServiceContext} from '../../context';
+import type {Operand} from '../../database/preparedQuery';
 import type {Database} from '../../database/database';
 import {ApiError} from '../../http/apiError';
 import {consumeRateLimit} from '../../http/rateLimits';
@@ -10,6 +12,21 @@ export function getMediaUrl(settings: Settings, mediaId: string): string;
 export function getMediaUrl(settings: Settings, mediaId: string | null): string | null;
 export function getMediaUrl(settings: Settings, mediaId: string | null): string | null {
   return mediaId && `${settings.PUBLIC_URL}/media/${mediaId}.jpg`;
+}
+
+const MEDIA_ID_PLACEHOLDER = '{mediaId}';
+
+export function getMediaUrlTemplate(settings: Settings): string {
+  return getMediaUrl(settings, MEDIA_ID_PLACEHOLDER);
+}
+
+/** The SQL form of `getMediaUrl`. `template` is the result of `getMediaUrlTemplate`. */
+export function buildMediaUrl(
+  template: Operand<string>,
+  mediaIdColumn: string,
+): RawBuilder<string | null> {
+  const mediaId = sql`${sql.ref(mediaIdColumn)}::text`;
+  return sql`replace(${template}, ${sql.lit(MEDIA_ID_PLACEHOLDER)}, ${mediaId})`;
 }
 
 /** Stores an uploaded image and its thumbnail, and returns its URL. */

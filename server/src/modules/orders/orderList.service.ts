@@ -1,6 +1,8 @@
 import type {Language} from '@gallihaat/models/language';
 import {
   OPEN_ORDER_STATES,
+  orderSchema,
+  orderSummarySchema,
   type Order,
   type OrderListQuery,
   type OrderPage,
@@ -11,10 +13,16 @@ import {sql} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
-import {prepareListQuery} from '../../database/preparedListQuery';
 import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import type {Caller} from '../../http/httpApp';
-import {buildPage, decodeCursor, type CursorKey} from '../../http/pagination';
+import {decodeCursor} from '../../http/pagination';
+import {
+  readSerializedPage,
+  selectSerializedPage,
+  type SerializedPage,
+  type SerializedPageQuery,
+} from '../../http/serializedPage';
+import {buildMediaUrl, getMediaUrlTemplate} from '../media/media.service';
 import {
   addStorePhotoUrl,
   selectFullOrders,
@@ -23,10 +31,6 @@ import {
 } from './orderQueries';
 
 const orderCursorSchema = z.tuple([z.int()]);
-
-function getSortKey(order: Pick<Order, 'number'>): CursorKey {
-  return [order.number];
-}
 
 interface PageRequest {
   buyerId?: string;
@@ -38,15 +42,22 @@ interface PageRequest {
   paymentStatus?: 'claimed';
   isRefundDue?: true;
   cursorNumber?: number;
-  rowCount: number;
+  limit: number;
   language: Language;
+  mediaUrlTemplate: string;
 }
 
-function selectSummaryPage(
+function selectPageRows(
   database: Database,
-  {sellerId, states, cursorNumber, rowCount, language, ...columnFilters}: Operands<PageRequest>,
+  request: Operands<PageRequest>,
 ): OrderQuery<OrderSummary> {
-  let query = database.selectFrom('orders').where(builder => builder.and(columnFilters));
+  const {buyerId, storeId, state, paymentStatus, isRefundDue} = request;
+  const {sellerId, states, cursorNumber, limit, language} = request;
+  let query = database
+    .selectFrom('orders')
+    .where(builder => builder.and({buyerId, storeId, state, paymentStatus, isRefundDue}))
+    .orderBy('number', 'desc')
+    .limit(sql<number>`${limit} + 1`);
   if (sellerId !== undefined) {
     const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', sellerId);
     query = query.where('storeId', '=', ownStoreId);
@@ -57,66 +68,63 @@ function selectSummaryPage(
   if (cursorNumber !== undefined) {
     query = query.where('number', '<', cursorNumber);
   }
-  return selectOrderSummaries(database, query.orderBy('number', 'desc').limit(rowCount), language);
+  return selectOrderSummaries(database, query, language);
 }
 
-function selectFullPage(database: Database, request: Operands<PageRequest>): OrderQuery<Order> {
-  return selectFullOrders(selectSummaryPage(database, request), request.language);
+function selectPage(
+  database: Database,
+  view: OrderPage['view'],
+  request: Operands<PageRequest>,
+): SerializedPageQuery {
+  const summaries = selectPageRows(database, request);
+  const source = {
+    computedFields: {storePhotoUrl: buildMediaUrl(request.mediaUrlTemplate, 'storePhotoId')},
+    sortColumns: ['number' as const],
+    limit: request.limit,
+  };
+  if (view === 'summary') {
+    return selectSerializedPage(database, {
+      ...source,
+      itemSchema: orderSummarySchema,
+      rows: summaries,
+    });
+  }
+  const orders = selectFullOrders(summaries, request.language);
+  return selectSerializedPage(database, {...source, itemSchema: orderSchema, rows: orders});
 }
 
 // A seller's page is not prepared, because its best index depends on the filter's values.
-const loadBuyerSummaries = prepareListQuery(selectSummaryPage, [
-  'id',
-  'number',
-  'storeId',
-  'storeName',
-  'storeCategory',
-  'storePhotoId',
-  'buyerId',
-  'buyerName',
-  'lineCount',
-  'linePreview',
-  'hasUnpricedLine',
-  'totalMinor',
-  'fulfilment',
-  'pincode',
-  'paymentMethod',
-  'paymentStatus',
-  'paidMinor',
-  'isRefundDue',
-  'state',
-  'createdAt',
-]);
-const loadBuyerOrders = prepareQuery(selectFullPage);
+const BUYER_PAGE_LOADERS = {
+  summary: prepareQuery((database, request: Operands<PageRequest>) =>
+    selectPage(database, 'summary', request),
+  ),
+  full: prepareQuery((database, request: Operands<PageRequest>) =>
+    selectPage(database, 'full', request),
+  ),
+};
 
 /** The caller's orders as a buyer or as a seller, newest first, in one statement. */
 export async function listOrders(
   {database, settings}: Pick<ServiceContext, 'database' | 'settings'>,
   {userId, language}: Caller,
   {role, state: states, storeId, payment, view, cursor, limit}: OrderListQuery,
-): Promise<OrderPage> {
+): Promise<SerializedPage & Pick<OrderPage, 'view'>> {
   const request: PageRequest = {
     storeId,
     cursorNumber: decodeCursor(cursor, orderCursorSchema)?.[0],
-    rowCount: limit + 1,
+    limit,
     language,
+    mediaUrlTemplate: getMediaUrlTemplate(settings),
     ...(role === 'buyer' ? {buyerId: userId} : {sellerId: userId}),
     ...(states?.length === 1 ? {state: states[0]} : {states}),
     ...(payment === 'claimed' && {paymentStatus: 'claimed'}),
     ...(payment === 'refund_due' && {isRefundDue: true}),
   };
-  if (view === 'summary') {
-    const rows =
-      role === 'buyer'
-        ? await loadBuyerSummaries(database, request)
-        : await selectSummaryPage(database, request).execute();
-    return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
-  }
   const rows =
     role === 'buyer'
-      ? await loadBuyerOrders(database, request)
-      : await selectFullPage(database, request).execute();
-  return {view, ...buildPage(rows, limit, getSortKey, row => addStorePhotoUrl(settings, row))};
+      ? await BUYER_PAGE_LOADERS[view](database, request)
+      : await selectPage(database, view, request).execute();
+  return {...readSerializedPage(rows), view};
 }
 
 /**

@@ -1,9 +1,15 @@
 import type {Language} from '@gallihaat/models/language';
-import {PREVIEW_LINE_COUNT, type Order, type OrderSummary} from '@gallihaat/models/order';
+import {
+  orderLineSchema,
+  PREVIEW_LINE_COUNT,
+  type Order,
+  type OrderSummary,
+} from '@gallihaat/models/order';
 import {sql, type Nullable, type RawBuilder, type SelectQueryBuilder} from 'kysely';
-import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Database, Tables} from '../../database/database';
+import {buildJsonArray} from '../../database/jsonRows';
 import type {Operand} from '../../database/preparedQuery';
+import {buildLocalizedName} from '../../locales/localizedName';
 import type {Settings} from '../../settings';
 import {getMediaUrl} from '../media/media.service';
 
@@ -16,19 +22,12 @@ export type OrderQuery<Response> = SelectQueryBuilder<
   Omit<Response, 'storePhotoUrl'> & {storePhotoId: string | null}
 >;
 
-function buildLineName(language: Operand<Language>): RawBuilder<string> {
-  return sql`coalesce(
-    CASE ${language}::language WHEN 'hi' THEN line.name_hi WHEN 'mr' THEN line.name_mr END,
-    line.name
-  )`;
-}
-
 function buildLineSummary(language: Operand<Language>): RawBuilder<LineSummary> {
   return sql`(
     SELECT
       count(*) AS line_count,
       coalesce(
-        string_agg(${buildLineName(language)}, ', ' ORDER BY line.line_index)
+        string_agg(${buildLocalizedName(language)}, ', ' ORDER BY line.line_index)
           FILTER (WHERE line.line_index < ${PREVIEW_LINE_COUNT}),
         ''
       ) AS line_preview,
@@ -92,7 +91,7 @@ export function selectFullOrders(
     'orders.courierName',
     'orders.trackingRef',
     'orders.updatedAt',
-    jsonArrayFrom(
+    buildJsonArray(
       builder
         .selectFrom('orderLines as line')
         .select([
@@ -100,12 +99,12 @@ export function selectFullOrders(
           'line.storeItemId',
           'line.globalProductId',
           'line.requestText',
-          buildLineName(language).as('name'),
-          'line.qty',
+          buildLocalizedName(language).as('name'),
+          sql<number>`trim_scale(line.qty)`.as('qty'),
           'line.unit',
           'line.unitPriceMinor',
           'line.lineTotalMinor',
-          'line.originalQty',
+          sql<number | null>`trim_scale(line.original_qty)`.as('originalQty'),
           'line.originalUnit',
           'line.originalUnitPriceMinor',
           'line.note',
@@ -114,6 +113,7 @@ export function selectFullOrders(
         ])
         .whereRef('line.orderId', '=', 'orders.id')
         .orderBy('line.lineIndex'),
+      orderLineSchema,
     ).as('lines'),
   ]);
 }

@@ -7,6 +7,7 @@ import {
 import {paymentInputSchema, transitionInputSchema} from '@gallihaat/models/orderRequests';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
+import {sendSerializedPage} from '../../http/serializedPage';
 import {getOrderDetail} from './orderDetail.service';
 import {listOrders} from './orderList.service';
 import {updateOrderPayment} from './payments.service';
@@ -16,7 +17,8 @@ export function registerOrderRoutes(app: HttpApp, context: ServiceContext): void
   app.get(
     '/orders',
     {schema: {querystring: orderListQuerySchema, response: {200: orderPageSchema}}},
-    request => listOrders(context, request, request.query),
+    async (request, reply) =>
+      sendSerializedPage(reply, await listOrders(context, request, request.query)),
   );
 
   app.get(

@@ -50,7 +50,7 @@ export async function buildStoreView(
   const {clock, database, settings} = context;
   const timestamp = clock.getTimestamp();
   const storeRow = await requireStore(database, storeId);
-  const [offers, {items, nextCursor}] = await Promise.all([
+  const [offers, {itemsJson, nextCursor}] = await Promise.all([
     listValidOffers(database, [storeId], timestamp),
     listItems(context, {userId: ANONYMOUS_USER_ID, language}, storeId, {
       inStock: true,
@@ -58,6 +58,7 @@ export async function buildStoreView(
       limit: ITEMS_PER_PAGE,
     }),
   ]);
+  const items: StoreItem[] = JSON.parse(itemsJson);
   const store = buildPublicStore(settings, storeRow, offers, timestamp);
 
   const t = getTranslator(language, 'pages');

@@ -1,5 +1,6 @@
 import type {Page} from '@gallihaat/models/pagination';
 import type {Database} from '../../database/database';
+import {isEmptyPage, type SerializedPage} from '../../http/serializedPage';
 import {buildVocabulary, correctSpelling, type Vocabulary} from '../../search/spelling';
 
 // Default products change only at start-up.
@@ -22,13 +23,12 @@ export async function loadProductVocabulary(database: Database): Promise<Vocabul
 }
 
 /** Runs `search`. When it finds nothing, runs it again with the typing errors of `query` corrected. */
-export async function searchWithSpellingFallback<Input extends {query?: string}, Item>(
-  database: Database,
-  input: Input,
-  search: (input: Input) => Promise<Page<Item>>,
-): Promise<Page<Item>> {
+export async function searchWithSpellingFallback<
+  Input extends {query?: string},
+  Result extends Page<unknown> | SerializedPage,
+>(database: Database, input: Input, search: (input: Input) => Promise<Result>): Promise<Result> {
   const page = await search(input);
-  if (page.items.length > 0 || !input.query) {
+  if (!isEmptyPage(page) || !input.query) {
     return page;
   }
   const query = correctSpelling(input.query, await loadProductVocabulary(database));
