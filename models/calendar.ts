@@ -15,8 +15,13 @@ export const calendarDateSchema = z.iso
   .date(withMessage('invalidDate'))
   .refine(date => date >= '2000-01-01' && date < '2100-01-01', withMessage('invalidDate'));
 
+/** `YYYY-MM-DDTHH:mm` in Asia/Kolkata. */
+export function getCalendarDateTime(timestamp: Timestamp): string {
+  return addMinutes(timestamp, IST_OFFSET_MINUTES).toISOString().slice(0, 16);
+}
+
 export function getCalendarDate(timestamp: Timestamp): CalendarDate {
-  return addMinutes(timestamp, IST_OFFSET_MINUTES).toISOString().slice(0, 10);
+  return getCalendarDateTime(timestamp).slice(0, 10);
 }
 
 /** The weekday (Sunday is 0) and the minutes since midnight in Asia/Kolkata. */

@@ -1,4 +1,4 @@
-import {getCalendarDate, getTimeOfWeek} from '@gallihaat/models/calendar';
+import {getCalendarDateTime} from '@gallihaat/models/calendar';
 import {formatPhone} from '@gallihaat/models/phone';
 import type {Timestamp} from '@gallihaat/models/primitives';
 
@@ -9,14 +9,7 @@ export function convertToRupees(amountMinor: number | null): number | null {
 
 /** `2027-03-10 14:05` in Asia/Kolkata, which Excel reads as a date in every locale. */
 export function formatTimeCell(timestamp: Timestamp | null): string | null {
-  if (timestamp === null) {
-    return null;
-  }
-  const {minuteOfDay} = getTimeOfWeek(timestamp);
-  const time = [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
-  return `${getCalendarDate(timestamp)} ${time}`;
+  return timestamp && getCalendarDateTime(timestamp).replace('T', ' ');
 }
 
 /** `98765 43210`. Excel would show the E.164 form as 9.19877E+11. */

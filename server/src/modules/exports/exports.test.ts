@@ -108,6 +108,20 @@ test('an order is one row with its lines and totals', async () => {
   ]);
 });
 
+test('equal quantities in different units keep their own unit', async () => {
+  const {seller, store, buyer, item} = await createTestCart(server);
+  const eggs = await createTestItem(server, store.id, {name: 'Eggs', unit: 'dozen'});
+  await placeTestOrder(
+    buyer,
+    store.id,
+    [item, eggs].map(({id}) => ({storeItemId: id, qty: 0.5})),
+  );
+
+  expect(await readExport(seller, store, 'orders')).toMatchObject([
+    {Items: 'Test item 500 g (₹50); Eggs 0.5 dozen (₹50)'},
+  ]);
+});
+
 describe('items', () => {
   test('have the same plain columns in every language', async () => {
     const {seller, store} = await createTestStore(server);

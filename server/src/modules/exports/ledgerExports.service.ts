@@ -15,6 +15,7 @@ export function exportCustomers(
   language: Language,
 ): Promise<Readable> {
   const t = getTranslator(language, 'exports');
+  const [yesLabel, noLabel] = [t('yes'), t('no')];
 
   return createCsvStream<Row<'customers'>>({
     readBatch: lastCustomer =>
@@ -34,7 +35,7 @@ export function exportCustomers(
       [t('columns.dueSince')]: customer => formatTimeCell(customer.dueSince),
       [t('columns.lastActivity')]: customer => formatTimeCell(customer.lastActivityAt),
       [t('columns.creditLimit')]: customer => convertToRupees(customer.creditLimitMinor),
-      [t('columns.isRegistered')]: customer => t(customer.buyerId ? 'yes' : 'no'),
+      [t('columns.isRegistered')]: customer => (customer.buyerId ? yesLabel : noLabel),
     },
   });
 }

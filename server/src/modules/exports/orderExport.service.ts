@@ -1,6 +1,7 @@
 import {createFormatters} from '@gallihaat/models/formatters';
 import type {Language} from '@gallihaat/models/language';
 import {formatMoney} from '@gallihaat/models/money';
+import {isCourierOrder} from '@gallihaat/models/order';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {Readable} from 'node:stream';
 import type {Database, Row} from '../../database/database';
@@ -49,6 +50,20 @@ function readOrderBatch(
     .execute();
 }
 
+function createLineFormatter(language: Language): (line: LineRow) => string {
+  const {formatQuantity} = createFormatters(getTranslator(language, 'terms'), language);
+  // A store's lines repeat few quantities, and a translation costs more than the rest of a line.
+  const quantityTexts = new Map<string, string>();
+
+  return line => {
+    const quantityKey = `${line.qty} ${line.unit}`;
+    const quantityText = quantityTexts.get(quantityKey) ?? formatQuantity(line.qty, line.unit);
+    quantityTexts.set(quantityKey, quantityText);
+    const label = `${getLocalizedName(line, language)} ${quantityText}`;
+    return line.lineTotalMinor === null ? label : `${label} (${formatMoney(line.lineTotalMinor)})`;
+  };
+}
+
 /** One row for each order, oldest first. */
 export function exportOrders(
   database: Database,
@@ -57,31 +72,31 @@ export function exportOrders(
 ): Promise<Readable> {
   const t = getTranslator(language, 'exports');
   const translateTerm = getTranslator(language, 'terms');
-  const {formatQuantity} = createFormatters(translateTerm, language);
-
-  function formatLine(line: LineRow): string {
-    const label = `${getLocalizedName(line, language)} ${formatQuantity(line.qty, line.unit)}`;
-    return line.lineTotalMinor === null ? label : `${label} (${formatMoney(line.lineTotalMinor)})`;
-  }
+  const stateLabels = t('orderStates', {returnObjects: true});
+  const paymentStatusLabels = t('paymentStatuses', {returnObjects: true});
+  const paymentMethodLabels = translateTerm('paymentMethods', {returnObjects: true});
+  const fulfilmentLabels = translateTerm('fulfilments', {returnObjects: true});
+  const deletedUserName = translateTerm('deletedUser');
+  const formatLine = createLineFormatter(language);
 
   return createCsvStream<OrderRow>({
     readBatch: lastOrder => readOrderBatch(database, storeId, lastOrder?.number ?? 0),
     columns: {
       [t('columns.orderNumber')]: order => order.number,
       [t('columns.date')]: order => formatTimeCell(order.createdAt),
-      [t('columns.customer')]: order => order.customerName ?? translateTerm('deletedUser'),
+      [t('columns.customer')]: order => order.customerName ?? deletedUserName,
       [t('columns.phone')]: order => formatPhoneCell(order.customerPhone),
-      [t('columns.state')]: order => t(`orderStates.${order.state}`),
+      [t('columns.state')]: order => stateLabels[order.state],
       [t('columns.lines')]: order => order.lines.map(formatLine).join('; '),
       [t('columns.subtotal')]: order => convertToRupees(order.subtotalMinor),
       [t('columns.discount')]: order => convertToRupees(order.discountMinor),
       [t('columns.deliveryFee')]: order => convertToRupees(order.deliveryFeeMinor),
       [t('columns.total')]: order => convertToRupees(order.totalMinor),
-      [t('columns.paymentMethod')]: order => translateTerm(`paymentMethods.${order.paymentMethod}`),
-      [t('columns.paymentStatus')]: order => t(`paymentStatuses.${order.paymentStatus}`),
+      [t('columns.paymentMethod')]: order => paymentMethodLabels[order.paymentMethod],
+      [t('columns.paymentStatus')]: order => paymentStatusLabels[order.paymentStatus],
       [t('columns.paid')]: order => convertToRupees(order.paidMinor),
       [t('columns.fulfilment')]: order =>
-        translateTerm(`fulfilments.${order.pincode ? 'courier' : order.fulfilment}`),
+        fulfilmentLabels[isCourierOrder(order) ? 'courier' : order.fulfilment],
       [t('columns.address')]: order => order.address,
       [t('columns.pincode')]: order => order.pincode,
       [t('columns.courierName')]: order => order.courierName,
