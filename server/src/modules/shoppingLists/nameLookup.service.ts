@@ -1,9 +1,10 @@
 import {listProductBrands} from '@gallihaat/models/shoppingList/packagedGoods';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
-import {buildTextRank} from '../../search/textMatch';
+import {buildKeyVariants} from '../../search/searchKey';
+import {buildKeyRank} from '../../search/textMatch';
 import {loadPricedItems, type PricedItem} from '../items/itemPrices.service';
-import {buildItemTextFilter} from '../items/itemTextFilter';
+import {buildItemWordFilter, buildWordTemplate} from '../items/itemTextFilter';
 import {findProductsByNames, type ProductRow} from '../products/products.service';
 import {splitBrand} from './entryName';
 
@@ -26,20 +27,21 @@ async function findCandidates(
   storeId: string,
   queries: string[],
 ): Promise<Map<string, PricedItem[]>> {
-  if (queries.length === 0) {
-    return new Map();
-  }
-  const searches = [...new Set(queries)].map(
-    query => sql`
-      SELECT ${query}::text AS query, ARRAY(
-        SELECT id FROM store_items WHERE ${buildItemTextFilter(storeId, query)}
-        ORDER BY ${buildTextRank('storeItems.searchTerms', query)}, length(search_key), search_key
-        LIMIT ${MAX_CANDIDATE_COUNT}
-      ) AS item_ids
-    `,
-  );
+  const searches = [...new Set(queries)].map(query => ({
+    query,
+    template: buildWordTemplate(query),
+    keys: buildKeyVariants(query),
+  }));
+  // The searches are rows, so PostgreSQL plans one subquery however long the list is.
   const {rows} = await sql<{query: string; itemIds: string[]}>`
-    ${sql.join(searches, sql`UNION ALL`)}
+    SELECT query, ARRAY(
+      SELECT id FROM store_items WHERE ${buildItemWordFilter(storeId, sql`searches.template`)}
+      ORDER BY ${buildKeyRank('storeItems.searchTerms', sql`searches.keys`)},
+        length(search_key), search_key
+      LIMIT ${MAX_CANDIDATE_COUNT}
+    ) AS item_ids
+    FROM json_to_recordset(${JSON.stringify(searches)})
+      AS searches (query text, template text, keys text[])
   `.execute(database);
 
   const itemIds = rows.flatMap(row => row.itemIds);

@@ -58,11 +58,13 @@ export function buildNameRanker(
   lookup: NameLookup,
 ): (item: PricedItem) => number | null {
   const {name, product} = lookup;
-  const writtenKeys = [entry.text, entry.name, entry.productName].flatMap(buildKeyVariants);
+  const writtenNames = new Set([entry.text, entry.name, entry.productName]);
+  const sortedWrittenKeys = new Set([...writtenNames].flatMap(buildKeyVariants).map(sortWords));
   const productKeys = [
     ...buildKeyVariants(name),
     ...(product?.searchTerms.split(TERM_SEPARATOR) ?? []),
   ];
+  const sortedProductKeys = new Set(productKeys.map(sortWords));
   const nameKey = buildSearchKey(name);
   const brand = splitBrand(name)?.brand ?? name;
   const phraseKeys = listPhraseKeys(lookup, brand);
@@ -74,10 +76,10 @@ export function buildNameRanker(
     const {productName, packSize} = parseListEntry(item.name);
     const unsizedKeys = buildKeyVariants(productName);
     const itemKeys = [...item.searchTerms.split(TERM_SEPARATOR), ...unsizedKeys].map(sortWords);
-    if (writtenKeys.some(key => itemKeys.includes(sortWords(key)))) {
+    if (itemKeys.some(key => sortedWrittenKeys.has(key))) {
       return NAME_RANKS.asWritten;
     }
-    if (productKeys.some(key => itemKeys.includes(sortWords(key)))) {
+    if (itemKeys.some(key => sortedProductKeys.has(key))) {
       return NAME_RANKS.sameProduct;
     }
     // "Sweet potato" is a default product of its own, and "Dairy Milk" is not in milk's category.

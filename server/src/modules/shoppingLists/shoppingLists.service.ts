@@ -7,6 +7,7 @@ import {
   convertEntryQuantity,
   getRequestQuantity,
 } from '@gallihaat/models/shoppingList/quantityConversion';
+import {setImmediate} from 'node:timers/promises';
 import type {ServiceContext} from '../../context';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
@@ -127,5 +128,11 @@ export async function matchShoppingList(
     };
   }
 
-  return {entries: entries.map(matchEntry)};
+  const matches: EntryMatch[] = [];
+  for (const entry of entries) {
+    matches.push(matchEntry(entry));
+    // Ranking the candidates is synchronous; other requests run between entries.
+    await setImmediate();
+  }
+  return {entries: matches};
 }
