@@ -84,7 +84,7 @@ export const ledgerEntrySchema = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
-type EntryKind = LedgerEntry['type'] | Exclude<LedgerEntry['source'], 'manual' | 'order'>;
+export type EntryKind = LedgerEntry['type'] | Exclude<LedgerEntry['source'], 'manual' | 'order'>;
 
 /** Selects the label of an entry on the ledger screen, in a statement and in an export. */
 export function getEntryKind({source, type}: Pick<LedgerEntry, 'source' | 'type'>): EntryKind {

@@ -56,7 +56,10 @@ export function measureTextHeight(
   {width}: TextColumn,
 ): number {
   document.font(style.fontName).fontSize(style.fontSize);
-  return document.heightOfString(splitScriptRuns(text).join(' '), {width});
+  const spacedText = splitScriptRuns(text).join(' ');
+  return document.widthOfString(spacedText) <= width
+    ? document.currentLineHeight(true)
+    : document.heightOfString(spacedText, {width});
 }
 
 /** Draws wrapped text from `y` down, and returns the y coordinate below it. */
@@ -69,6 +72,13 @@ export function drawText(
 ): number {
   const runs = splitScriptRuns(text);
   document.font(style.fontName).fontSize(style.fontSize).fillColor(style.color);
+  const spacedText = runs.join(' ');
+  const spareWidth = width - document.widthOfString(spacedText);
+  // pdfkit's line wrapper doubles the cost of drawing text that needs no wrapping.
+  if (runs.length === 1 && spareWidth >= 0) {
+    document.text(spacedText, align === 'right' ? x + spareWidth : x, y, {lineBreak: false});
+    return y + document.currentLineHeight(true);
+  }
   document.x = x;
   document.y = y;
   runs.forEach((run, index) => {

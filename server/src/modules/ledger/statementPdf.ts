@@ -1,6 +1,6 @@
 import {formatTimestamp} from '@gallihaat/models/calendar';
 import {getLocaleTag, type Language} from '@gallihaat/models/language';
-import {getEntryKind} from '@gallihaat/models/ledger';
+import {getEntryKind, type EntryKind} from '@gallihaat/models/ledger';
 import {formatMoney} from '@gallihaat/models/money';
 import {formatPhone} from '@gallihaat/models/phone';
 import type {Timestamp} from '@gallihaat/models/primitives';
@@ -20,7 +20,7 @@ import {
 } from './pdfText';
 import type {Statement} from './statement.service';
 
-// Each running statement adds one row's work to every turn of the event loop.
+// Each running statement adds at most one page's work to every turn of the event loop.
 const MAX_CONCURRENT_RENDER_COUNT = 2;
 
 // Coordinates are points on an A4 page, 595 by 842.
@@ -30,6 +30,7 @@ const TABLE_BOTTOM = 780;
 const FOOTER_TOP = 798;
 const CELL_PADDING = 5;
 const SUMMARY_HEIGHT = 72;
+const TABLE_HEADER_HEIGHT = 26;
 
 const FULL_WIDTH: TextColumn = {x: MARGIN, width: CONTENT_WIDTH};
 const COLUMN_NAMES = ['date', 'details', 'increase', 'decrease', 'balance'] as const;
@@ -54,7 +55,13 @@ const STYLES = {
 interface RenderContext {
   document: PDFKit.PDFDocument;
   t: TFunction<'ledger'>;
+  kindLabels: Record<EntryKind, string>;
   formatDate: (timestamp: Timestamp) => string;
+}
+
+interface TableRow {
+  cells: {text: string; column: TextColumn}[];
+  height: number;
 }
 
 function formatBalance(t: TFunction<'ledger'>, balanceMinor: number): string {
@@ -99,19 +106,18 @@ function drawSummary({document, t}: RenderContext, statement: Statement, top: nu
 }
 
 function drawTableHeader({document, t}: RenderContext, top: number): number {
-  const height = 26;
-  document.rect(MARGIN, top, CONTENT_WIDTH, height).fill(STATEMENT_COLORS.tint);
+  document.rect(MARGIN, top, CONTENT_WIDTH, TABLE_HEADER_HEIGHT).fill(STATEMENT_COLORS.tint);
   for (const name of COLUMN_NAMES) {
     drawText(document, t(`statement.${name}`), STYLES.strong, COLUMNS[name], top + CELL_PADDING);
   }
-  return top + height;
+  return top + TABLE_HEADER_HEIGHT;
 }
 
 function formatCells(
-  {t, formatDate}: RenderContext,
+  {t, kindLabels, formatDate}: RenderContext,
   entry: EntryRecord,
 ): Record<ColumnName, string> {
-  const kind = t(`entryKinds.${getEntryKind(entry)}`);
+  const kind = kindLabels[getEntryKind(entry)];
   const label = entry.orderNumber
     ? t('statement.orderEntry', {kind, number: entry.orderNumber})
     : kind;
@@ -124,41 +130,66 @@ function formatCells(
   };
 }
 
-/** Draws the row at `y`, or on a new page if it does not fit, and returns the y below it. */
-function drawEntryRow(context: RenderContext, entry: EntryRecord, y: number): number {
-  const {document} = context;
-  const cells = formatCells(context, entry);
-  const filledColumnNames = COLUMN_NAMES.filter(name => cells[name] !== '');
-  const cellHeights = filledColumnNames.map(name =>
-    measureTextHeight(document, cells[name], STYLES.body, COLUMNS[name]),
+function measureRow(context: RenderContext, entry: EntryRecord): TableRow {
+  const texts = formatCells(context, entry);
+  const cells = COLUMN_NAMES.filter(name => texts[name] !== '').map(name => ({
+    text: texts[name],
+    column: COLUMNS[name],
+  }));
+  const cellHeights = cells.map(({text, column}) =>
+    measureTextHeight(context.document, text, STYLES.body, column),
   );
-  const height = Math.max(...cellHeights) + 2 * CELL_PADDING;
-
-  let top = y;
-  if (top + height > TABLE_BOTTOM) {
-    document.addPage();
-    top = drawTableHeader(context, MARGIN);
-  }
-  for (const name of filledColumnNames) {
-    drawText(document, cells[name], STYLES.body, COLUMNS[name], top + CELL_PADDING);
-  }
-  document.rect(MARGIN, top + height, CONTENT_WIDTH, 0.5).fill(STATEMENT_COLORS.border);
-  return top + height;
+  return {cells, height: Math.max(...cellHeights) + 2 * CELL_PADDING};
 }
 
-async function drawFooters(
-  {document, t, formatDate}: RenderContext,
-  statement: Statement,
-): Promise<void> {
-  const pageCount = document.bufferedPageRange().count;
-  const footer = t('statement.footer', {date: formatDate(statement.createdAt)});
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    const pageLabel = t('statement.page', {number: pageIndex + 1, total: pageCount});
-    document.switchToPage(pageIndex);
-    drawText(document, footer, STYLES.muted, FULL_WIDTH, FOOTER_TOP);
-    drawText(document, pageLabel, STYLES.muted, {...FULL_WIDTH, align: 'right'}, FOOTER_TOP);
+/** The rows of each page. A footer needs the page count, so this precedes the drawing. */
+async function paginateEntries(
+  context: RenderContext,
+  entries: EntryRecord[],
+  firstTableTop: number,
+): Promise<TableRow[][]> {
+  let pageRows: TableRow[] = [];
+  const pages = [pageRows];
+  let y = firstTableTop + TABLE_HEADER_HEIGHT;
+  for (const entry of entries) {
+    const row = measureRow(context, entry);
+    if (y + row.height > TABLE_BOTTOM) {
+      pageRows = [];
+      pages.push(pageRows);
+      y = MARGIN + TABLE_HEADER_HEIGHT;
+    }
+    pageRows.push(row);
+    y += row.height;
+    // Measuring shapes the text, which is synchronous; other requests run between rows.
     await setImmediate();
   }
+  return pages;
+}
+
+function drawTable(context: RenderContext, rows: TableRow[], top: number): void {
+  const {document, t} = context;
+  let y = drawTableHeader(context, top);
+  if (rows.length === 0) {
+    drawText(document, t('statement.empty'), STYLES.muted, COLUMNS.details, y + CELL_PADDING);
+  }
+  for (const {cells, height} of rows) {
+    for (const {text, column} of cells) {
+      drawText(document, text, STYLES.body, column, y + CELL_PADDING);
+    }
+    y += height;
+    document.rect(MARGIN, y, CONTENT_WIDTH, 0.5).fill(STATEMENT_COLORS.border);
+  }
+}
+
+function drawFooter(
+  {document, t, formatDate}: RenderContext,
+  statement: Statement,
+  page: {number: number; total: number},
+): void {
+  const footer = t('statement.footer', {date: formatDate(statement.createdAt)});
+  const pageLabel = t('statement.page', page);
+  drawText(document, footer, STYLES.muted, FULL_WIDTH, FOOTER_TOP);
+  drawText(document, pageLabel, STYLES.muted, {...FULL_WIDTH, align: 'right'}, FOOTER_TOP);
 }
 
 async function renderDocument({
@@ -172,7 +203,6 @@ async function renderDocument({
   const document = new PDFDocument({
     size: 'A4',
     margin: 0,
-    bufferPages: true,
     lang: getLocaleTag(language),
     info: {Title: t('statement.title'), CreationDate: new Date(statement.createdAt)},
   });
@@ -180,21 +210,20 @@ async function renderDocument({
   const context: RenderContext = {
     document,
     t,
+    kindLabels: t('entryKinds', {returnObjects: true}),
     formatDate: timestamp => formatTimestamp(timestamp, 'date', language),
   };
 
-  let y = drawHeading(context, statement);
-  y = drawSummary(context, statement, y);
-  y = drawTableHeader(context, y);
-  if (statement.entries.length === 0) {
-    drawText(document, t('statement.empty'), STYLES.muted, COLUMNS.details, y + CELL_PADDING);
-  }
-  for (const entry of statement.entries) {
-    y = drawEntryRow(context, entry, y);
-    // Text shaping is synchronous; other requests run between rows.
+  const firstTableTop = drawSummary(context, statement, drawHeading(context, statement));
+  const pages = await paginateEntries(context, statement.entries, firstTableTop);
+  for (const [pageIndex, rows] of pages.entries()) {
+    if (pageIndex > 0) {
+      document.addPage();
+    }
+    drawTable(context, rows, pageIndex === 0 ? firstTableTop : MARGIN);
+    drawFooter(context, statement, {number: pageIndex + 1, total: pages.length});
     await setImmediate();
   }
-  await drawFooters(context, statement);
   document.end();
   return buffer(document);
 }
