@@ -39,7 +39,7 @@ module.exports = {
     'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}},
   },
   overrides: [
-    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
+    {files: ['*.cjs', '*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: TEST_FILES,

@@ -12,11 +12,7 @@ const externalPackages = Object.keys(packageJson.dependencies).filter(
 
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
 await build({
-  entryPoints: [
-    'src/main.ts',
-    'src/commands/*.command.ts',
-    'src/modules/priceLists/sheetReader.process.js',
-  ],
+  entryPoints: ['src/main.ts', 'src/commands/*.command.ts'],
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
@@ -26,5 +22,15 @@ await build({
   target: 'node20',
   format: 'esm',
   external: externalPackages,
+  logLevel: 'info',
+});
+
+// This process starts for each uploaded file, so its libraries are bundled too.
+await build({
+  entryPoints: ['src/modules/priceLists/sheetReader.process.cjs'],
+  outfile: `${OUTPUT_DIRECTORY}/sheetReader.process.cjs`,
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
   logLevel: 'info',
 });

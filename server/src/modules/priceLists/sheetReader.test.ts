@@ -52,6 +52,12 @@ describe('XLSX', () => {
     ]);
   });
 
+  test('returns every row of a workbook whose cells exceed the pipe buffer', async () => {
+    const rows = Array.from({length: 20_000}, (_, index) => [`Item ${index}`, String(index)]);
+
+    expect(await readCells(buildWorkbook({Rates: rows}))).toEqual(rows);
+  });
+
   test('refuses a workbook that unpacks to over 50 MB', async () => {
     const workbook = buildWorkbook({Rates: [['a'.repeat(50 * 1024 * 1024)]]});
 

@@ -4,7 +4,7 @@ import fastq from 'fastq';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
-import type {Readable} from 'node:stream';
+import type {Readable, Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {fileURLToPath} from 'node:url';
 import {ApiError} from '../../http/apiError';
@@ -41,7 +41,7 @@ export type ReaderLimits = typeof READER_LIMITS;
 const READER_ARGUMENTS = [
   '--max-old-space-size=192',
   '--max-semi-space-size=2',
-  fileURLToPath(new URL('sheetReader.process.js', import.meta.url)),
+  fileURLToPath(new URL('sheetReader.process.cjs', import.meta.url)),
   JSON.stringify(READER_LIMITS),
 ];
 const READER_TIMEOUT_MS = 60_000;
@@ -72,14 +72,14 @@ async function collectSheets(output: Readable): Promise<Sheet[]> {
 async function runReaderProcess(content: Buffer): Promise<Sheet[]> {
   const reader = spawn(process.execPath, READER_ARGUMENTS, {
     env: {},
-    stdio: ['pipe', 'pipe', 'ignore'],
+    stdio: ['pipe', 'ignore', 'ignore', 'pipe'],
     timeout: READER_TIMEOUT_MS,
   });
   try {
     const [sheets, [exitCode, signal]] = await Promise.all([
-      collectSheets(reader.stdout),
+      collectSheets(reader.stdio[3] as Readable),
       once(reader, 'close'),
-      pipeline([content], reader.stdin),
+      pipeline([content], reader.stdin as Writable),
     ]);
     // SIGABRT is the heap limit, and SIGTERM the timeout.
     if (signal) {

@@ -1,11 +1,15 @@
-// Reads a CSV or XLSX file from stdin and writes one ReaderRecord per line to stdout.
+// Reads a CSV or XLSX file from stdin and writes one ReaderRecord per line to OUTPUT_DESCRIPTOR.
 // It is JavaScript so that plain Node can start it from the source tree and from the build alike.
+// CommonJS and synchronous I/O spare it from loading Node's ES module loader and streams.
 
-import {once} from 'node:events';
-import {buffer} from 'node:stream/consumers';
-import {TextDecoder} from 'node:util';
+const fs = require('node:fs');
+const util = require('node:util');
 
 /** @import {ReaderLimits, ReaderRecord, Sheet, SheetRow} from './sheetReader' */
+
+const STDIN_DESCRIPTOR = 0;
+// Not stdout, which Node makes non-blocking when fflate starts a worker thread.
+const OUTPUT_DESCRIPTOR = 3;
 
 const ZIP_SIGNATURE = '504b0304';
 // The container of both .xls files and password-protected .xlsx files.
@@ -50,12 +54,12 @@ function appendRow(rows, rowNumber, values) {
 
 /** @type {(content: Buffer) => Promise<Sheet[]>} */
 async function readWorkbook(content) {
-  const {unzipSync} = await import('fflate');
+  const fflate = require('fflate');
   // Unlike the Node entry point, this one inflates no entry beyond its declared size.
-  const {default: readXlsxFile} = await import('read-excel-file/universal');
+  const xlsxReader = require('read-excel-file/universal');
 
   let unpackedByteCount = 0;
-  unzipSync(content, {
+  fflate.unzipSync(content, {
     filter: entry => {
       unpackedByteCount += Math.max(entry.originalSize, entry.size);
       return false;
@@ -65,7 +69,7 @@ async function readWorkbook(content) {
     throw new FileError({errorCode: 'IMPORT_UNPACKED_TOO_LARGE'});
   }
 
-  return (await readXlsxFile(content)).map(({sheet, data}) => {
+  return (await xlsxReader.default(content)).map(({sheet, data}) => {
     /** @type {SheetRow[]} */
     const rows = [];
     data.forEach((values, index) => appendRow(rows, index + 1, values));
@@ -76,7 +80,7 @@ async function readWorkbook(content) {
 /** @type {(content: Buffer) => string} */
 function decodeText(content) {
   try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(content);
+    return new util.TextDecoder('utf-8', {fatal: true}).decode(content);
   } catch {
     throw new FileError({errorCode: 'IMPORT_FILE_NOT_UTF8'});
   }
@@ -94,9 +98,9 @@ function countUniformRows(rows) {
   return Math.max(0, ...rowCountsByWidth.values());
 }
 
-/** @type {(content: Buffer) => Promise<Sheet[]>} */
-async function readCsv(content) {
-  const {default: Papa} = await import('papaparse');
+/** @type {(content: Buffer) => Sheet[]} */
+function readCsv(content) {
+  const Papa = require('papaparse');
   const text = decodeText(content).replace(/\r\n?/g, '\n');
 
   // Papa Parse guesses from the first ten rows only, which title rows mislead.
@@ -130,15 +134,15 @@ async function readRecords(content) {
     return [{errorCode: 'IMPORT_FILE_LEGACY_EXCEL'}];
   }
   try {
-    const sheets = await (signature === ZIP_SIGNATURE ? readWorkbook(content) : readCsv(content));
+    const sheets = signature === ZIP_SIGNATURE ? await readWorkbook(content) : readCsv(content);
     return sheets.flatMap(({name, rows}) => [{sheetName: name}, ...rows]);
   } catch (error) {
     return [error instanceof FileError ? error.record : {errorCode: 'IMPORT_FILE_UNREADABLE'}];
   }
 }
 
-for (const record of await readRecords(await buffer(process.stdin))) {
-  if (!process.stdout.write(`${JSON.stringify(record)}\n`)) {
-    await once(process.stdout, 'drain');
+readRecords(fs.readFileSync(STDIN_DESCRIPTOR)).then(records => {
+  for (const record of records) {
+    fs.writeFileSync(OUTPUT_DESCRIPTOR, `${JSON.stringify(record)}\n`);
   }
-}
+});
