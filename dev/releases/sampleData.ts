@@ -121,6 +121,9 @@ async function createCommunityData(server: SeedServer, parties: Parties): Promis
     offer: {kind: 'percent', value: 10, minOrderMinor: 0, expiresAt: '2027-03-12T18:29:59.999Z'},
   });
   await buyer.sendRequest('POST', `/posts/${post.id}/comments`, {id: randomUUID(), text: 'छान'});
+  const deletedComment = {id: randomUUID(), text: 'Deleted comment'};
+  await buyer.sendRequest('POST', `/posts/${post.id}/comments`, deletedComment);
+  await buyer.sendRequest('DELETE', `/comments/${deletedComment.id}`);
   await buyer.sendRequest('POST', '/reports', {
     targetType: 'post',
     targetId: post.id,

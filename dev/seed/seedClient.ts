@@ -22,7 +22,7 @@ export interface SeedServer {
 export interface SeedUser {
   id: string;
   sendRequest<Body>(
-    method: 'GET' | 'POST' | 'PUT' | 'PATCH',
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
     url: string,
     payload?: object,
   ): Promise<Body>;

@@ -11,6 +11,7 @@ import {COMMUNITY_SQL} from './migrations/008_community';
 import {ORDERS_SQL} from './migrations/009_orders';
 import {LEDGER_SQL} from './migrations/010_ledger';
 import {CHAT_SQL} from './migrations/011_chat';
+import {DELETED_IDS_SQL} from './migrations/012_deleted_ids';
 
 function createMigration(statements: string): Migration {
   return {
@@ -33,6 +34,7 @@ export const MIGRATION_STATEMENTS: Record<string, string> = {
   '009_orders': ORDERS_SQL,
   '010_ledger': LEDGER_SQL,
   '011_chat': CHAT_SQL,
+  '012_deleted_ids': DELETED_IDS_SQL,
 };
 
 /** Kysely's migrator holds an advisory lock, so several processes can start at once. */

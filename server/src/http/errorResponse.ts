@@ -3,7 +3,7 @@ import {MAX_JSON_BODY_BYTES} from '@gallihaat/models/limits';
 import type {ErrorResponse} from '@gallihaat/models/primitives';
 import {describeIssue} from '@gallihaat/models/validation';
 import type {FastifyBaseLogger} from 'fastify';
-import {isForeignKeyViolation} from '../database/database';
+import {isForeignKeyViolation, isUniqueViolation} from '../database/database';
 import {isDatabaseUnavailable} from '../database/unavailability';
 import {getTranslator, translateErrorCode} from '../locales/translator';
 import {ApiError, InvalidInputError} from './apiError';
@@ -21,6 +21,9 @@ function convertToApiError(error: unknown): ApiError {
   // Services read a row before they refer to it, so it was deleted between the two statements.
   if (isForeignKeyViolation(error)) {
     return new ApiError('CONCURRENT_DELETION', 'A foreign key was violated', {cause: error});
+  }
+  if (isUniqueViolation(error, 'deleted_ids_pkey')) {
+    return new ApiError('NOT_FOUND', 'id belongs to a deleted row', {cause: error});
   }
   // Fastify and its plugins mark a malformed request with a 4xx statusCode.
   const {statusCode = 500} = error as {statusCode?: number};

@@ -167,6 +167,16 @@ describe('account deletion', () => {
     expect(await query.execute()).toEqual([]);
   });
 
+  test("keeps no id of the user's messages", async () => {
+    const {buyer} = await createTestThread(server);
+    const {message} = await buyer.send();
+
+    await buyer.delete('/me');
+
+    const query = server.database.selectFrom('deletedIds').selectAll().where('id', '=', message.id);
+    expect(await query.execute()).toEqual([]);
+  });
+
   test("deletes the user's store", async () => {
     const {buyer, seller, store} = await createOrder({}, COMPLETION_ACTIONS);
 

@@ -1,22 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {buildGroupInput, createTestGroup, createTestMember} from '../../../test/communityFixtures';
+import {readAllPages} from '../../../test/ledgerFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
 import {findGroupByInviteCode} from './invites.service';
 
 const server = setUpTestServer();
-
-async function listAllPages(user, url, query) {
-  const groups = [];
-  let cursor;
-  do {
-    const {body: page} = await user.get(url, {...query, limit: 1, ...(cursor && {cursor})});
-    groups.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return groups;
-}
 
 describe('creating a group', () => {
   test('the creator is its admin and only member', async () => {
@@ -54,6 +44,14 @@ describe('creating a group', () => {
     expect((await user.get('/me/groups')).body.items).toMatchObject([
       {id: input.id, memberCount: 1},
     ]);
+  });
+
+  test('a retry does not create a deleted group again', async () => {
+    const {admin, group} = await createTestGroup(server, {id: randomUUID()});
+    await admin.delete(`/groups/${group.id}/members/${admin.id}`);
+
+    expect((await admin.post('/groups', buildGroupInput({id: group.id}))).status).toBe(404);
+    expect((await admin.get('/me/groups')).body.items).toEqual([]);
   });
 
   test("the id of another user's group is refused", async () => {
@@ -100,8 +98,9 @@ describe('reading groups', () => {
     for (const lat of [22.02, 22.01, 22.01, 22]) {
       await createTestGroup(server, {lat, lng: 75});
     }
+    const user = await createTestUser(server);
 
-    const groups = await listAllPages(await createTestUser(server), '/groups', {lat: 22, lng: 75});
+    const groups = await readAllPages(user, '/groups', {lat: 22, lng: 75, limit: 1});
 
     expect(groups.map(group => group.distanceKm)).toEqual([0, 1.112, 1.112, 2.224]);
   });
@@ -111,7 +110,7 @@ describe('reading groups', () => {
     await admin.post('/groups', buildGroupInput({name: 'My lane'}));
     await createTestGroup(server, {name: 'Not joined'});
 
-    const groups = await listAllPages(admin, '/me/groups');
+    const groups = await readAllPages(admin, '/me/groups', {limit: 1});
 
     expect(groups.map(group => group.name)).toEqual(['My lane', 'Home town']);
   });

@@ -78,6 +78,15 @@ describe.each(['post', 'comment', 'message', 'store', 'group'])('a reported %s',
   });
 });
 
+test('a retry does not send a removed message again', async () => {
+  const {seller, buyer, thread} = await createTestThread(server);
+  const {message} = await seller.send();
+  await runSubcommand('remove', 'message', message.id);
+
+  expect(await seller.send({id: message.id})).toMatchObject({error: {code: 'NOT_FOUND'}});
+  expect(await listTestMessages(buyer, thread.id)).toEqual([]);
+});
+
 describe('reporting', () => {
   test.each(['post', 'comment', 'message'])(
     'an unreadable %s cannot be reported',

@@ -23,6 +23,14 @@ function selectCommentRecords(
     .select('users.name as authorName');
 }
 
+function requireCommentRecord(database: Database, commentId: string): Promise<CommentRecord> {
+  return selectCommentRecords(database)
+    .where('comments.id', '=', commentId)
+    .executeTakeFirstOrThrow(
+      () => new ApiError('NOT_FOUND', `Comment ${commentId} does not exist`),
+    );
+}
+
 function mapComment(record: CommentRecord, post: PostRecord, viewerId: string): PostComment {
   return {
     id: record.id,
@@ -58,12 +66,7 @@ export async function requireReadableComment(
   commentId: string,
   viewerId: string,
 ): Promise<PostComment> {
-  const record = await selectCommentRecords(database)
-    .where('comments.id', '=', commentId)
-    .executeTakeFirst();
-  if (!record) {
-    throw new ApiError('NOT_FOUND', `Comment ${commentId} does not exist`);
-  }
+  const record = await requireCommentRecord(database, commentId);
   return mapComment(record, await requireReadablePost(database, record.postId, viewerId), viewerId);
 }
 
@@ -93,9 +96,7 @@ export function createComment(
       .values({...input, requestHash, postId, authorId, createdAt: clock.getTimestamp()})
       .onConflict(conflict => conflict.column('id').doNothing())
       .execute();
-    const record = await selectCommentRecords(transaction)
-      .where('comments.id', '=', input.id)
-      .executeTakeFirstOrThrow();
+    const record = await requireCommentRecord(transaction, input.id);
     assertSameRequest(record, requestHash);
     return mapComment(record, post, authorId);
   });

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {holdLocks} from '../../../../dev/production/databaseLocks';
 import {
   createTestComment,
   createTestGroup,
@@ -48,6 +49,28 @@ test('identical parallel requests create one comment', async () => {
 
   expect(responses.map(response => response.status)).toEqual([201, 201, 201]);
   expect((await commenter.get(`/posts/${post.id}`)).body.commentCount).toBe(1);
+});
+
+test('a retry does not create a deleted comment again', async () => {
+  const {admin, commenter, post, url} = await createGroupPost();
+  const {id, text} = await createTestComment(commenter, post.id);
+  await admin.delete(`/comments/${id}`);
+
+  expect((await commenter.post(url, {id, text})).status).toBe(404);
+  expect(await listTexts(admin, url)).toEqual([]);
+});
+
+test('a retry that waits for the deletion of its comment is refused', async () => {
+  const {commenter, post, url} = await createGroupPost();
+  const {id, text} = await createTestComment(commenter, post.id);
+  const {DATABASE_URL} = server.context.settings;
+  const deletion = await holdLocks(DATABASE_URL, 'DELETE FROM comments WHERE id = $1', [id]);
+
+  const retry = commenter.post(url, {id, text});
+  await deletion.waitForBlockedStatement();
+  await deletion.release();
+
+  expect((await retry).status).toBe(404);
 });
 
 test("the id of another user's comment is refused", async () => {

@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {
+  buildGroupInput,
   buildPostInput,
   createTestGroup,
   createTestMember,
@@ -132,6 +133,18 @@ describe('retrying a post', () => {
 
     expect((await seller.post('/posts', input)).status).toBe(404);
     expect(await listTexts(seller, `/stores/${store.id}/posts`)).toEqual([]);
+  });
+
+  test("a retry does not publish a deleted store's offer at its owner's new store", async () => {
+    const {seller, store} = await createTestStore(server);
+    const {body: group} = await seller.post('/groups', buildGroupInput());
+    const input = buildPostInput({groupId: group.id, offer: TEST_OFFER});
+    await seller.post('/posts', input);
+    await seller.delete(`/stores/${store.id}`);
+    const {body: newStore} = await seller.post('/stores', {...store, name: 'New Kirana'});
+
+    expect((await seller.post('/posts', input)).status).toBe(404);
+    expect((await seller.get(`/stores/${newStore.id}`)).body.offers).toEqual([]);
   });
 });
 
