@@ -2,6 +2,7 @@ import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {createTestThread} from '../../../test/chatFixtures';
 import {createTestCart, placeTestOrder} from '../../../test/checkoutFixtures';
 import {setUpTestServer} from '../../../test/testServer';
+import {deleteStoreData} from '../deletion/deletion.service';
 import {alertStalledOrders} from './stalledOrders.service';
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});
@@ -36,6 +37,15 @@ describe('badge counts', () => {
 
     expect((await getBadgeCounts(seller)).seller.waitingOrderCount).toBe(0);
     expect((await getBadgeCounts(buyer)).buyer.waitingOrderCount).toBe(1);
+  });
+
+  test('a priced order at a removed store does not wait for the buyer', async () => {
+    const {seller, buyer, store, order} = await createPlacedOrder();
+    await priceOrder(seller, order);
+
+    await deleteStoreData(server.database, store.id, server.clock.getTimestamp());
+
+    expect((await getBadgeCounts(buyer)).buyer.waitingOrderCount).toBe(0);
   });
 
   test.each([

@@ -4,7 +4,11 @@ import {buildAdminId} from '../groups/groupAccess.service';
 
 export async function getBadgeCounts(database: Database, userId: string): Promise<BadgeCounts> {
   const rowCount = database.fn.countAll<number>().as('rowCount');
-  const orders = database.selectFrom('orders').select(rowCount);
+  const orders = database
+    .selectFrom('orders')
+    .innerJoin('stores', 'stores.id', 'orders.storeId')
+    .where('stores.hiddenAt', 'is', null)
+    .select(rowCount);
   const threads = database
     .selectFrom('threads')
     .innerJoin('stores', 'stores.id', 'threads.storeId')
