@@ -3,6 +3,9 @@ import {z} from 'zod';
 // PostgreSQL returns UUIDs in lower case, and services compare them as strings.
 export const idSchema = z.uuid().toLowerCase();
 
+/** Sorts before every other id. PostgreSQL never generates it. */
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 /** An ISO 8601 instant. */
 export type Timestamp = string;
 export const timestampSchema = z.iso.datetime({offset: true});

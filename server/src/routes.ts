@@ -2,6 +2,7 @@ import type {ServiceContext} from './context';
 import type {HttpApp} from './http/httpApp';
 import {registerAlertRoutes} from './modules/alerts/alerts.routes';
 import {registerAuthRoutes} from './modules/auth/auth.routes';
+import {registerBlockRoutes} from './modules/blocks/blocks.routes';
 import {registerChatRoutes} from './modules/chat/chat.routes';
 import {registerCheckoutRoutes} from './modules/checkout/checkout.routes';
 import {registerDashboardRoutes} from './modules/dashboard/dashboard.routes';
@@ -32,6 +33,7 @@ export function registerRoutes(
 ): void {
   registerAlertRoutes(app, context);
   registerAuthRoutes(app, context);
+  registerBlockRoutes(app, context);
   registerChatRoutes(app, socketServer, context);
   registerCheckoutRoutes(app, context);
   registerDashboardRoutes(app, context);

@@ -2,8 +2,9 @@ import {exportParamsSchema} from '@gallihaat/models/dataExport';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
 import {requireOwnedStore} from '../stores/storeAccess.service';
+import {exportCustomers} from './customerExport.service';
 import {exportItems} from './itemExport.service';
-import {exportCustomers, exportLedger} from './ledgerExports.service';
+import {exportLedger} from './ledgerExport.service';
 import {exportOrders} from './orderExport.service';
 
 const EXPORTERS = {

@@ -1,40 +1,13 @@
-import {
-  blockedUserSchema,
-  blockParamsSchema,
-  createReportSchema,
-  reportSchema,
-} from '@gallihaat/models/moderation';
-import {buildPageSchema, pageQuerySchema} from '@gallihaat/models/pagination';
-import {emptyResponseSchema} from '@gallihaat/models/primitives';
+import {createReportSchema, reportSchema} from '@gallihaat/models/moderation';
 import type {ServiceContext} from '../../context';
 import type {HttpApp} from '../../http/httpApp';
-import {blockUser, listBlockedUsers, unblockUser} from '../blocks/blockList.service';
 import {createReport} from './reports.service';
 
 export function registerModerationRoutes(app: HttpApp, context: ServiceContext): void {
-  const {database} = context;
-  const blockSchema = {params: blockParamsSchema, response: {204: emptyResponseSchema}};
-
   app.post(
     '/reports',
     {schema: {body: createReportSchema, response: {201: reportSchema}}},
     async ({userId, body}, reply) =>
       reply.code(201).send(await createReport(context, userId, body)),
   );
-
-  app.get(
-    '/me/blocks',
-    {schema: {querystring: pageQuerySchema, response: {200: buildPageSchema(blockedUserSchema)}}},
-    request => listBlockedUsers(database, request.userId, request.query),
-  );
-
-  app.put('/me/blocks/:userId', {schema: blockSchema}, async (request, reply) => {
-    await blockUser(context, request.userId, request.params.userId);
-    return reply.code(204).send();
-  });
-
-  app.delete('/me/blocks/:userId', {schema: blockSchema}, async (request, reply) => {
-    await unblockUser(database, request.userId, request.params.userId);
-    return reply.code(204).send();
-  });
 }

@@ -1,44 +1,12 @@
 import type {Language} from '@gallihaat/models/language';
 import {getEntryKind} from '@gallihaat/models/ledger';
+import {NIL_UUID} from '@gallihaat/models/primitives';
 import {sql} from 'kysely';
 import type {Readable} from 'node:stream';
 import type {Database, Row} from '../../database/database';
 import {getTranslator} from '../../locales/translator';
 import {convertToRupees, formatPhoneCell, formatTimeCell} from './cellFormats';
 import {createCsvStream, EXPORT_BATCH_SIZE} from './csvStream';
-
-const MIN_UUID = '00000000-0000-0000-0000-000000000000';
-
-export function exportCustomers(
-  database: Database,
-  storeId: string,
-  language: Language,
-): Promise<Readable> {
-  const t = getTranslator(language, 'exports');
-  const [yesLabel, noLabel] = [t('yes'), t('no')];
-
-  return createCsvStream<Row<'customers'>>({
-    readBatch: lastCustomer =>
-      database
-        .selectFrom('customers')
-        .selectAll()
-        .where('storeId', '=', storeId)
-        .where('archivedAt', 'is', null)
-        .where('id', lastCustomer ? '>' : '>=', lastCustomer?.id ?? MIN_UUID)
-        .orderBy('id')
-        .limit(EXPORT_BATCH_SIZE)
-        .execute(),
-    columns: {
-      [t('columns.customer')]: customer => customer.name,
-      [t('columns.phone')]: customer => formatPhoneCell(customer.phone),
-      [t('columns.balance')]: customer => convertToRupees(customer.balanceMinor),
-      [t('columns.dueSince')]: customer => formatTimeCell(customer.dueSince),
-      [t('columns.lastActivity')]: customer => formatTimeCell(customer.lastActivityAt),
-      [t('columns.creditLimit')]: customer => convertToRupees(customer.creditLimitMinor),
-      [t('columns.isRegistered')]: customer => (customer.buyerId ? yesLabel : noLabel),
-    },
-  });
-}
 
 interface EntryRow extends Row<'ledgerEntries'> {
   customerName: string;
@@ -81,7 +49,7 @@ export function exportLedger(
 
   return createCsvStream<EntryRow>({
     readBatch: lastEntry =>
-      readEntryBatch(database, storeId, lastEntry ?? {customerId: MIN_UUID, sequenceNumber: 0}),
+      readEntryBatch(database, storeId, lastEntry ?? {customerId: NIL_UUID, sequenceNumber: 0}),
     columns: {
       [t('columns.customer')]: entry => entry.customerName || deletedUserName,
       [t('columns.phone')]: entry => formatPhoneCell(entry.customerPhone),
