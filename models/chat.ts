@@ -35,7 +35,7 @@ export const sendMessageSchema = z.discriminatedUnion('type', [
 export type SendMessageInput = z.infer<typeof sendMessageSchema>;
 
 /** An item as it was when a message about it was sent. */
-export const messageItemSchema = z.object({
+const messageItemSchema = z.object({
   /** Both participants receive the same message, so it has the name in every language. */
   names: z.record(languageSchema, z.string()),
   category: itemCategorySchema,

@@ -1,22 +1,21 @@
 import {z} from 'zod';
 import {itemCategorySchema} from './categories';
-import {MAX_AMOUNT_MINOR, MAX_PERSON_NAME_LENGTH} from './limits';
+import {MAX_AMOUNT_MINOR} from './limits';
 import {mediaUrlSchema} from './media';
 import {amountMinorSchema} from './money';
 import {pageQuerySchema} from './pagination';
 import {phoneSchema} from './phone';
 import {idSchema, timestampSchema} from './primitives';
-import {buildTextSchema, searchQuerySchema} from './text';
+import {searchQuerySchema} from './text';
 import {unitSchema} from './units';
+import {personNameSchema} from './user';
 import {withMessage} from './validation';
 
 export const customerParamsSchema = z.object({storeId: idSchema, customerId: idSchema});
 export type CustomerParams = z.infer<typeof customerParamsSchema>;
 
-export const customerNameSchema = buildTextSchema(1, MAX_PERSON_NAME_LENGTH);
-
 const customerFieldsSchema = z.object({
-  name: customerNameSchema,
+  name: personNameSchema,
   phone: phoneSchema.nullish(),
   creditAllowed: z.boolean().nullish(),
   creditLimitMinor: amountMinorSchema.nullish(),

@@ -10,7 +10,7 @@ import {withMessage} from './validation';
 
 export const MAX_STATEMENT_ENTRY_COUNT = 2000;
 
-export const ledgerDirectionSchema = z.enum(['increase', 'decrease']);
+const ledgerDirectionSchema = z.enum(['increase', 'decrease']);
 export type LedgerDirection = z.infer<typeof ledgerDirectionSchema>;
 
 export interface BalanceChange {

@@ -19,7 +19,7 @@ export function formatMoney(amountMinor: number): string {
   return `${sign}₹${rupees}${paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`}`;
 }
 
-/** `1234.50`: two decimals without grouping, for UPI links and spreadsheets. */
+/** `1234.50`: two decimals without grouping, as in a UPI link. */
 export function formatDecimalAmount(amountMinor: number): string {
   return (amountMinor / 100).toFixed(2);
 }

@@ -20,7 +20,7 @@ const openingPeriodSchema = z.object({
   opensAt: timeOfDaySchema,
   closesAt: timeOfDaySchema,
 });
-export type OpeningPeriod = z.infer<typeof openingPeriodSchema>;
+type OpeningPeriod = z.infer<typeof openingPeriodSchema>;
 export type TimeRange = Omit<OpeningPeriod, 'weekday'>;
 
 export const openingHoursSchema = z

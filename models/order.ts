@@ -17,7 +17,7 @@ export const ORDER_STATES = [
   'rejected',
   'returned',
 ] as const;
-export const orderStateSchema = z.enum(ORDER_STATES);
+const orderStateSchema = z.enum(ORDER_STATES);
 export type OrderState = z.infer<typeof orderStateSchema>;
 
 export const OPEN_ORDER_STATES: readonly OrderState[] = [
@@ -59,12 +59,12 @@ export const fulfilmentSchema = z.enum(['delivery', 'pickup']);
 export const paymentMethodSchema = z.enum(['cash', 'upi', 'khata']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
-export const paymentStatusSchema = z.enum(['unpaid', 'claimed', 'confirmed']);
+const paymentStatusSchema = z.enum(['unpaid', 'claimed', 'confirmed']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const orderParamsSchema = z.object({orderId: idSchema});
 
-export const orderLineSchema = z.object({
+const orderLineSchema = z.object({
   id: idSchema,
   storeItemId: idSchema.nullable(),
   globalProductId: idSchema.nullable(),
@@ -85,7 +85,7 @@ export const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const orderEventSchema = z.object({
+const orderEventSchema = z.object({
   action: z.enum(['place', ...TRANSITION_ACTIONS, ...PAYMENT_ACTIONS]),
   role: roleSchema,
   state: orderStateSchema,
@@ -99,7 +99,7 @@ export type OrderEvent = z.infer<typeof orderEventSchema>;
 export const PREVIEW_LINE_COUNT = 3;
 
 /** What a list row shows of an order. Its size does not depend on the number of lines. */
-export const orderSummarySchema = z.object({
+const orderSummarySchema = z.object({
   id: idSchema,
   /** The short reference that users read out and that UPI payments carry. */
   number: z.int(),
@@ -162,7 +162,7 @@ export const orderDetailSchema = orderSchema.extend({
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 
-export const orderFilterSchema = z.object({
+const orderFilterSchema = z.object({
   role: roleSchema,
   /** One state, or several separated by commas. */
   state: z

@@ -27,7 +27,7 @@ export const fileLayoutSchema = z.object({
 });
 export type FileLayout = z.infer<typeof fileLayoutSchema>;
 
-export const skipReasonSchema = z.enum([
+const skipReasonSchema = z.enum([
   'missing_name',
   'name_too_long',
   'invalid_name',
@@ -55,7 +55,7 @@ export const skippedRowSchema = z.object({
 });
 export type SkippedRow = z.infer<typeof skippedRowSchema>;
 
-export const importRowSchema = z.object({
+const importRowSchema = z.object({
   rowNumber: z.int(),
   name: z.string(),
   priceMinor: z.int(),

@@ -1,9 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {
-  getNextQuantity,
-  getPreviousQuantity,
-  typedQuantitySchema,
-} from '@gallihaat/models/quantityEntry';
+import {getNextQuantity, getPreviousQuantity, typedQuantitySchema} from './quantityEntry';
 
 describe.each([
   ['kg', [0, 0.25, 0.5, 1, 1.5, 2, 3]],

@@ -1,10 +1,10 @@
-import {customerNameSchema} from '@gallihaat/models/customer';
 import {nonNegativeAmountMinorSchema, parseAmount} from '@gallihaat/models/money';
 import {phoneSchema} from '@gallihaat/models/phone';
+import {personNameSchema} from '@gallihaat/models/user';
 import {z} from 'zod';
 
 export const customerFormSchema = z.object({
-  name: customerNameSchema,
+  name: personNameSchema,
   phone: z
     .string()
     .trim()

@@ -10,6 +10,7 @@ import {ApiError} from '../../http/apiError';
 import {buildPage, decodeCursor} from '../../http/pagination';
 import {getLocalizedName} from '../../locales/localizedName';
 import type {Settings} from '../../settings';
+import {searchKeySchema} from '../items/itemTextFilter';
 import {getMediaUrl} from '../media/media.service';
 import {
   assertNotArchived,
@@ -18,7 +19,7 @@ import {
   type CustomerRow,
 } from './customerAccess.service';
 
-const itemCursorSchema = z.tuple([z.string().regex(/^[ -~]*$/), idSchema]);
+const itemCursorSchema = z.tuple([searchKeySchema, idSchema]);
 
 function mapCustomPrice(
   settings: Settings,

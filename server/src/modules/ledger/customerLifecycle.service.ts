@@ -61,9 +61,9 @@ async function deleteCustomPrices(transaction: Database, customerIds: string[]):
 }
 
 /**
- * For account deletion, before the user's row is deleted. A record with a balance at an existing
- * store becomes an unregistered customer; every other record is anonymized and archived, with
- * the records that were merged into it.
+ * For account deletion, before the user's row is deleted. A record with a balance becomes an
+ * unregistered customer; every other record is anonymized and archived, with the records that were
+ * merged into it.
  */
 export async function detachBuyerCustomers(
   transaction: Database,
@@ -81,12 +81,10 @@ export async function detachBuyerCustomers(
   await deleteCustomPrices(transaction, customerIds);
   const anonymizedCustomers = await transaction
     .updateTable('customers')
-    .from('stores')
     .set({...ANONYMOUS_COLUMNS, archivedAt: timestamp})
-    .whereRef('stores.id', '=', 'customers.storeId')
-    .where('customers.id', '=', sql<string>`ANY (${customerIds})`)
-    .where(eb => eb.or([eb('customers.balanceMinor', '=', 0), eb('stores.ownerId', 'is', null)]))
-    .returning('customers.id')
+    .where('id', '=', sql<string>`ANY (${customerIds})`)
+    .where('balanceMinor', '=', 0)
+    .returning('id')
     .execute();
   const anonymizedIds = anonymizedCustomers.map(customer => customer.id);
   await transaction

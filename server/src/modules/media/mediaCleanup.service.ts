@@ -1,4 +1,5 @@
 import {getThumbnailUrl} from '@gallihaat/models/media';
+import {NIL_UUID} from '@gallihaat/models/primitives';
 import {subHours} from 'date-fns/subHours';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
@@ -20,7 +21,6 @@ export const REPORTED_MEDIA_IDS = sql`substring(unnest(photo_urls) FROM '([0-9a-
 // A draft or an unsent message on a phone can hold a URL that no row refers to yet.
 const UNUSED_MEDIA_RETENTION_HOURS = 30 * 24;
 const BATCH_SIZE = 1000;
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 async function deleteMedia({database, mediaStorage}: MediaContext, mediaId: string): Promise<void> {
   // The row goes last, so that a failed file deletion is tried again.

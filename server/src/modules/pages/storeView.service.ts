@@ -2,6 +2,7 @@ import {createFormatters} from '@gallihaat/models/formatters';
 import type {Language} from '@gallihaat/models/language';
 import {getThumbnailUrl} from '@gallihaat/models/media';
 import {formatMoney} from '@gallihaat/models/money';
+import {NIL_UUID} from '@gallihaat/models/primitives';
 import type {Store} from '@gallihaat/models/store';
 import type {StoreItem} from '@gallihaat/models/storeItem';
 import {formatWeeklyHours} from '@gallihaat/models/weeklyHours';
@@ -18,7 +19,7 @@ const ITEMS_PER_PAGE = 30;
 const MAX_OFFER_COUNT = 5;
 
 // No user has the nil UUID, so no custom or negotiated price resolves for it.
-const ANONYMOUS_USER_ID = '00000000-0000-0000-0000-000000000000';
+const ANONYMOUS_USER_ID = NIL_UUID;
 
 function formatItem(item: StoreItem, language: Language): Record<string, string | null> {
   const translateTerm = getTranslator(language, 'terms');

@@ -2,15 +2,13 @@ import type {Language} from '@gallihaat/models/language';
 import type {ImportRow} from '@gallihaat/models/priceList';
 import type {Unit} from '@gallihaat/models/units';
 import {sql} from 'kysely';
+import {mapBatches} from '../../batches';
 import type {Database} from '../../database/database';
 import {buildSearchKey} from '../../search/searchKey';
 import {buildItemIdentity, getDuplicateKey} from '../items/itemIdentity';
 import type {ItemRow} from '../items/itemWrites';
 import {findProductsByNames} from '../products/products.service';
 import type {ParsedRow} from './rowParser';
-
-/** Bounds the time for which parsing and matching hold the event loop. */
-export const BATCH_SIZE = 250;
 
 export interface MatchedRow extends ImportRow {
   /** Equal for rows that name the same store item. */
@@ -74,11 +72,7 @@ export async function matchStoreItems(
   rows: ParsedRow[],
   language: Language,
 ): Promise<MatchedRow[]> {
-  const matches: NameMatch[] = [];
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
-    const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
-    matches.push(...(await matchNames(database, storeId, batch, language)));
-  }
+  const matches = await mapBatches(rows, batch => matchNames(database, storeId, batch, language));
   // Among branded goods, "Almonds 110" is the price of a packet and not of a kilogram.
   const isLooseGoodsList = matches.filter(match => match.defaultUnit).length > matches.length / 2;
 

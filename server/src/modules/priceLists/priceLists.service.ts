@@ -7,11 +7,11 @@ import type {
   ImportRow,
   SkippedRow,
 } from '@gallihaat/models/priceList';
-import {setImmediate} from 'node:timers/promises';
+import {mapBatches} from '../../batches';
 import type {Database} from '../../database/database';
 import {upsertItems} from '../items/itemImport.service';
 import {applyPriceUpdates, lockCatalog, type CatalogStore} from '../items/itemWrites';
-import {BATCH_SIZE, matchStoreItems, type MatchedRow} from './itemMatching.service';
+import {matchStoreItems, type MatchedRow} from './itemMatching.service';
 import {parseRow, type ParsedRow} from './rowParser';
 import {readSheets} from './sheetReader';
 import {selectTable} from './tableSelection';
@@ -31,19 +31,12 @@ interface PriceList<ListRow> {
 
 async function parsePriceList({content, options}: PriceListUpload): Promise<PriceList<ParsedRow>> {
   const table = selectTable(await readSheets(content), options);
-  const priceList: PriceList<ParsedRow> = {layout: table.layout, rows: [], skippedRows: []};
-  for (const [index, dataRow] of table.dataRows.entries()) {
-    if (index % BATCH_SIZE === 0) {
-      await setImmediate();
-    }
-    const row = parseRow(dataRow, table);
-    if ('reason' in row) {
-      priceList.skippedRows.push(row);
-    } else {
-      priceList.rows.push(row);
-    }
-  }
-  return priceList;
+  const rows = await mapBatches(table.dataRows, batch => batch.map(row => parseRow(row, table)));
+  return {
+    layout: table.layout,
+    rows: rows.filter(row => 'priceMinor' in row),
+    skippedRows: rows.filter(row => 'reason' in row),
+  };
 }
 
 function describeRepeatedRow(row: ImportRow, firstRow: ImportRow): SkippedRow {

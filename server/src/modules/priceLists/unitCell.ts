@@ -1,6 +1,6 @@
 import {
   AMBIGUOUS_UNIT_WORDS,
-  buildWordSet,
+  buildWordMap,
   normalizeWord,
   UNIT_WORDS,
   type UnitWord,
@@ -15,7 +15,7 @@ interface ParsedUnit {
 }
 
 // Spellings of billing programs, including GST's unit codes, that shopping lists do not use.
-const BILLING_UNITS: [UnitWord, string][] = [
+const BILLING_UNIT_WORDS = buildWordMap<UnitWord>([
   [{unit: 'kg', factor: 100}, 'qtl'],
   [{unit: 'kg', factor: 1}, 'kilogramme kilogrammes'],
   [{unit: 'kg', factor: 0.001}, 'gramme grammes'],
@@ -27,15 +27,9 @@ const BILLING_UNITS: [UnitWord, string][] = [
   [{unit: 'pack', factor: 1}, 'pac carton cartons ctn case cases strip strips'],
   [{unit: 'bunch', factor: 1}, 'bdl bun'],
   [{unit: 'pair', factor: 1}, 'prs'],
-];
-
-const UNITS_BY_WORD = new Map([
-  ...UNIT_WORDS,
-  ...AMBIGUOUS_UNIT_WORDS,
-  ...BILLING_UNITS.flatMap(([unitWord, words]) =>
-    [...buildWordSet(words)].map(word => [word, unitWord] as const),
-  ),
 ]);
+
+const UNITS_BY_WORD = new Map([...UNIT_WORDS, ...AMBIGUOUS_UNIT_WORDS, ...BILLING_UNIT_WORDS]);
 
 // "kg", "per kg", "500 gm", "1/2 kg", "KILOGRAMS (Kg)", "KGS-KILOGRAMS"
 const UNIT_CELL =

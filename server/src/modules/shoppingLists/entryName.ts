@@ -63,7 +63,7 @@ export function getSearchName(productName: string, index: ProductIndex): string 
   return (isProduct ? productName : splitRemark(productName).baseName).toLowerCase();
 }
 
-export interface CorrectedName {
+interface CorrectedName {
   name: string;
   /** True when `name` omits a word that the seller should read. */
   isPartial: boolean;
