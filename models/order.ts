@@ -64,7 +64,7 @@ export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const orderParamsSchema = z.object({orderId: idSchema});
 
-const orderLineSchema = z.object({
+export const orderLineSchema = z.object({
   id: idSchema,
   storeItemId: idSchema.nullable(),
   globalProductId: idSchema.nullable(),
@@ -99,7 +99,7 @@ export type OrderEvent = z.infer<typeof orderEventSchema>;
 export const PREVIEW_LINE_COUNT = 3;
 
 /** What a list row shows of an order. Its size does not depend on the number of lines. */
-const orderSummarySchema = z.object({
+export const orderSummarySchema = z.object({
   id: idSchema,
   /** The short reference that users read out and that UPI payments carry. */
   number: z.int(),
