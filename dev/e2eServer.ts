@@ -10,7 +10,6 @@ import {buildDevelopmentApp} from './developmentApp';
 import {FakeClock} from './fakes/server/fakeClock';
 import {FakeMailer} from './fakes/server/fakeMailer';
 import {FakeMediaStorage} from './fakes/server/fakeMediaStorage';
-import {seedDatabase} from './seed/seedDatabase';
 import {readDevelopmentSettings} from './settings';
 
 const databaseUrl = await createTemporaryDatabase();
@@ -19,13 +18,12 @@ const database = createDatabase(databaseUrl, settings.DATABASE_POOL_SIZE);
 await prepareDatabase(database);
 
 const clock = new FakeClock();
-const mediaStorage = new FakeMediaStorage();
 const {app, context} = await buildDevelopmentApp({
   settings,
   database,
   clock,
   mailer: new FakeMailer(),
-  mediaStorage,
+  mediaStorage: new FakeMediaStorage(),
 });
 const config = {isPublic: true};
 
@@ -43,7 +41,6 @@ app.post(
   async ({body}) => clock.advanceMinutes(body.minuteCount),
 );
 app.delete('/dev/clock', {config}, async () => clock.reset());
-app.post('/dev/seed', {config}, () => seedDatabase({settings, database, mediaStorage}));
 
 // The port is known only once the server listens.
 settings.PUBLIC_URL = await app.listen({host: '127.0.0.1', port: 0});

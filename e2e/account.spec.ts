@@ -7,6 +7,7 @@ import {
   pressRow,
   selectOption,
 } from './support/actions';
+import {createItem} from './support/catalogActions';
 import {openStore, placeOrderByApi} from './support/checkoutActions';
 import {expect, test} from './support/fixtures';
 
@@ -17,11 +18,7 @@ test('switching to Marathi translates every label and keeps Indian rupee groupin
   t,
 }) => {
   const seller = await createSeller({name: 'गणेश किराणा'});
-  await seller.post(`/stores/${seller.storeId}/items`, {
-    name: 'Toor dal',
-    priceMinor: 12_345_650,
-    unit: 'kg',
-  });
+  await createItem(seller, 'Toor dal', 12_345_650);
   const page = await openApp(await createUser({name: 'आशा', locality: 'कोथरूड'}));
 
   await openDrawerItem(page, t, 'drawer.settings');

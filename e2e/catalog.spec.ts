@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {fillField, getSheet, pressButton, pressRow} from './support/actions';
+import {fillField, getSheet, pickFiles, pressButton, pressRow} from './support/actions';
 import {createItems, getPriceField, openCatalogAction} from './support/catalogActions';
 import {expect, test} from './support/fixtures';
 
@@ -13,9 +13,7 @@ function createCameraPhoto() {
 
 async function choosePhoto(page, buffer) {
   await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from gallery');
-  await (await fileChooser).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+  await pickFiles(page, 'Choose from gallery', {name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
 }
 
 test.describe('adding an item', () => {

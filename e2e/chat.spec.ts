@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {restartApp} from '../dev/preview/playwrightDevice';
 import {getVisibleText, openTab, pressButton, pressRow} from './support/actions';
+import {createItem} from './support/catalogActions';
 import {getDeliveryMarks, sendChatPhoto, sendChatText, submitProposal} from './support/chatActions';
 import {
   addItemToCart,
@@ -10,16 +10,9 @@ import {
   openStore,
 } from './support/checkoutActions';
 import {expect, test} from './support/fixtures';
+import {addEntryByApi, registerCustomerByApi} from './support/ledgerActions';
 
 const ITEM_NAME = 'Toor dal';
-
-function createItem(seller) {
-  return seller.post(`/stores/${seller.storeId}/items`, {
-    name: ITEM_NAME,
-    priceMinor: 10_000,
-    unit: 'kg',
-  });
-}
 
 test('an accepted proposal sets the cart price for 24 hours, then the custom price returns', async ({
   createSeller,
@@ -29,13 +22,9 @@ test('an accepted proposal sets the cart price for 24 hours, then the custom pri
   t,
 }) => {
   const [seller, buyer] = await Promise.all([createSeller(), createUser()]);
-  const {storeId} = seller;
-  const item = await createItem(seller);
-  const thread = await buyer.post('/threads', {storeId});
-  const {customerId} = await seller.get(`/threads/${thread.id}`);
-  await seller.put(`/stores/${storeId}/customers/${customerId}/prices/${item.id}`, {
-    priceMinor: 9000,
-  });
+  const item = await createItem(seller, ITEM_NAME, 10_000);
+  const customerPath = await registerCustomerByApi(seller, buyer);
+  await seller.put(`${customerPath}/prices/${item.id}`, {priceMinor: 9000});
   const [sellerPage, buyerPage] = await Promise.all([openApp(seller), openApp(buyer)]);
 
   await openStore(buyerPage, seller.store.name);
@@ -59,42 +48,53 @@ test('an accepted proposal sets the cart price for 24 hours, then the custom pri
   await expect(getCartTotal(buyerPage)).toHaveText('₹90');
 });
 
-test('offline, the catalogue is readable, ordering is disabled, and chat queues until reconnect', async ({
-  createSeller,
-  createUser,
-  openApp,
-  t,
-}) => {
-  const [seller, buyer] = await Promise.all([createSeller(), createUser()]);
-  await createItem(seller);
-  const page = await openApp(buyer);
-  await openStore(page, seller.store.name);
-  await addItemToCart(page, t, ITEM_NAME);
+test.describe('offline, on a store page with an item in the cart', () => {
+  let seller;
+  let page;
 
-  await page.context().setOffline(true);
-  await pressButton(page, t('storefront:chat'));
-  await sendChatText(page, t, 'Do you deliver today?');
-  await sendChatPhoto(page, t);
-  await expect(getDeliveryMarks(page, t, 'queued')).toHaveCount(2);
+  test.beforeEach(async ({createSeller, createUser, openApp, t}) => {
+    seller = await createSeller();
+    await createItem(seller, ITEM_NAME, 10_000);
+    page = await openApp(await createUser());
+    await openStore(page, seller.store.name);
+    await addItemToCart(page, t, ITEM_NAME);
+    await page.context().setOffline(true);
+  });
 
-  await page.evaluate(() => window.previewDevice.setForeground(false));
-  await restartApp(page);
-  await expect(getVisibleText(page, t('offlineBanner'))).toBeVisible();
-  await openStore(page, seller.store.name);
-  await expect(getVisibleText(page, '₹100 / kg')).toBeVisible();
-  await openCart(page, t);
-  await expect(getPlaceOrderButton(page, t)).toBeDisabled();
-  await pressButton(page, t('back'));
-  await pressButton(page, t('storefront:chat'));
-  await expect(getDeliveryMarks(page, t, 'queued')).toHaveCount(2);
+  async function restartOnStorePage(t) {
+    // Leaving the foreground writes the cache at once.
+    await page.evaluate(() => window.previewDevice.setForeground(false));
+    await restartApp(page);
+    await expect(getVisibleText(page, t('offlineBanner'))).toBeVisible();
+    await openStore(page, seller.store.name);
+  }
 
-  await page.context().setOffline(false);
-  await expect(getDeliveryMarks(page, t, 'sent')).toHaveCount(2);
-  const [thread] = (await seller.get('/threads')).items;
-  expect((await seller.get(`/threads/${thread.id}/messages`)).items).toMatchObject([
-    {type: 'photo'},
-    {body: 'Do you deliver today?'},
-  ]);
+  test('after a restart, the catalogue is readable and ordering is disabled', async ({t}) => {
+    await restartOnStorePage(t);
+
+    await expect(getVisibleText(page, '₹100 / kg')).toBeVisible();
+    await openCart(page, t);
+    await expect(getPlaceOrderButton(page, t)).toBeDisabled();
+  });
+
+  test('messages stay queued across a restart and are sent on reconnect', async ({t}) => {
+    await pressButton(page, t('storefront:chat'));
+    await sendChatText(page, t, 'Do you deliver today?');
+    await sendChatPhoto(page, t);
+    await expect(getDeliveryMarks(page, t, 'queued')).toHaveCount(2);
+    await restartOnStorePage(t);
+    await pressButton(page, t('storefront:chat'));
+    await expect(getDeliveryMarks(page, t, 'queued')).toHaveCount(2);
+
+    await page.context().setOffline(false);
+
+    await expect(getDeliveryMarks(page, t, 'sent')).toHaveCount(2);
+    const [thread] = (await seller.get('/threads')).items;
+    expect((await seller.get(`/threads/${thread.id}/messages`)).items).toMatchObject([
+      {type: 'photo'},
+      {body: 'Do you deliver today?'},
+    ]);
+  });
 });
 
 test("a khata reminder appears in the chat in the buyer's language", async ({
@@ -104,13 +104,7 @@ test("a khata reminder appears in the chat in the buyer's language", async ({
   t,
 }) => {
   const [seller, buyer] = await Promise.all([createSeller(), createUser({language: 'mr'})]);
-  const thread = await buyer.post('/threads', {storeId: seller.storeId});
-  const {customerId} = await seller.get(`/threads/${thread.id}`);
-  await seller.post(`/stores/${seller.storeId}/customers/${customerId}/ledger-entries`, {
-    id: randomUUID(),
-    type: 'credit',
-    amountMinor: 30_000,
-  });
+  await addEntryByApi(seller, await registerCustomerByApi(seller, buyer), 'credit', 30_000);
   const page = await openApp(seller);
 
   await openTab(page, t('tabs.Customers'));

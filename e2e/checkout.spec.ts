@@ -1,5 +1,6 @@
 import {getDeviceRecords} from '../dev/preview/playwrightDevice';
 import {fillField, getVisibleText, openTab, pressButton} from './support/actions';
+import {createItem} from './support/catalogActions';
 import {
   addItemToCart,
   getCartTotal,
@@ -19,10 +20,6 @@ import {
   priceOrder,
   transitionOrderByApi,
 } from './support/orderActions';
-
-function createItem(seller, name, priceMinor, unit = 'kg') {
-  return seller.post(`/stores/${seller.storeId}/items`, {name, priceMinor, unit});
-}
 
 test('a priced request joins an empty catalogue as an auto-added item', async ({
   createSeller,
@@ -87,7 +84,7 @@ test('a pasted shopping list becomes an order of store items and requests', asyn
   await createItem(seller, 'Onion', 4000);
   await createItem(seller, 'Tomato', 3000);
   await createItem(seller, 'Toor dal', 14_000);
-  await createItem(seller, 'Milk', 6000, 'l');
+  await createItem(seller, 'Milk', 6000, {unit: 'l'});
   const buyer = await createUser();
   const page = await openApp(buyer);
   await openStore(page, seller.store.name);

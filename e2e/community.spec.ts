@@ -10,6 +10,7 @@ import {
   pressRow,
   selectOption,
 } from './support/actions';
+import {createItem} from './support/catalogActions';
 import {
   addItemToCart,
   getCartDiscount,
@@ -17,7 +18,12 @@ import {
   openCart,
   openStore,
 } from './support/checkoutActions';
-import {attachPhotos, createPostByApi, joinGroup} from './support/communityActions';
+import {
+  attachPhotos,
+  createGroupByApi,
+  createPostByApi,
+  joinGroup,
+} from './support/communityActions';
 import {expect, test} from './support/fixtures';
 
 async function openStoreComposer(page, t) {
@@ -32,9 +38,8 @@ test('a 10% offer with a ₹500 minimum takes nothing off ₹450 and ₹55 off �
   t,
 }) => {
   const seller = await createSeller();
-  const itemsPath = `/stores/${seller.storeId}/items`;
-  await seller.post(itemsPath, {name: 'Ghee tin', priceMinor: 45_000, unit: 'piece'});
-  await seller.post(itemsPath, {name: 'Tea box', priceMinor: 10_000, unit: 'piece'});
+  await createItem(seller, 'Ghee tin', 45_000, {unit: 'piece'});
+  await createItem(seller, 'Tea box', 10_000, {unit: 'piece'});
   const sellerPage = await openApp(seller);
   await openStoreComposer(sellerPage, t);
   await selectOption(sellerPage, '% off');
@@ -58,11 +63,7 @@ test('a 10% offer with a ₹500 minimum takes nothing off ₹450 and ₹55 off �
   await expect(getCartTotal(page)).toHaveText('₹495');
 });
 
-test('a shared invite code lets a second user read the group, and a non-member cannot post', async ({
-  createUser,
-  openApp,
-  t,
-}) => {
+test('a shared invite code lets a second user read the group', async ({createUser, openApp, t}) => {
   const admin = await createUser();
   const adminPage = await openApp(admin);
   await openTab(adminPage, 'Groups');
@@ -82,15 +83,21 @@ test('a shared invite code lets a second user read the group, and a non-member c
   const memberPage = await openApp(await createUser());
   await joinGroup(memberPage, t, inviteCode.toLowerCase());
   await expect(getVisibleText(memberPage, 'No water on Thursday')).toBeVisible();
+});
 
+test("a non-member can neither read nor write a group's posts", async ({createUser, openApp}) => {
+  const admin = await createUser();
+  const group = await createGroupByApi(admin, 'Sahyadri Society');
+  await createPostByApi(admin, {groupId: group.id, text: 'No water on Thursday'});
   const nonMember = await createUser();
   const nonMemberPage = await openApp(nonMember);
+
   await openTab(nonMemberPage, 'Groups');
   await pressRow(nonMemberPage, 'Sahyadri Society');
+
   await expect(getButton(nonMemberPage, 'Ask to join')).toBeVisible();
   await expect(getButton(nonMemberPage, 'New post')).toBeHidden();
   await expect(getVisibleText(nonMemberPage, 'No water on Thursday')).toBeHidden();
-  const [group] = (await admin.get('/me/groups')).items;
   await expect(createPostByApi(nonMember, {groupId: group.id, text: 'Hello'})).rejects.toThrow(
     'NOT_GROUP_MEMBER',
   );

@@ -7,6 +7,7 @@ import {
   pressButton,
   pressRow,
 } from './support/actions';
+import {createItem} from './support/catalogActions';
 import {
   addItemToCart,
   getCartTotal,
@@ -25,12 +26,14 @@ import {
 } from './support/ledgerActions';
 import {acceptOrder, cancelOrder, openOrder, transitionOrderByApi} from './support/orderActions';
 
-function createItem(seller, priceMinor) {
-  return seller.post(`/stores/${seller.storeId}/items`, {name: 'Basmati', priceMinor, unit: 'kg'});
-}
-
 function createCustomer(seller, name) {
   return seller.post(`/stores/${seller.storeId}/customers`, {name, openingBalanceMinor: 50_000});
+}
+
+async function createAcceptedKhataOrder(buyer, seller, lines) {
+  const order = await placeOrderByApi(buyer, seller.storeId, lines, {paymentMethod: 'khata'});
+  await transitionOrderByApi(seller, order, 'accept');
+  return order;
 }
 
 async function readSharedFile(page) {
@@ -46,7 +49,7 @@ test('a custom price of ₹90 shows in that buyer’s cart while another buyer s
   t,
 }) => {
   const seller = await createSeller();
-  const item = await createItem(seller, 10_000);
+  const item = await createItem(seller, 'Basmati', 10_000);
   const buyer = await createUser({name: 'Loyal Buyer'});
   await registerCustomerByApi(seller, buyer);
 
@@ -73,14 +76,14 @@ test('a custom price of ₹90 shows in that buyer’s cart while another buyer s
   }
 });
 
-test('a ₹300 khata order and a ₹200 payment leave ₹100, and a cancelled order nets zero', async ({
+test('a ₹300 khata order and a ₹200 payment leave ₹100', async ({
   createSeller,
   createUser,
   openApp,
   t,
 }) => {
   const seller = await createSeller({creditAllowed: true});
-  const item = await createItem(seller, 30_000);
+  const item = await createItem(seller, 'Basmati', 30_000);
   const buyer = await createUser();
   const buyerPage = await openApp(buyer);
   await openStore(buyerPage, seller.store.name);
@@ -99,19 +102,34 @@ test('a ₹300 khata order and a ₹200 payment leave ₹100, and a cancelled or
   await recordPayment(sellerPage, t, '200');
   await expectBalanceDue(sellerPage, t, '₹100');
 
-  const lines = [{storeItemId: item.id, qty: 1}];
-  const secondOrder = await placeOrderByApi(buyer, seller.storeId, lines, {paymentMethod: 'khata'});
-  await transitionOrderByApi(seller, secondOrder, 'accept');
-  await expectBalanceDue(sellerPage, t, '₹400');
-  await pressRow(sellerPage, new RegExp(`Credit given.*#${secondOrder.number}`));
-  await pressButton(getSheet(sellerPage), 'See order');
-  await cancelOrder(sellerPage, t);
-  await pressButton(sellerPage, 'Back');
-  await expectBalanceDue(sellerPage, t, '₹100');
-
   await buyerPage.reload();
   await openTab(buyerPage, 'Khata');
   await expect(buyerPage.getByRole('button', {name: /Test Kirana.*₹100 Due/})).toBeVisible();
+});
+
+test('cancelling a second khata order nets zero', async ({
+  createSeller,
+  createUser,
+  openApp,
+  t,
+}) => {
+  const seller = await createSeller({creditAllowed: true});
+  const item = await createItem(seller, 'Basmati', 10_000);
+  const buyer = await createUser();
+  await createAcceptedKhataOrder(buyer, seller, [{storeItemId: item.id, qty: 1}]);
+  const page = await openApp(seller);
+  await openLedger(page, t, buyer.name);
+  await expectBalanceDue(page, t, '₹100');
+  const order = await createAcceptedKhataOrder(buyer, seller, [{storeItemId: item.id, qty: 3}]);
+  await expectBalanceDue(page, t, '₹400');
+
+  await pressRow(page, new RegExp(`Credit given.*#${order.number}`));
+  await pressButton(getSheet(page), 'See order');
+  await cancelOrder(page, t);
+  await pressButton(page, 'Back');
+
+  await expectBalanceDue(page, t, '₹100');
+  expect((await buyer.get('/me/balances')).items).toMatchObject([{balanceMinor: 10_000}]);
 });
 
 test('a payment whose response was lost is recorded once after a restart', async ({

@@ -1,8 +1,7 @@
 import {buildWorkbook} from '../server/test/priceListFixtures';
 import {getSheet, getVisibleText, pressButton, pressRow, selectOption} from './support/actions';
-import {createItems, openCatalogAction} from './support/catalogActions';
+import {createItems, openCatalogAction, pickPriceList} from './support/catalogActions';
 import {expect, test} from './support/fixtures';
-import {pickPriceList} from './support/sharingActions';
 
 test('a workbook is previewed with its skipped rows and imported into the catalogue', async ({
   createSeller,

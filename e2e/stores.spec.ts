@@ -7,6 +7,7 @@ import {
   pressRow,
   selectOption,
 } from './support/actions';
+import {createItem} from './support/catalogActions';
 import {placeOrderByApi} from './support/checkoutActions';
 import {expect, test} from './support/fixtures';
 import {completeOrder, transitionOrderByApi} from './support/orderActions';
@@ -19,11 +20,7 @@ function moveNorth({lat, lng}, distanceKm) {
 }
 
 async function createReadyOrder(seller, buyer, priceMinor) {
-  const item = await seller.post(`/stores/${seller.storeId}/items`, {
-    name: 'Toor dal',
-    priceMinor,
-    unit: 'kg',
-  });
+  const item = await createItem(seller, 'Toor dal', priceMinor);
   const order = await placeOrderByApi(buyer, seller.storeId, [{storeItemId: item.id, qty: 1}]);
   await transitionOrderByApi(seller, order, 'accept', 'mark_ready');
   return order;

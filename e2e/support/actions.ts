@@ -40,3 +40,10 @@ export async function openDrawerItem(page, t, labelKey) {
     .last()
     .click();
 }
+
+/** Presses the button that opens a photo or file picker, and picks `files` in it. */
+export async function pickFiles(page, buttonName, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(files);
+}

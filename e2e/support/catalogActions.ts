@@ -1,4 +1,9 @@
-import {openTab, pressButton} from './actions';
+import {openTab, pickFiles, pressButton} from './actions';
+
+/** Creates an item that is sold by the kg, unless `fields` say otherwise. */
+export function createItem(seller, name, priceMinor, fields = {}) {
+  return seller.post(`/stores/${seller.storeId}/items`, {name, priceMinor, unit: 'kg', ...fields});
+}
 
 /** Creates items sold by the kg from `{name: priceMinor}`. */
 export async function createItems(seller, pricesByName) {
@@ -18,4 +23,9 @@ export async function openCatalogAction(page, t, labelKey) {
 
 export function getPriceField(page, t, name) {
   return page.getByRole('textbox', {name: t('catalog:priceOf', {name}), exact: true});
+}
+
+export function pickPriceList(page, t, name, buffer) {
+  const file = {name, mimeType: 'application/octet-stream', buffer};
+  return pickFiles(page, t('priceLists:file.pick'), file);
 }

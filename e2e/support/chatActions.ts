@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {io} from 'socket.io-client';
-import {fillField, getSheet, pressButton} from './actions';
+import {fillField, getSheet, pickFiles, pressButton} from './actions';
 
 export async function sendChatText(page, t, text) {
   await fillField(page, t('chat:composer.label'), text);
@@ -9,9 +9,7 @@ export async function sendChatText(page, t, text) {
 
 export async function sendChatPhoto(page, t) {
   await pressButton(page, t('chat:composer.sendPhoto'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(getSheet(page), t('photo.gallery'));
-  await (await fileChooser).setFiles('src/assets/logo.png');
+  await pickFiles(page, t('photo.gallery'), 'src/assets/logo.png');
 }
 
 /** Fills and sends the open proposal sheet, for an item sold by the kg. */

@@ -1,9 +1,17 @@
+import {addDays} from 'date-fns/addDays';
 import {randomUUID} from 'node:crypto';
-import {fillField, openTab, pressButton, pressRow} from './actions';
+import {fillField, openTab, pickFiles, pressButton, pressRow} from './actions';
 
 /** `fields` has `text`, and `storeId` or `groupId`. */
 export function createPostByApi(author, fields) {
   return author.post('/posts', {id: randomUUID(), ...fields});
+}
+
+/** Posts an offer of 10% off that lasts a week. */
+export function createOfferByApi(seller, text, minOrderMinor) {
+  const expiresAt = addDays(Date.now(), 7).toISOString();
+  const offer = {kind: 'percent', value: 10, minOrderMinor, expiresAt};
+  return createPostByApi(seller, {storeId: seller.storeId, text, offer});
 }
 
 export function createGroupByApi(admin, name, description = '') {
@@ -21,13 +29,11 @@ export async function joinGroup(page, t, inviteText) {
 /** Adds PNG `pictures` to the open composer. */
 export async function attachPhotos(page, t, pictures) {
   await pressButton(page, t('photo.add'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressRow(page, t('photo.gallery'));
   const files = pictures.map((buffer, index) => ({
     name: `${index}.png`,
     mimeType: 'image/png',
     buffer,
   }));
-  await (await fileChooser).setFiles(files);
+  await pickFiles(page, t('photo.gallery'), files);
   await page.getByRole('dialog').waitFor({state: 'detached'});
 }

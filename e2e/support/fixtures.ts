@@ -38,7 +38,6 @@ export const test = base.extend({
     await provide({
       url: servers.apiUrl,
       advanceClock: minuteCount => client.post('/dev/clock', {minuteCount}),
-      seedDatabase: () => client.post('/dev/seed'),
       getLatestCode: async phone =>
         (await client.get('/dev/state')).latestCodes.find(entry => entry.phone === phone)?.code,
     });

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from '@playwright/test';
+import {getSheet, pressButton} from './actions';
 
 const VIEWPORTS = [
   {width: 412, height: 915},
@@ -56,4 +57,11 @@ export async function inspectScreen(page, screenName) {
       await saveScreenshots(page, `build/screenshots/${screenName}.${use.language}.${colorScheme}`);
     }
   }
+}
+
+/** Inspects the top sheet, and closes it. */
+export async function inspectSheet(page, t, screenName) {
+  await expect(getSheet(page)).toBeVisible();
+  await inspectScreen(page, screenName);
+  await pressButton(getSheet(page), t('close'));
 }

@@ -8,10 +8,3 @@ export async function sendCard(page, t) {
   const {message, file} = (await getDeviceRecords(page)).shares.at(-1).content;
   return {message, image: Buffer.from(file.dataUrl.split(',')[1], 'base64')};
 }
-
-export async function pickPriceList(page, t, name, content) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('priceLists:file.pick'));
-  const file = {name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)};
-  await (await fileChooser).setFiles(file);
-}

@@ -7,6 +7,7 @@ import {
   selectOption,
 } from '../support/actions';
 import {createItems, getPriceField, openCatalogAction} from '../support/catalogActions';
+import {placeOrderByApi} from '../support/checkoutActions';
 import {expect, test} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
 
@@ -29,14 +30,9 @@ async function createStockedSeller(createSeller) {
 }
 
 async function createAutoAddedItem(seller, buyer) {
-  const order = await buyer.post('/orders', {
-    id: crypto.randomUUID(),
-    storeId: seller.storeId,
-    lines: [{requestText: 'Potato', qty: 1, unit: 'kg'}],
-    fulfilment: 'pickup',
-    paymentMethod: 'cash',
-    expectedTotalMinor: 0,
-  });
+  const order = await placeOrderByApi(buyer, seller.storeId, [
+    {requestText: 'Potato', qty: 1, unit: 'kg'},
+  ]);
   await seller.post(`/orders/${order.id}/transitions`, {
     action: 'set_prices',
     lines: [{id: order.lines[0].id, unitPriceMinor: 3000}],

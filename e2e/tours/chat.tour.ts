@@ -1,4 +1,5 @@
 import {getButton, getSheet, openTab, pressButton, pressRow} from '../support/actions';
+import {createItem} from '../support/catalogActions';
 import {
   getDeliveryMarks,
   sendChatPhoto,
@@ -17,12 +18,7 @@ test('chat screens', async ({createSeller, createUser, openApp, server, t}) => {
   const seller = await createSeller({name: STORE_NAME});
   const buyer = await createUser({name: 'Sunanda Vishwanath Deshpande-Kulkarni'});
   const {storeId} = seller;
-  const item = await seller.post(`/stores/${storeId}/items`, {
-    name: ITEM_NAME,
-    priceMinor: 14_000,
-    unit: 'kg',
-    category: 'pulses',
-  });
+  const item = await createItem(seller, ITEM_NAME, 14_000, {category: 'pulses'});
   const thread = await buyer.post('/threads', {storeId});
   const sendMessage = (user, fields) => sendMessageByApi(server, user, thread, fields);
   await sendMessage(buyer, {body: GREETING});

@@ -1,5 +1,3 @@
-import {addDays} from 'date-fns/addDays';
-import {randomUUID} from 'node:crypto';
 import {
   fillField,
   getButton,
@@ -18,6 +16,7 @@ import {
   selectFulfilment,
   selectPaymentMethod,
 } from '../support/checkoutActions';
+import {createOfferByApi} from '../support/communityActions';
 import {expect, test as base} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
 import {openOrder, transitionOrderByApi} from '../support/orderActions';
@@ -58,17 +57,7 @@ const test = base.extend({
     await seller.put(`${storePath}/customers/${customer.id}/prices/${items.dal.id}`, {
       priceMinor: 13_200,
     });
-    await seller.post('/posts', {
-      id: randomUUID(),
-      storeId: seller.storeId,
-      text: 'महिन्याच्या किराण्यावर खास सूट',
-      offer: {
-        kind: 'percent',
-        value: 10,
-        minOrderMinor: 75_000,
-        expiresAt: addDays(Date.now(), 7).toISOString(),
-      },
-    });
+    await createOfferByApi(seller, 'महिन्याच्या किराण्यावर खास सूट', 75_000);
     const updateItem = (item, fields) => seller.patch(`${storePath}/items/${item.id}`, fields);
     await provide({seller, buyer, items, order, updateItem});
   },

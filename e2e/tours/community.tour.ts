@@ -3,7 +3,6 @@ import {renderItemPicture} from '../../dev/seed/samplePictures';
 import {
   fillField,
   getButton,
-  getSheet,
   getVisibleText,
   openDrawerItem,
   openTab,
@@ -13,16 +12,10 @@ import {
 } from '../support/actions';
 import {attachPhotos, createGroupByApi, createPostByApi} from '../support/communityActions';
 import {expect, test} from '../support/fixtures';
-import {inspectScreen} from '../support/inspectScreen';
+import {inspectScreen, inspectSheet} from '../support/inspectScreen';
 
 const GROUP_NAME = 'सह्याद्री सहकारी गृहनिर्माण संस्था, कर्वे रोड';
 const MEMBER_NAME = 'Venkatalakshmi Subramaniam Deshpande';
-
-async function inspectSheet(page, t, screenName) {
-  await expect(getSheet(page)).toBeVisible();
-  await inspectScreen(page, screenName);
-  await pressButton(getSheet(page), t('close'));
-}
 
 test('store feed screens', async ({createSeller, openApp, t}) => {
   const page = await openApp(await createSeller({name: 'श्री स्वामी समर्थ फळे आणि भाजीपाला केंद्र'}));

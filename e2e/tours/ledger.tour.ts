@@ -7,9 +7,10 @@ import {
   pressButton,
   pressRow,
 } from '../support/actions';
+import {createItem} from '../support/catalogActions';
 import {placeOrderByApi} from '../support/checkoutActions';
 import {expect, test} from '../support/fixtures';
-import {inspectScreen} from '../support/inspectScreen';
+import {inspectScreen, inspectSheet} from '../support/inspectScreen';
 import {
   addEntryByApi,
   openLedger,
@@ -19,12 +20,6 @@ import {
 import {transitionOrderByApi} from '../support/orderActions';
 
 const TWELVE_DAYS_IN_MINUTES = 12 * 24 * 60;
-
-async function inspectSheet(page, t, screenName) {
-  await expect(getSheet(page)).toBeVisible();
-  await inspectScreen(page, screenName);
-  await pressButton(getSheet(page), t('close'));
-}
 
 test('customer list, merging and export', async ({createSeller, openApp, server, t}) => {
   const seller = await createSeller();
@@ -84,19 +79,15 @@ test('ledger, custom prices and the buyer’s balances', async ({
 }) => {
   const seller = await createSeller({name: 'श्री गणेश किराणा आणि जनरल स्टोअर्स', creditAllowed: true});
   const buyer = await createUser({name: 'Priya Deshmukh'});
-  const item = await seller.post(`/stores/${seller.storeId}/items`, {
-    name: 'Indrayani rice, hand-pounded',
-    priceMinor: 7200,
-    unit: 'kg',
-  });
+  const item = await createItem(seller, 'Indrayani rice, hand-pounded', 7200);
   const path = await registerCustomerByApi(seller, buyer);
   await seller.patch(path, {creditAllowed: true, creditLimitMinor: 500_000});
   await seller.put(`${path}/prices/${item.id}`, {priceMinor: 6800});
   await server.advanceClock(-TWELVE_DAYS_IN_MINUTES);
   await addEntryByApi(seller, path, 'credit', 184_050, 'महिन्याचा किराणा, bill 2231');
   await server.advanceClock(TWELVE_DAYS_IN_MINUTES);
-  const mistake = await addEntryByApi(seller, path, 'payment', 5000);
-  await seller.post(`${path}/ledger-entries/${mistake.id}/reversal`, {id: randomUUID()});
+  const reversedEntry = await addEntryByApi(seller, path, 'payment', 5000);
+  await seller.post(`${path}/ledger-entries/${reversedEntry.id}/reversal`, {id: randomUUID()});
   await addEntryByApi(seller, path, 'payment', 50_000, 'Cash, sent with her son');
   const order = await placeOrderByApi(buyer, seller.storeId, [{storeItemId: item.id, qty: 5}], {
     paymentMethod: 'khata',

@@ -7,6 +7,7 @@ import {
   pressRow,
   selectOption,
 } from '../support/actions';
+import {createItem} from '../support/catalogActions';
 import {placeOrderByApi} from '../support/checkoutActions';
 import {expect, test} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
@@ -25,11 +26,7 @@ async function createOrders(createSeller, createUser) {
     shipsByCourier: true,
   });
   const buyer = await createUser({name: 'Priyadarshini Kulkarni-Deshpande'});
-  const rice = await seller.post(`/stores/${seller.storeId}/items`, {
-    name: 'Indrayani rice, hand-pounded, new harvest',
-    priceMinor: 6850,
-    unit: 'kg',
-  });
+  const rice = await createItem(seller, 'Indrayani rice, hand-pounded, new harvest', 6850);
   const riceLine = {storeItemId: rice.id, qty: 5, note: 'Two separate bags please'};
   const address = 'Flat 12, Sahyadri Society, near Karve statue, Kothrud, Pune';
   const placeOrder = (lines, fields) => placeOrderByApi(buyer, seller.storeId, lines, fields);

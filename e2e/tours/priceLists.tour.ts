@@ -1,9 +1,8 @@
 import {buildWorkbook} from '../../server/test/priceListFixtures';
 import {getVisibleText, pressButton, pressRow, selectOption} from '../support/actions';
-import {createItems, openCatalogAction} from '../support/catalogActions';
+import {createItems, openCatalogAction, pickPriceList} from '../support/catalogActions';
 import {expect, test} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
-import {pickPriceList} from '../support/sharingActions';
 
 const WORKBOOK = buildWorkbook({
   किराणा: [

@@ -2,6 +2,7 @@ import {writeFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {getButton, openDrawerItem, pressButton, pressRow} from '../support/actions';
 import {createItems} from '../support/catalogActions';
+import {createOfferByApi} from '../support/communityActions';
 import {expect, test} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
 import {sendCard} from '../support/sharingActions';
@@ -32,13 +33,7 @@ async function createStockedSeller(createSeller, server) {
   await seller.patch(`${storePath}/items/${pickle.id}`, {
     photoUrl: await uploadPhoto(server, seller, 'chocolate'),
   });
-  const expiresAt = new Date(Date.now() + 7 * 86_400_000).toISOString();
-  await seller.post('/posts', {
-    id: crypto.randomUUID(),
-    storeId: seller.storeId,
-    text: 'आठवड्याची ऑफर',
-    offer: {kind: 'percent', value: 10, minOrderMinor: 50_000, expiresAt},
-  });
+  await createOfferByApi(seller, 'आठवड्याची ऑफर', 50_000);
   return seller;
 }
 

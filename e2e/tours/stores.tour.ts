@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {MINUTES_PER_DAY} from '@gallihaat/models/calendar';
 import {setDeviceSwitches} from '../../dev/preview/playwrightDevice';
 import {
   fillField,
@@ -8,12 +8,13 @@ import {
   pressRow,
   selectOption,
 } from '../support/actions';
+import {createItem, createItems} from '../support/catalogActions';
 import {placeOrderByApi} from '../support/checkoutActions';
+import {createOfferByApi} from '../support/communityActions';
 import {expect, test} from '../support/fixtures';
 import {inspectScreen} from '../support/inspectScreen';
 import {transitionOrderByApi} from '../support/orderActions';
 
-const MINUTES_PER_DAY = 1440;
 const LONG_STORE_NAME = 'श्री स्वामी समर्थ किराणा, भुसार आणि जनरल स्टोअर्स';
 
 function scrollToText(page, text) {
@@ -21,16 +22,7 @@ function scrollToText(page, text) {
 }
 
 async function createSalesHistory(server, seller, buyer) {
-  const items = [];
-  for (const [name, priceMinor] of [
-    ['Toor dal', 14_000],
-    ['Sugar', 4450],
-    ['Onion', 3200],
-  ]) {
-    items.push(
-      await seller.post(`/stores/${seller.storeId}/items`, {name, priceMinor, unit: 'kg'}),
-    );
-  }
+  const items = await createItems(seller, {'Toor dal': 14_000, Sugar: 4450, Onion: 3200});
   const dailyQuantities = [21, 9, 30, 14, 18, 26, 11, 32, 24, 17];
   await server.advanceClock(-dailyQuantities.length * MINUTES_PER_DAY);
   for (const qty of dailyQuantities) {
@@ -44,18 +36,8 @@ async function createSalesHistory(server, seller, buyer) {
 
 test('Home', async ({createSeller, createUser, location, openApp, t}) => {
   const seller = await createSeller({name: 'Joshi Kirana', lat: location.lat + 0.002});
-  await seller.post(`/stores/${seller.storeId}/items`, {name: 'Milk', priceMinor: 5800, unit: 'l'});
-  await seller.post('/posts', {
-    id: randomUUID(),
-    storeId: seller.storeId,
-    text: 'Festival offer',
-    offer: {
-      kind: 'percent',
-      value: 10,
-      minOrderMinor: 50_000,
-      expiresAt: new Date(Date.now() + 86_400_000).toISOString(),
-    },
-  });
+  await createItem(seller, 'Milk', 5800, {unit: 'l'});
+  await createOfferByApi(seller, 'Festival offer', 50_000);
   await createSeller({
     name: 'Jadhav Bhaji Centre',
     category: 'vegetables_fruits',
