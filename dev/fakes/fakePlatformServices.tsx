@@ -11,6 +11,7 @@ import type {
   ShareResult,
   ShareTarget,
 } from '../../src/platform/platformServices';
+import {KOTHRUD} from '../sampleLocation';
 import {FakePushGateway} from './fakePushGateway';
 import {ListenerSet} from './listenerSet';
 import {createMemoryStorage} from './memoryStorage';
@@ -24,11 +25,7 @@ export const FAKE_CAPTURE_DATA_URL = 'data:image/png;base64,iVBORw0KGgo=';
 
 /** The state behind the fake services. A test assigns the results and reads the records. */
 class FakeDevice {
-  locationResult: LocationResult = {
-    status: 'success',
-    coordinates: {lat: 18.5074, lng: 73.8077},
-    isApproximate: false,
-  };
+  locationResult: LocationResult = {status: 'success', coordinates: KOTHRUD, isApproximate: false};
   imagePickerResult: ImagePickerResult = {status: 'success', images: [FAKE_IMAGE]};
   filePickerResult: FilePickerResult = {status: 'cancelled'};
   shareResult: ShareResult = 'shared';

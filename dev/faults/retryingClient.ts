@@ -2,9 +2,9 @@ import type {Message} from '@gallihaat/models/chat';
 import type {ErrorResponse} from '@gallihaat/models/primitives';
 import assert from 'node:assert/strict';
 import {io, type Socket} from 'socket.io-client';
+import {getCyclicElement} from '../cyclicElement';
 import {createHttpClient, signIn} from '../production/httpRequests';
 import {waitUntil} from '../production/waitUntil';
-import {getCyclicElement} from '../seed/seedClient';
 import type {Cluster} from './cluster';
 
 // The app's own timeout. A request that reaches it has hung, which fails the run.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
+import {getCyclicElement} from '../cyclicElement';
 import {buildServer} from '../production/serverProcess';
-import {getCyclicElement} from '../seed/seedClient';
 import {addNode, createCluster, type Cluster} from './cluster';
 import {checkStoredData} from './dataChecks';
 import {waitForFanOut, waitForScheduledJob, waitForWrites} from './recoveryChecks';

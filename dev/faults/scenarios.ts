@@ -4,10 +4,10 @@ import assert from 'node:assert/strict';
 import {randomInt} from 'node:crypto';
 import {rename, rm, writeFile} from 'node:fs/promises';
 import {setTimeout} from 'node:timers/promises';
+import {getCyclicElement} from '../cyclicElement';
 import {holdLocks} from '../production/databaseLocks';
 import {createHttpClient, uploadSampleImage} from '../production/httpRequests';
 import {waitUntil} from '../production/waitUntil';
-import {getCyclicElement} from '../seed/seedClient';
 import {killAndRestartNode, type Cluster} from './cluster';
 import {createRetryingClient} from './retryingClient';
 
@@ -151,10 +151,7 @@ async function dropResponses({nodes}: Cluster): Promise<string> {
   // One process at a time, so that the other receives the retry of a committed write.
   for (const {proxy} of nodes) {
     proxy.dropResponses();
-    await waitUntil(
-      'dropped responses',
-      () => proxy.droppedResponseCount >= DROPPED_RESPONSE_COUNT,
-    );
+    await waitUntil('dropped responses', () => proxy.dropCount >= DROPPED_RESPONSE_COUNT);
     await proxy.start();
   }
   return `${DROPPED_RESPONSE_COUNT} per process`;

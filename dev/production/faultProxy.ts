@@ -8,17 +8,23 @@ interface Connection {
   upstream: Socket;
   /** Once set it stays set, as when a firewall has lost the connection's state. */
   isBlackHoled: boolean;
+  remainingByteCount: number;
 }
 
 /** A loopback TCP proxy to `targetUrl` that injects network faults on demand. */
 export class FaultProxy {
-  droppedResponseCount = 0;
+  /** The number of connections that were cut in place of forwarding their data. */
+  dropCount = 0;
   private mode: 'forward' | 'blackHole' | 'dropResponses' = 'forward';
   private port = 0;
   private readonly connections = new Set<Connection>();
   private readonly listener = net.createServer({noDelay: true}, client => this.forward(client));
 
-  constructor(public targetUrl: string) {}
+  /** `getByteLimit` gives the number of bytes after which a new connection is cut. */
+  constructor(
+    public targetUrl: string,
+    private readonly getByteLimit = (): number => Infinity,
+  ) {}
 
   /** `targetUrl` with the proxy's address. */
   getUrl(): string {
@@ -73,7 +79,12 @@ export class FaultProxy {
       port: Number(port || POSTGRES_PORT),
       noDelay: true,
     });
-    const connection = {client, upstream, isBlackHoled: this.mode === 'blackHole'};
+    const connection = {
+      client,
+      upstream,
+      isBlackHoled: this.mode === 'blackHole',
+      remainingByteCount: this.getByteLimit(),
+    };
     this.connections.add(connection);
     this.copyData(connection, client, upstream);
     this.copyData(connection, upstream, client);
@@ -81,8 +92,10 @@ export class FaultProxy {
 
   private copyData(connection: Connection, source: Socket, destination: Socket): void {
     source.on('data', chunk => {
-      if (this.mode === 'dropResponses' && source === connection.upstream) {
-        this.droppedResponseCount += 1;
+      connection.remainingByteCount -= chunk.length;
+      const isDroppedResponse = this.mode === 'dropResponses' && source === connection.upstream;
+      if (isDroppedResponse || connection.remainingByteCount < 0) {
+        this.dropCount += 1;
         this.closeConnection(connection);
       } else if (!connection.isBlackHoled) {
         destination.write(chunk);

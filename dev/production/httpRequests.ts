@@ -1,7 +1,7 @@
 import type {SignInResult} from '@gallihaat/models/auth';
 import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
 import sharp from 'sharp';
-import {KOTHRUD} from '../seed/seedClient';
+import {KOTHRUD} from '../sampleLocation';
 import type {SmtpGateway} from './smtpGateway';
 
 /** The body of `POST /stores` for a store that is always open and allows credit. */

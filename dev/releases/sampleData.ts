@@ -4,7 +4,8 @@ import {alertStalledOrders} from '../../server/src/modules/alerts/stalledOrders.
 import {sendMessage} from '../../server/src/modules/chat/messageSending.service';
 import {saveImage} from '../../server/src/modules/media/media.service';
 import {createSampleImage, SAMPLE_STORE} from '../production/httpRequests';
-import {createSeedUser, KOTHRUD, type SeedServer, type SeedUser} from '../seed/seedClient';
+import {KOTHRUD} from '../sampleLocation';
+import {createSeedUser, type SeedServer, type SeedUser} from '../seed/seedClient';
 
 interface Resource {
   id: string;

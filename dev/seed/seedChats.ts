@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {sendMessage} from '../../server/src/modules/chat/messageSending.service';
-import {getCyclicElement, setClockBack, type SeedServer, type SeedUser} from './seedClient';
+import {getCyclicElement} from '../cyclicElement';
+import {setClockBack, type SeedServer, type SeedUser} from './seedClient';
 import type {SeededStore} from './seedStores';
 
 /** Alternating buyer and seller messages, which end with the buyer's proposal for one item. */

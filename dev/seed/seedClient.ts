@@ -1,4 +1,3 @@
-import type {Coordinates} from '@gallihaat/models/geo';
 import type {UpdateUserInput} from '@gallihaat/models/user';
 import {subMinutes} from 'date-fns/subMinutes';
 import type {ServiceContext} from '../../server/src/context';
@@ -9,8 +8,7 @@ import {
   updateUserProfile,
 } from '../../server/src/modules/users/users.service';
 import type {FakeClock} from '../fakes/server/fakeClock';
-
-export const KOTHRUD: Coordinates = {lat: 18.5074, lng: 73.8077};
+import {KOTHRUD} from '../sampleLocation';
 
 export interface SeedServer {
   app: HttpApp;
@@ -30,15 +28,6 @@ export interface SeedUser {
 
 export function setClockBack({clock}: SeedServer, minuteCount: number): void {
   clock.freezeAt(subMinutes(Date.now(), minuteCount).toISOString());
-}
-
-/** The element at `index`, wrapping around the end of `list`. */
-export function getCyclicElement<Element>(list: readonly Element[], index: number): Element {
-  const element = list[index % list.length];
-  if (element === undefined) {
-    throw new Error('list is empty');
-  }
-  return element;
 }
 
 export async function createSeedUser(

@@ -8,14 +8,10 @@ import type {JoinedGroup} from '@gallihaat/models/group';
 import type {OfferTerms} from '@gallihaat/models/offer';
 import {randomUUID} from 'node:crypto';
 import {saveImage} from '../../server/src/modules/media/media.service';
+import {getCyclicElement} from '../cyclicElement';
+import {KOTHRUD} from '../sampleLocation';
 import {renderCoverPicture} from './samplePictures';
-import {
-  getCyclicElement,
-  KOTHRUD,
-  setClockBack,
-  type SeedServer,
-  type SeedUser,
-} from './seedClient';
+import {setClockBack, type SeedServer, type SeedUser} from './seedClient';
 import type {SeededStore} from './seedStores';
 
 const OFFER_DAY_COUNT = 60;

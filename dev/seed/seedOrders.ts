@@ -2,15 +2,15 @@ import {MINUTES_PER_DAY} from '@gallihaat/models/calendar';
 import type {Order, PaymentMethod, TransitionAction} from '@gallihaat/models/order';
 import type {LineInput, Quote} from '@gallihaat/models/quote';
 import {randomUUID} from 'node:crypto';
-import {getCyclicElement, setClockBack, type SeedServer, type SeedUser} from './seedClient';
-import type {SeededStore} from './seedStores';
+import {getCyclicElement} from '../cyclicElement';
+import {setClockBack, type SeedServer, type SeedUser} from './seedClient';
+import {CREDIT_STORE_COUNT, type SeededStore} from './seedStores';
 
 export const HISTORY_DAY_COUNT = 30;
 
 const DAILY_ORDER_COUNTS = [5, 3, 6, 4, 7, 3, 4];
 const STORE_INDEXES = [0, 1, 0, 0, 1, 0, 2, 0, 1, 0, 4];
 const PAYMENT_METHODS: PaymentMethod[] = ['cash', 'upi', 'cash', 'upi', 'khata', 'cash', 'upi'];
-const CREDIT_STORE_COUNT = 3;
 const MINUTES_PER_STEP = 6;
 
 interface SampleOrder {

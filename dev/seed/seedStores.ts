@@ -1,23 +1,22 @@
-import {convertToRadians, EARTH_RADIUS_KM, type Coordinates} from '@gallihaat/models/geo';
+import {convertToRadians, type Coordinates} from '@gallihaat/models/geo';
 import type {Store} from '@gallihaat/models/store';
 import type {StoreItem} from '@gallihaat/models/storeItem';
+import {KM_PER_DEGREE} from '../../server/src/geo/distance';
 import {saveImage} from '../../server/src/modules/media/media.service';
 import {findProductsByNames} from '../../server/src/modules/products/products.service';
+import {getCyclicElement} from '../cyclicElement';
+import {KOTHRUD} from '../sampleLocation';
 import {SAMPLE_CATALOGS, type SampleItem} from './sampleCatalogs';
 import {renderCoverPicture, renderItemPicture} from './samplePictures';
 import {SAMPLE_STORES, type SampleStore} from './sampleStores';
-import {
-  createSeedUser,
-  getCyclicElement,
-  KOTHRUD,
-  type SeedServer,
-  type SeedUser,
-} from './seedClient';
+import {createSeedUser, type SeedServer, type SeedUser} from './seedClient';
 import {TEST_LOGINS} from './testLogins';
 
 const SELLER_NAMES = ['Ramesh', 'Sunita', 'Vaishali', 'Santosh', 'Prakash', 'Salim', 'Meena'];
 const TEST_SELLER_PHONES = [TEST_LOGINS.grocer.phone, TEST_LOGINS.greengrocer.phone];
-const KM_PER_DEGREE = convertToRadians(EARTH_RADIUS_KM);
+
+/** The number of leading sample stores that allow credit. */
+export const CREDIT_STORE_COUNT = 3;
 
 export interface SeededStore {
   id: string;
@@ -79,7 +78,7 @@ async function seedStore(
     ...location,
     hours,
     deliveryRadiusKm: getCyclicElement([3, 2, 5, 0], storeIndex),
-    creditAllowed: storeIndex < 3,
+    creditAllowed: storeIndex < CREDIT_STORE_COUNT,
     shipsByCourier: category === 'clothes_footwear',
     upiId: `sample.store${storeIndex}@invalid`,
     photoUrl: await saveImage(server.context, seller.id, renderCoverPicture(iconNames, storeIndex)),

@@ -1,4 +1,3 @@
-import {screen} from '@testing-library/react-native';
 import {buildPage} from './fakeApi';
 import {BUYER, renderApp, SELLER, STORE_ID} from './renderApp';
 
@@ -72,9 +71,8 @@ export async function renderSellerScreen(screenName, routes = {}) {
   });
   async function pressButtons(...names) {
     for (const name of names) {
-      await app.input.press(await screen.findByRole('button', {name}));
+      await app.pressButton(name);
     }
   }
-  const getBodies = route => app.api.getRequests(route).map(request => request.body);
-  return {...app, pressButtons, getBodies};
+  return {...app, pressButtons};
 }

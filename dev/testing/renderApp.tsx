@@ -93,12 +93,18 @@ export async function renderApp({
   }
 
   await startApp();
+  const input = userEvent.setup({advanceTimers: jest.advanceTimersByTime});
   return {
     api,
     device: platformServices.device,
     platformServices,
     restartApp,
     socketServer,
-    input: userEvent.setup({advanceTimers: jest.advanceTimersByTime}),
+    input,
+    getBodies: route => api.getRequests(route).map(request => request.body),
+    pressButton: async name => input.press(await screen.findByRole('button', {name})),
+    /** The last button named `name` is the sheet's when one is open. */
+    pressLastButton: async name =>
+      input.press((await screen.findAllByRole('button', {name})).at(-1)),
   };
 }

@@ -25,10 +25,7 @@ export async function renderOrder(fields, params = {}) {
 
   return {
     ...app,
-    /** Presses the last button named `name`, which is the sheet's when one is open. */
-    pressButton: async name =>
-      app.input.press((await screen.findAllByRole('button', {name})).at(-1)),
-    getBodies: route => app.api.getRequests(route).map(request => request.body),
+    pressButton: app.pressLastButton,
     changeOrder: async changes => {
       app.api.routes[GET_ORDER] = {...order, ...changes};
       await act(async () => {

@@ -19,9 +19,7 @@ export async function renderPostScreen(screenName, params, user, routes) {
   });
   return {
     ...app,
-    pressButton: async name =>
-      app.input.press((await screen.findAllByRole('button', {name})).at(-1)),
+    pressButton: app.pressLastButton,
     fillField: async (label, text) => app.input.paste(await screen.findByLabelText(label), text),
-    getBodies: route => app.api.getRequests(route).map(request => request.body),
   };
 }

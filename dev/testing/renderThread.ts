@@ -24,7 +24,7 @@ export async function renderThread(messages = [], {routes, params} = {}) {
   await advanceTime();
 
   async function pressButton(name) {
-    await input.press(await screen.findByRole('button', {name}));
+    await app.pressButton(name);
     await advanceTime();
   }
   async function sendText(text) {

@@ -1,13 +1,13 @@
 import {FakePushGateway} from '../../fakes/fakePushGateway';
 import {ListenerSet} from '../../fakes/listenerSet';
+import {KOTHRUD} from '../../sampleLocation';
 import type {DeviceSwitches, PreviewDevice} from '../deviceTypes';
 
 const SWITCHES_KEY = 'device:switches';
 
 const DEFAULT_SWITCHES: DeviceSwitches = {
   location: 'allowed',
-  // Kothrud, Pune: the seeded neighbourhood.
-  coordinates: {lat: 18.5074, lng: 73.8077},
+  coordinates: KOTHRUD,
   isUpiAppInstalled: true,
   isWhatsAppInstalled: true,
   doMapTilesFail: false,

@@ -50,7 +50,7 @@ export function LoginPanel({apiUrl}: {apiUrl: string}): React.JSX.Element {
       <section className="codes">
         <h2>One-time codes</h2>
         {state.latestCodes.length === 0 && <p>Ask for a code in the app and it appears here.</p>}
-        {state.latestCodes.slice(0, 3).map(({phone, code}) => (
+        {state.latestCodes.map(({phone, code}) => (
           <CopyRow key={phone + code} label={phone} value={code} />
         ))}
       </section>
