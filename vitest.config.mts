@@ -12,6 +12,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
+    expect: {poll: {timeout: TIMEOUT_MS / 2}},
     projects: [
       {extends: true, test: {name: 'models', include: ['models/**/*.test.ts']}},
       {extends: true, test: {name: 'repository', include: ['scripts/**/*.test.ts']}},

@@ -1,3 +1,5 @@
+import {expect} from 'vitest';
+
 /**
  * Calls `app` without a network. Each method resolves to `{status, body, headers, rawBody}`.
  * `getHeaders` is called for each request.
@@ -35,4 +37,11 @@ export function createApiClient(app, getHeaders = () => ({})) {
     withLanguage: language =>
       createApiClient(app, () => ({...getHeaders(), 'accept-language': language})),
   };
+}
+
+/** Posts `input` as `user`, expects status 201, and resolves to the response body. */
+export async function createResource(user, url, input) {
+  const response = await user.post(url, input);
+  expect(response.status, JSON.stringify(response.body)).toBe(201);
+  return response.body;
 }

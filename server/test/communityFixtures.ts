@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
+import {createResource} from './apiClient';
 import {createTestUser, TEST_LOCATION} from './userFixtures';
 
 export const TEST_OFFER = {
@@ -8,12 +9,6 @@ export const TEST_OFFER = {
   minOrderMinor: 0,
   expiresAt: '2027-03-10T18:29:59.999Z',
 };
-
-async function createResource(user, url, input) {
-  const response = await user.post(url, input);
-  expect(response.status, JSON.stringify(response.body)).toBe(201);
-  return response.body;
-}
 
 export function buildPostInput(fields) {
   return {id: randomUUID(), text: 'Test post', ...fields};

@@ -38,8 +38,10 @@ export class LedgerModel {
   }
 
   getBalance() {
-    const standingEntries = Object.values(this.entries).filter(entry => !entry.reversalId);
-    return sumAmounts(standingEntries) + sumAmounts(Object.values(this.orders).filter(isCredited));
+    const unreversedEntries = Object.values(this.entries).filter(entry => !entry.reversalId);
+    return (
+      sumAmounts(unreversedEntries) + sumAmounts(Object.values(this.orders).filter(isCredited))
+    );
   }
 
   isWithinLimit(order) {

@@ -4,8 +4,8 @@ import {describe, expect, test} from 'vitest';
 import {TEST_START_TIME} from '../testServer';
 import {connectSocket, waitForSocketEvent} from '../userFixtures';
 import {getRouteName, REQUEST_NAMES} from './accessMatrix';
+import {getFuzzParameters} from './fuzzParameters';
 import {
-  getFuzzParameters,
   getReplacementArbitrary,
   HOSTILE_DATES,
   HOSTILE_NUMBERS,

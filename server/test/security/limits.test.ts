@@ -64,14 +64,14 @@ async function buildItemNumber(itemNumber) {
   return buildRequest(scenario, `POST ${ITEMS}`);
 }
 
-// `build` returns a request of the given size.
+// `buildSizedRequest` returns a request of the given size.
 const LIMITS = [
   {
     name: 'the bytes of a JSON body',
     limit: 100 * KB,
     limitText: '100 KB',
     status: 413,
-    build: size => ({
+    buildSizedRequest: size => ({
       ...buildRequest(scenario, 'PATCH /me'),
       input: {body: padJson({name: 'Asha'}, size)},
     }),
@@ -81,7 +81,7 @@ const LIMITS = [
     limit: 16 * KB,
     limitText: '16 KB',
     status: 413,
-    build: size =>
+    buildSizedRequest: size =>
       buildWithFields(
         'EVENT message:send (text)',
         buildSizedMessage(scenario.store.ids.threadId, size),
@@ -92,41 +92,44 @@ const LIMITS = [
     limit: 500 * KB,
     limitText: '500 KB',
     status: 413,
-    build: async size => buildUpload('POST /media', await buildSizedJpeg(size)),
+    buildSizedRequest: async size => buildUpload('POST /media', await buildSizedJpeg(size)),
   },
   {
     name: 'the height of an image',
     limit: 1280,
     limitText: '1280 pixels',
     status: 413,
-    build: async size =>
+    buildSizedRequest: async size =>
       buildUpload('POST /media', await createTestImage(8, size).png().toBuffer()),
   },
   {
     name: "an item's price",
     ...AMOUNT_LIMIT,
-    build: priceMinor => buildWithFields(`POST ${ITEMS}`, {priceMinor}),
+    buildSizedRequest: priceMinor => buildWithFields(`POST ${ITEMS}`, {priceMinor}),
   },
   {
     name: 'a custom price',
     ...AMOUNT_LIMIT,
-    build: priceMinor => buildWithFields(`PUT ${CUSTOMER}/prices/:itemId`, {priceMinor}),
+    buildSizedRequest: priceMinor =>
+      buildWithFields(`PUT ${CUSTOMER}/prices/:itemId`, {priceMinor}),
   },
   {
     name: 'a proposed price',
     ...AMOUNT_LIMIT,
-    build: size => buildWithFields('EVENT message:send (proposal)', {proposedPriceMinor: size}),
+    buildSizedRequest: size =>
+      buildWithFields('EVENT message:send (proposal)', {proposedPriceMinor: size}),
   },
   {
     name: 'a ledger amount',
     ...AMOUNT_LIMIT,
-    build: amountMinor => buildWithFields(`POST ${CUSTOMER}/ledger-entries`, {amountMinor}),
+    buildSizedRequest: amountMinor =>
+      buildWithFields(`POST ${CUSTOMER}/ledger-entries`, {amountMinor}),
   },
-  {name: 'the total of a new order', ...AMOUNT_LIMIT, build: buildOrderWithSubtotal},
+  {name: 'the total of a new order', ...AMOUNT_LIMIT, buildSizedRequest: buildOrderWithSubtotal},
   {
     name: 'the subtotal of a repriced order',
     ...AMOUNT_LIMIT,
-    build: size =>
+    buildSizedRequest: size =>
       buildWithFields(SET_PRICES, {
         lines: [{id: scenario.store.ids.lineId, unitPriceMinor: size - 10_000}],
       }),
@@ -136,91 +139,94 @@ const LIMITS = [
     limit: 100,
     limitText: 'at most 100',
     status: 400,
-    build: size => buildOrder(Array(size).fill(buildRequestLine())),
+    buildSizedRequest: size => buildOrder(Array(size).fill(buildRequestLine())),
   },
   {
     name: 'a quantity',
     limit: 10_000,
     limitText: '10,000',
     status: 400,
-    build: qty => buildOrder([buildRequestLine({qty})]),
+    buildSizedRequest: qty => buildOrder([buildRequestLine({qty})]),
   },
   {
     name: 'the length of a message',
     limit: 2000,
     limitText: '2,000 characters',
     status: 400,
-    build: size => buildWithFields('EVENT message:send (text)', {body: 'क'.repeat(size)}),
+    buildSizedRequest: size =>
+      buildWithFields('EVENT message:send (text)', {body: 'क'.repeat(size)}),
   },
   {
     name: 'the length of a comment',
     limit: 1000,
     limitText: '1,000 characters',
     status: 400,
-    build: size => buildWithFields('POST /posts/:postId/comments', {text: 'क'.repeat(size)}),
+    buildSizedRequest: size =>
+      buildWithFields('POST /posts/:postId/comments', {text: 'क'.repeat(size)}),
   },
   {
     name: "the length of an entry's note",
     limit: 200,
     limitText: '200 characters',
     status: 400,
-    build: size => buildWithFields(`POST ${CUSTOMER}/ledger-entries`, {note: 'क'.repeat(size)}),
+    buildSizedRequest: size =>
+      buildWithFields(`POST ${CUSTOMER}/ledger-entries`, {note: 'क'.repeat(size)}),
   },
   {
     name: "the length of a line's note",
     limit: 200,
     limitText: '200 characters',
     status: 400,
-    build: size => buildOrder([buildRequestLine({note: 'क'.repeat(size)})]),
+    buildSizedRequest: size => buildOrder([buildRequestLine({note: 'क'.repeat(size)})]),
   },
   {
     name: 'the bytes of a price list',
     limit: 5 * MB,
     limitText: '5 MB',
     status: 413,
-    build: size => buildUpload(`POST ${ITEMS}/import`, buildSizedCsv(size)),
+    buildSizedRequest: size => buildUpload(`POST ${ITEMS}/import`, buildSizedCsv(size)),
   },
   {
     name: 'the unpacked bytes of a price list',
     limit: 50 * MB,
     limitText: '50 MB',
     status: 413,
-    build: size => buildUpload(`POST ${ITEMS}/import`, buildSizedWorkbook(size)),
+    buildSizedRequest: size => buildUpload(`POST ${ITEMS}/import`, buildSizedWorkbook(size)),
   },
   {
     name: 'the rows of a price list',
     limit: 20_000,
     limitText: '20,000 rows',
     status: 413,
-    build: size => buildUpload(`POST ${ITEMS}/import-preview`, buildNumberedCsv(size)),
+    buildSizedRequest: size => buildUpload(`POST ${ITEMS}/import-preview`, buildNumberedCsv(size)),
   },
   {
     name: 'the size of a page',
     limit: 100,
     limitText: '100',
     status: 400,
-    build: limit => buildWithFields(`GET ${ITEMS}`, {limit}),
+    buildSizedRequest: limit => buildWithFields(`GET ${ITEMS}`, {limit}),
   },
   {
     name: 'the items of a store',
     limit: 20_000,
     limitText: '20,000 items',
     status: 409,
-    build: buildItemNumber,
+    buildSizedRequest: buildItemNumber,
   },
 ];
 
 afterEach(() => scenario.restore());
 
-describe.each(LIMITS)('$name', ({limit, limitText, status, build}) => {
+describe.each(LIMITS)('$name', ({limit, limitText, status, buildSizedRequest}) => {
   test(`can be ${limit}`, async () => {
-    const response = await sendRequest(scenario, await build(limit));
+    const response = await sendRequest(scenario, await buildSizedRequest(limit));
 
     expect(response.status).toBeLessThan(300);
   });
 
   test(`cannot be ${limit + 1}: the error names the limit and nothing is written`, async () => {
-    const request = await build(limit + 1);
+    const request = await buildSizedRequest(limit + 1);
 
     const {body, ...response} = await scenario.trackWrites(() => sendRequest(scenario, request));
 

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {beforeAll, expect, test} from 'vitest';
 import {findLedgerMismatches} from '../../src/modules/ledger/verification.service';
 import {ACCESS_MATRIX, REQUEST_NAMES} from './accessMatrix';
-import {getFuzzParameters} from './hostileValues';
+import {getFuzzParameters} from './fuzzParameters';
 import {buildRequest, sendRequest} from './requests';
 import {setUpScenario} from './scenario';
 
@@ -49,7 +49,7 @@ async function runOperation({name, callerName}) {
   return {name, callerName, status};
 }
 
-/** A khata order that stands has exactly its unpaid amount on the ledger, and any other has none. */
+/** An accepted or completed khata order has its unpaid amount on the ledger; any other has none. */
 async function findMiscreditedOrders(database) {
   const {rows} = await sql`
     SELECT id, state FROM orders

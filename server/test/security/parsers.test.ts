@@ -9,7 +9,8 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {negotiateLanguage} from '../../src/http/language';
 import {buildUpiPayeeName} from '../../src/modules/orders/upiPayeeName';
-import {getFuzzParameters, textArbitrary} from './hostileValues';
+import {getFuzzParameters} from './fuzzParameters';
+import {textArbitrary} from './hostileValues';
 
 /** Calls `checkText` with copies of `validText` in which hostile text replaces a few characters. */
 function fuzzText(validText, checkText) {

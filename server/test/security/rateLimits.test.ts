@@ -1,9 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {createTestGroup} from '../communityFixtures';
-import {createWriteTracker} from '../databaseSnapshot';
 import {createTestStore} from '../storeFixtures';
 import {setUpTestServer} from '../testServer';
 import {createTestImage, createTestUser, generatePhone} from '../userFixtures';
+import {createWriteTracker} from './writeTracker';
 
 const server = setUpTestServer();
 

@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {beforeAll} from 'vitest';
 import {suspendUser} from '../../src/modules/moderation/operatorActions.service';
-import {createDatabaseSnapshot, createWriteTracker} from '../databaseSnapshot';
 import {findProduct} from '../itemFixtures';
 import {setUpTestServer} from '../testServer';
 import {createTestUser, generatePhone, uploadTestPhoto} from '../userFixtures';
+import {createDatabaseSnapshot} from './databaseSnapshot';
 import {createStoreScenario, requireSuccess} from './storeScenario';
+import {createWriteTracker} from './writeTracker';
 
 const ENVIRONMENT = {
   RATE_LIMIT_PER_MINUTE: '1000000',
