@@ -38,8 +38,16 @@ module.exports = {
   settings: {
     'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}},
   },
+  rules: {'import/no-extraneous-dependencies': ['error', {includeTypes: true}]},
   overrides: [
     {files: ['*.cjs', '*.mts'], parser: '@typescript-eslint/parser'},
+    {
+      // The package.json files in these directories only set the module type.
+      files: ['dev/**', 'bench/**'],
+      rules: {
+        'import/no-extraneous-dependencies': ['error', {includeTypes: true, packageDir: __dirname}],
+      },
+    },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: TEST_FILES,
@@ -54,6 +62,10 @@ module.exports = {
       files: ['index.js', 'App.tsx', 'src/**', 'models/**', 'server/src/**'],
       excludedFiles: TEST_FILES,
       rules: {
+        'import/no-extraneous-dependencies': [
+          'error',
+          {includeTypes: true, devDependencies: false},
+        ],
         'import/no-restricted-paths': [
           'error',
           {
