@@ -36,6 +36,7 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', 'vendor/', '*.generated.ts'],
   reportUnusedDisableDirectives: true,
   settings: {
+    'import/internal-regex': '^@gallihaat/',
     'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}},
   },
   rules: {'import/no-extraneous-dependencies': ['error', {includeTypes: true}]},
