@@ -6,7 +6,11 @@ const projectRoot = path.resolve(__dirname, '../..');
 const metroDirectory = path.dirname(require.resolve('metro'));
 const BABEL_PLUGIN_PACKAGES = ['nativewind', 'react-native-worklets'];
 
-module.exports = mergeConfig(getDefaultConfig(projectRoot), {
+const defaultConfig = getDefaultConfig(projectRoot);
+
+module.exports = mergeConfig(defaultConfig, {
+  // With one worker, the default on two cores, Metro transforms in-process and blocks the API.
+  maxWorkers: Math.max(defaultConfig.maxWorkers, 2),
   // Metro's cache key covers file contents and the React Native preset, but not these inputs.
   cacheVersion: [
     readFileSync(path.join(projectRoot, 'babel.config.js'), 'utf8'),
