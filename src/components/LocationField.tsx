@@ -1,18 +1,15 @@
-import type {Coordinates} from '@gallihaat/models/geo';
 import {formatLocality, type Locality} from '@gallihaat/models/locality';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDeviceLocation} from '../hooks/useDeviceLocation';
 import {useLazyGetNearestLocalityQuery} from '../services/localitiesApi';
+import type {NamedLocation} from '../utils/fieldSchemas';
 import {AppButton} from './AppButton';
 import type {FieldFrameProps} from './FieldFrame';
 import {LocalitySheet} from './LocalitySheet';
 import {LocationProblemBanner} from './LocationProblemBanner';
 import {PickerField} from './PickerField';
-
-/** `locality` is empty for a device position that the server could not name. */
-export type NamedLocation = Coordinates & {locality: string};
 
 interface LocationFieldProps extends FieldFrameProps {
   value: NamedLocation | null;

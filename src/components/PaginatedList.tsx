@@ -1,12 +1,14 @@
 import type {Page} from '@gallihaat/models/pagination';
-import {useMemo, type ReactElement, type Ref} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, View, type FlatListProps} from 'react-native';
 import {usePalette} from '../context/colorSchemeContext';
 import {useIsOnline} from '../context/networkStatusContext';
+import {usePageItems} from '../hooks/usePageItems';
 import {useRefreshControl} from '../hooks/useRefreshControl';
+import type {QueryResult} from '../services/queryResult';
 import {ErrorBanner} from './ErrorBanner';
-import {getDisplayableData, QueryFallback, type QueryResult} from './QueryFallback';
+import {QueryFallback} from './QueryFallback';
 
 export interface PaginatedQuery<Item> extends QueryResult<{pages: Page<Item>[]}> {
   hasNextPage: boolean;
@@ -20,12 +22,6 @@ export interface PaginatedListProps<Item> extends Omit<FlatListProps<Item>, 'dat
   /** Leaves room under the last row for a floating button or bar. */
   hasFloatingControl?: boolean;
   ref?: Ref<FlatList<Item>>;
-}
-
-/** The items of all loaded pages, or undefined while the query has nothing to display. */
-export function usePageItems<Item>(query: QueryResult<{pages: Page<Item>[]}>): Item[] | undefined {
-  const pages = getDisplayableData(query)?.pages;
-  return useMemo(() => pages?.flatMap(page => page.items), [pages]);
 }
 
 /** A virtualized list of an infinite query, with its loading, empty, error and refresh states. */

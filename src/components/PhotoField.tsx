@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {usePlatformServices} from '../context/platformContext';
-import {getPhotoUri, type DraftPhoto} from '../hooks/usePhotoUpload';
+import {getPhotoUri, isLocalPhoto, type DraftPhoto} from '../hooks/usePhotoUpload';
 import {AppButton} from './AppButton';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
 import {IconButton} from './IconButton';
@@ -22,7 +22,7 @@ export function PhotoField({value, onChange, ...frameProps}: PhotoFieldProps): R
 
   function replacePhoto(photo: DraftPhoto | null): void {
     onChange(photo);
-    if (value !== null && typeof value !== 'string') {
+    if (isLocalPhoto(value)) {
       fileStorage.deletePersistedFile(value);
     }
   }

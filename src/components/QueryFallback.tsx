@@ -1,22 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '../context/networkStatusContext';
 import {useErrorMessage} from '../hooks/useErrorMessage';
-import {isRefusal} from '../services/requestFailure';
+import type {QueryResult} from '../services/queryResult';
 import {EmptyState} from './EmptyState';
 import {LoadingSkeleton} from './LoadingSkeleton';
-
-/** The part of an RTK Query hook's result that the query components read. */
-export interface QueryResult<Data> {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
-
-/** Cached data stays readable after a network failure, but not once the server refuses it. */
-export function getDisplayableData<Data>(query: QueryResult<Data>): Data | undefined {
-  return isRefusal(query.error) ? undefined : query.currentData;
-}
 
 /** The loading, offline or error state of a query that has no displayable data. */
 export function QueryFallback({query}: {query: QueryResult<unknown>}): React.JSX.Element {

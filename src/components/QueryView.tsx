@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {getDisplayableData, QueryFallback, type QueryResult} from './QueryFallback';
+import {getDisplayableData, type QueryResult} from '../services/queryResult';
+import {QueryFallback} from './QueryFallback';
 
 interface QueryViewProps<Data> {
   query: QueryResult<Data>;

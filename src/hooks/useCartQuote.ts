@@ -1,10 +1,10 @@
 import type {Offer} from '@gallihaat/models/offer';
 import {calculateQuoteTotals, type Quote, type QuoteTotals} from '@gallihaat/models/quote';
 import {useEffect, useMemo} from 'react';
-import {getDisplayableData, type QueryResult} from '../components/QueryFallback';
 import {getLineInput} from '../features/cartLines';
 import type {Cart} from '../features/cartsSlice';
 import {useGetCartQuoteQuery} from '../services/checkoutApi';
+import {getDisplayableData, type QueryResult} from '../services/queryResult';
 import {getLineAmounts, matchQuoteLines, type QuotedLine} from '../utils/quotedLines';
 
 interface CartQuote {

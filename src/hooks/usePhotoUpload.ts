@@ -8,6 +8,10 @@ import {useUploadMediaMutation} from '../services/mediaApi';
 export type DraftPhoto = LocalFile | string;
 export const draftPhotoSchema = z.custom<DraftPhoto>();
 
+export function isLocalPhoto(photo: DraftPhoto | null): photo is LocalFile {
+  return photo !== null && typeof photo !== 'string';
+}
+
 export function getPhotoUri(photo: DraftPhoto): string {
   return typeof photo === 'string' ? photo : photo.uri;
 }

@@ -1,7 +1,7 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
-import type {PlatformServices} from './platformServices';
+import type {Clipboard} from './platformServices';
 
-export const clipboard: PlatformServices['clipboard'] = {
+export const clipboard: Clipboard = {
   copyText: text => NativeClipboard.setString(text),
   async readText() {
     const text = await NativeClipboard.getString();

@@ -67,7 +67,7 @@ export interface FilePicker {
   pickSpreadsheet(): Promise<FilePickerResult>;
 }
 
-export interface ViewCapture {
+interface ViewCapture {
   /** Returns a PNG data URL. On Android, `view` needs `collapsable={false}`. */
   captureView(view: View): Promise<string>;
 }

@@ -2,40 +2,22 @@ import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {buildMessage, SELLER_ORIGIN, THREAD, THREAD_KEY} from '../../dev/testing/chatFixtures';
 import {buildPage, installFakeApi} from '../../dev/testing/fakeApi';
+import {CREDIT, CUSTOMER, CUSTOMER_PATH} from '../../dev/testing/ledgerFixtures';
 import {buildOrderDetail, ORDER_ID} from '../../dev/testing/orderResponses';
-import {BUYER, renderApp, SELLER, STORE_ID, TEST_START_TIME} from '../../dev/testing/renderApp';
+import {BUYER, renderApp, SELLER, STORE_ID} from '../../dev/testing/renderApp';
 import {buildStore} from '../../dev/testing/storeBuilders';
 import {ITEMS} from '../../dev/testing/storefrontFixtures';
 import {openScreen} from '../navigations/navigationRef';
 
 const STORE_PATH = `/stores/${STORE_ID}`;
-const CUSTOMER = {
-  id: 'customer-1',
-  storeId: STORE_ID,
-  name: 'Ramesh',
-  balanceMinor: 30_000,
-  dueSince: TEST_START_TIME,
-  creditLimitMinor: null,
-};
-const LEDGER_ENTRY = {
-  id: 'entry-1',
-  type: 'credit',
-  direction: 'increase',
-  source: 'manual',
-  amountMinor: 30_000,
-  runningBalanceMinor: 30_000,
-  note: 'Cooking oil',
-  createdAt: TEST_START_TIME,
-};
-
 const ROUTES = {
   'GET /stores': buildPage([buildStore({distanceKm: 1})]),
   [`GET ${STORE_PATH}`]: buildStore(),
   [`GET ${STORE_PATH}/items`]: buildPage(ITEMS),
   'GET /orders': buildPage([buildOrderDetail()]),
   [`GET /orders/${ORDER_ID}`]: buildOrderDetail(),
-  [`GET ${STORE_PATH}/customers/${CUSTOMER.id}`]: CUSTOMER,
-  [`GET ${STORE_PATH}/customers/${CUSTOMER.id}/ledger-entries`]: buildPage([LEDGER_ENTRY]),
+  [`GET ${CUSTOMER_PATH}`]: CUSTOMER,
+  [`GET ${CUSTOMER_PATH}/ledger-entries`]: buildPage([{...CREDIT, note: 'Cooking oil'}]),
   'GET /threads': buildPage([{...THREAD, lastMessage: buildMessage(2)}]),
   'POST /threads': THREAD,
   [`GET /threads/${THREAD.id}/messages`]: buildPage([buildMessage(2), buildMessage(1)]),

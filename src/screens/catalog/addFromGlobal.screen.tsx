@@ -3,12 +3,12 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
-import {usePageItems} from '../../components/PaginatedList';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import {useOwnStoreId} from '../../context/currentUserContext';
 import {useShowToast} from '../../context/toastContext';
+import {usePageItems} from '../../hooks/usePageItems';
 import type {StackScreenProps} from '../../navigations/routeTypes';
 import {
   useCreateItemBatchMutation,

@@ -7,8 +7,7 @@ import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 import {usePlatformServices} from '../../context/platformContext';
 import {useDraftForm} from '../../hooks/useDraftForm';
-import {draftPhotoSchema, usePhotoUpload, type DraftPhoto} from '../../hooks/usePhotoUpload';
-import type {LocalFile} from '../../platform/platformServices';
+import {draftPhotoSchema, isLocalPhoto, usePhotoUpload} from '../../hooks/usePhotoUpload';
 
 const itemFormSchema = createItemSchema.pick({name: true, unit: true, category: true}).extend({
   priceMinor: amountFieldSchema,
@@ -35,10 +34,6 @@ export interface ItemForm {
   submitForm: () => Promise<void>;
   /** Discards the draft and its photo. A submission that is still uploading saves nothing. */
   closeForm: () => void;
-}
-
-function isLocalPhoto(photo: DraftPhoto | null): photo is LocalFile {
-  return photo !== null && typeof photo !== 'string';
 }
 
 export function useItemForm({draftKey, savedValues, saveItem, onClose}: ItemFormOptions): ItemForm {

@@ -3,10 +3,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import type {QueryResult} from '../../components/QueryFallback';
 import {useAppDispatch} from '../../hooks/reduxHooks';
 import {chatApi, useGetMessageHistoryQuery} from '../../services/chatApi';
 import type {MessageHistory} from '../../services/messageHistory';
+import type {QueryResult} from '../../services/queryResult';
 
 /** Loads the thread's messages, and marks them as read while they are on screen. */
 export function useMessageHistory(thread: Thread | undefined): QueryResult<MessageHistory> {

@@ -2,10 +2,10 @@ import {isSameThread, type Thread, type ThreadKey} from '@gallihaat/models/chat'
 import type {Role} from '@gallihaat/models/primitives';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {QueryResult} from '../../components/QueryFallback';
 import {useCurrentUser} from '../../context/currentUserContext';
 import {useAppSelector} from '../../hooks/reduxHooks';
 import {chatApi, useOpenThreadQuery} from '../../services/chatApi';
+import type {QueryResult} from '../../services/queryResult';
 import {useGetStoreQuery} from '../../services/storesApi';
 
 /** Until the thread has loaded, the cached thread list or store stands in, so that it opens offline. */

@@ -1,21 +1,21 @@
 import {addressSchema, pincodeSchema, type CreateOrderInput} from '@gallihaat/models/checkout';
-import {calculateDistanceKm, coordinatesSchema} from '@gallihaat/models/geo';
+import {calculateDistanceKm} from '@gallihaat/models/geo';
 import {isWithinDeliveryRadius, type Store} from '@gallihaat/models/store';
 import {withMessage} from '@gallihaat/models/validation';
 import {useState} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
-import type {NamedLocation} from '../../components/LocationField';
 import {useCurrentUser} from '../../context/currentUserContext';
 import {useDraftForm} from '../../hooks/useDraftForm';
+import {namedLocationSchema, type NamedLocation} from '../../utils/fieldSchemas';
 
-export type FulfilmentMode = 'pickup' | 'delivery' | 'courier';
+type FulfilmentMode = 'pickup' | 'delivery' | 'courier';
 
 const destinationSchema = z.object({
   address: z.string(),
   pincode: z.string(),
   /** Null follows the buyer's location. */
-  deliveryPoint: coordinatesSchema.extend({locality: z.string()}).nullable(),
+  deliveryPoint: namedLocationSchema.nullable(),
 });
 type DestinationValues = z.infer<typeof destinationSchema>;
 

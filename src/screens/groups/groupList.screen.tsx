@@ -6,12 +6,13 @@ import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {FloatingActionButton} from '../../components/FloatingActionButton';
 import {IconTile} from '../../components/IconTile';
-import {PaginatedList, usePageItems} from '../../components/PaginatedList';
+import {PaginatedList} from '../../components/PaginatedList';
 import {RowCard} from '../../components/RowCard';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useCurrentUser} from '../../context/currentUserContext';
 import {useAppDispatch} from '../../hooks/reduxHooks';
+import {usePageItems} from '../../hooks/usePageItems';
 import {api} from '../../services/api';
 import {
   useListNearbyGroupsInfiniteQuery,

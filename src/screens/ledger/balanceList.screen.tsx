@@ -4,11 +4,12 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
-import {PaginatedList, usePageItems} from '../../components/PaginatedList';
+import {PaginatedList} from '../../components/PaginatedList';
 import {RowCard} from '../../components/RowCard';
 import {Screen} from '../../components/Screen';
 import {Thumbnail} from '../../components/Thumbnail';
 import {useLedgerLabels} from '../../hooks/useLedgerLabels';
+import {usePageItems} from '../../hooks/usePageItems';
 import {
   useGetBuyerBalanceSummaryQuery,
   useListBalancesInfiniteQuery,

@@ -1,7 +1,7 @@
-import {nonNegativeAmountMinorSchema, parseAmount} from '@gallihaat/models/money';
 import {phoneSchema} from '@gallihaat/models/phone';
 import {personNameSchema} from '@gallihaat/models/user';
 import {z} from 'zod';
+import {amountOrZeroFieldSchema} from '../../utils/fieldSchemas';
 
 export const customerFormSchema = z.object({
   name: personNameSchema,
@@ -13,9 +13,5 @@ export const customerFormSchema = z.object({
 });
 
 export const newCustomerFormSchema = customerFormSchema.extend({
-  openingAmountMinor: z
-    .string()
-    .trim()
-    .transform(text => parseAmount(text || '0'))
-    .pipe(nonNegativeAmountMinorSchema),
+  openingAmountMinor: amountOrZeroFieldSchema,
 });

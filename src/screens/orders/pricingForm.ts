@@ -1,9 +1,4 @@
-import {
-  amountFieldSchema,
-  formatAmountInput,
-  nonNegativeAmountMinorSchema,
-  parseAmount,
-} from '@gallihaat/models/money';
+import {amountFieldSchema, formatAmountInput} from '@gallihaat/models/money';
 import type {Order, OrderLine} from '@gallihaat/models/order';
 import {calculateLineTotal} from '@gallihaat/models/quantity';
 import {
@@ -15,6 +10,7 @@ import {itemNameSchema} from '@gallihaat/models/storeItem';
 import type {Unit} from '@gallihaat/models/units';
 import {withMessage} from '@gallihaat/models/validation';
 import {z} from 'zod';
+import {amountOrZeroFieldSchema} from '../../utils/fieldSchemas';
 
 /** A line as the seller types it. */
 interface LineFields {
@@ -53,16 +49,11 @@ const lineSchema = z
   .transform(fields => (fields.isUnavailable ? {id: fields.id, isUnavailable: true} : fields))
   .pipe(z.discriminatedUnion('isUnavailable', [availableLineSchema, unavailableLineSchema]));
 
-const deliveryFeeSchema = z
-  .string()
-  .transform(text => parseAmount(text.trim() || '0'))
-  .pipe(nonNegativeAmountMinorSchema);
-
 export const pricingFormSchema = z.object({
   lines: z
     .array(lineSchema)
     .refine(lines => lines.some(line => !line.isUnavailable), withMessage('noAvailableLine')),
-  deliveryFeeMinor: deliveryFeeSchema,
+  deliveryFeeMinor: amountOrZeroFieldSchema,
 });
 export type PricingFields = z.input<typeof pricingFormSchema>;
 export type PricingOutput = z.output<typeof pricingFormSchema>;
@@ -93,6 +84,6 @@ export function previewLineTotal(fields: LineFields): number | null {
 
 /** The total before offers, which only the server applies. */
 export function previewTotal({lines, deliveryFeeMinor}: PricingFields): number {
-  const feeMinor = deliveryFeeSchema.safeParse(deliveryFeeMinor).data ?? 0;
+  const feeMinor = amountOrZeroFieldSchema.safeParse(deliveryFeeMinor).data ?? 0;
   return lines.reduce((sum, line) => sum + (previewLineTotal(line) ?? 0), feeMinor);
 }

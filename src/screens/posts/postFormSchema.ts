@@ -4,11 +4,7 @@ import {
   getCalendarDate,
   getEndOfDay,
 } from '@gallihaat/models/calendar';
-import {
-  amountFieldSchema,
-  nonNegativeAmountMinorSchema,
-  parseAmount,
-} from '@gallihaat/models/money';
+import {amountFieldSchema} from '@gallihaat/models/money';
 import {percentSchema, type CreateOfferInput} from '@gallihaat/models/offer';
 import {postTextSchema} from '@gallihaat/models/post';
 import {convertToLatinDigits} from '@gallihaat/models/text';
@@ -16,6 +12,7 @@ import {withMessage} from '@gallihaat/models/validation';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import type {LocalFile} from '../../platform/platformServices';
+import {amountOrZeroFieldSchema} from '../../utils/fieldSchemas';
 
 const DEFAULT_OFFER_DAY_COUNT = 7;
 
@@ -26,10 +23,7 @@ function parsePercent(text: string): number | null {
 }
 
 const offerConditionsSchema = z.object({
-  minOrder: z
-    .string()
-    .transform(text => parseAmount(text.trim() || '0'))
-    .pipe(nonNegativeAmountMinorSchema),
+  minOrder: amountOrZeroFieldSchema,
   lastDate: calendarDateSchema,
 });
 
@@ -78,7 +72,7 @@ export const postFormSchema = z
     path: ['text'],
     ...withMessage('required'),
   });
-export type PostFormValues = z.input<typeof postFormSchema>;
+type PostFormValues = z.input<typeof postFormSchema>;
 export type PostFormControl = Control<PostFormValues, unknown, z.output<typeof postFormSchema>>;
 
 export function buildEmptyPostForm(groupId: string | null): PostFormValues {

@@ -1,7 +1,7 @@
 import type {StoreItem} from '@gallihaat/models/storeItem';
 import {skipToken} from '@reduxjs/toolkit/query';
-import type {QueryResult} from '../../components/QueryFallback';
 import {useListItemsInfiniteQuery} from '../../services/itemsApi';
+import type {QueryResult} from '../../services/queryResult';
 import {useGetItemsByIdsQuery} from '../../services/sharingApi';
 
 export const MAX_CARD_ITEM_COUNT = 12;

@@ -1,13 +1,13 @@
-import {coordinatesSchema} from '@gallihaat/models/geo';
 import {createStoreSchema, upiIdSchema, type CreateStoreInput} from '@gallihaat/models/store';
 import type {Control, UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 import {useDraftForm} from '../../hooks/useDraftForm';
 import {draftPhotoSchema, usePhotoUpload} from '../../hooks/usePhotoUpload';
+import {namedLocationSchema} from '../../utils/fieldSchemas';
 
 const storeFormSchema = createStoreSchema.omit({lat: true, lng: true, photoUrl: true}).extend({
   photo: draftPhotoSchema.nullable(),
-  location: coordinatesSchema.extend({locality: z.string()}),
+  location: namedLocationSchema,
   shipsByCourier: z.boolean(),
   upiId: z
     .string()

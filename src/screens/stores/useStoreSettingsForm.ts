@@ -5,6 +5,7 @@ import {usePlatformServices} from '../../context/platformContext';
 import {useShowToast} from '../../context/toastContext';
 import {draftDiscarded} from '../../features/draftsSlice';
 import {useAppDispatch} from '../../hooks/reduxHooks';
+import {isLocalPhoto} from '../../hooks/usePhotoUpload';
 import {useUpdateStoreMutation} from '../../services/storesApi';
 import {useStoreForm, type StoreForm, type StoreFormValues} from './useStoreForm';
 
@@ -39,7 +40,7 @@ function useDiscardOnUnmount(form: StoreForm['form']): void {
     () => () => {
       dispatch(draftDiscarded(DRAFT_KEY));
       const photo = form.getValues('photo');
-      if (photo !== null && typeof photo !== 'string') {
+      if (isLocalPhoto(photo)) {
         fileStorage.deletePersistedFile(photo);
       }
     },

@@ -9,10 +9,11 @@ import {Card} from '../../../components/Card';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FooterBar} from '../../../components/FooterBar';
 import {FormTextField} from '../../../components/FormTextField';
-import {LocationField, type NamedLocation} from '../../../components/LocationField';
+import {LocationField} from '../../../components/LocationField';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useDraftForm} from '../../../hooks/useDraftForm';
 import {useUpdateCurrentUserMutation} from '../../../services/usersApi';
+import type {NamedLocation} from '../../../utils/fieldSchemas';
 
 const profileFormSchema = z.object({
   name: personNameSchema,

@@ -1,7 +1,6 @@
 import type {StoreItem} from '@gallihaat/models/storeItem';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {useShowToast} from '../../../context/toastContext';
+import {ConfirmRequestSheet} from '../../../components/ConfirmRequestSheet';
 import {useDeleteItemMutation} from '../../../services/catalogApi';
 import {isRefusal} from '../../../services/requestFailure';
 
@@ -17,29 +16,22 @@ export function DeleteItemSheet({
   onClose,
 }: DeleteItemSheetProps): React.JSX.Element {
   const {t} = useTranslation(['catalog', 'common']);
-  const showToast = useShowToast();
-  const [deleteItem, deletion] = useDeleteItemMutation();
+  const [deleteItem] = useDeleteItemMutation();
 
-  async function confirmDeletion(): Promise<void> {
+  async function sendDeletion(): Promise<{error?: unknown}> {
     const {error} = await deleteItem({storeId: item.storeId, itemId: item.id});
     // NOT_FOUND follows an earlier attempt whose response was lost.
-    if (!error || (isRefusal(error) && error.code === 'NOT_FOUND')) {
-      onDeleted();
-      showToast({tone: 'success', message: t('delete.done', {name: item.name})});
-    }
+    return isRefusal(error) && error.code === 'NOT_FOUND' ? {} : {error};
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={t('delete.title')}
       message={t('delete.message', {name: item.name})}
-      error={deletion.error}
-      action={{
-        label: t('common:delete'),
-        requiresNetwork: true,
-        isLoading: deletion.isLoading,
-        onPress: confirmDeletion,
-      }}
+      actionLabel={t('common:delete')}
+      successMessage={t('delete.done', {name: item.name})}
+      sendRequest={sendDeletion}
+      onSuccess={onDeleted}
       onClose={onClose}
     />
   );

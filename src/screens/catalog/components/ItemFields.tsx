@@ -12,8 +12,8 @@ import {SelectField} from '../../../components/SelectField';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 import type {ItemForm} from '../useItemForm';
+import {useUnitOptions} from '../useUnitOptions';
 import {ProductSuggestions} from './ProductSuggestions';
-import {UnitField} from './UnitField';
 
 interface ItemFieldsProps {
   itemForm: ItemForm;
@@ -26,6 +26,7 @@ export function ItemFields({
   savedItem,
 }: ItemFieldsProps): React.JSX.Element {
   const {t} = useTranslation(['catalog', 'common', 'terms']);
+  const unitOptions = useUnitOptions();
   const {control, setValue} = form;
   const [name, unit, category, photo, inStock] = useWatch({
     control,
@@ -59,7 +60,13 @@ export function ItemFields({
           label={t('fields.price')}
           className="flex-1"
         />
-        <UnitField value={unit} onChange={value => setValue('unit', value)} className="flex-1" />
+        <SelectField
+          label={t('fields.unit')}
+          options={unitOptions}
+          value={unit}
+          onChange={value => setValue('unit', value)}
+          className="flex-1"
+        />
       </View>
       {savedItem && savedItem.unit !== unit && (
         <AlertBanner tone="warning" message={t('sheet.unitChange')} />

@@ -9,8 +9,8 @@ import {Icon} from '../../../components/Icon';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {StatusBadge} from '../../../components/StatusBadge';
 import type {PriceEntry} from '../usePriceEntries';
+import {useUnitOptions} from '../useUnitOptions';
 import {PriceEntryCard, type PriceEntryProps} from './PriceEntryCard';
-import {useUnitOptions} from './UnitField';
 
 /** A product is added when its `priceText` is not empty. */
 export interface ProductEntry extends PriceEntry {

@@ -6,15 +6,12 @@ import {ActivityIndicator, FlatList, ScrollView, View, type ListRenderItemInfo} 
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {IconButton} from '../../../components/IconButton';
-import {
-  getDisplayableData,
-  QueryFallback,
-  type QueryResult,
-} from '../../../components/QueryFallback';
+import {QueryFallback} from '../../../components/QueryFallback';
 import {usePalette} from '../../../context/colorSchemeContext';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {useIsOnline} from '../../../context/networkStatusContext';
 import {useLoadOlderMessagesMutation} from '../../../services/chatApi';
+import {getDisplayableData, type QueryResult} from '../../../services/queryResult';
 import {getDeliveryStatus, getMessageTime, type DisplayedMessage} from '../deliveryStatus';
 import {useThreadContext} from '../threadContext';
 import {useMessageHistory} from '../useMessageHistory';

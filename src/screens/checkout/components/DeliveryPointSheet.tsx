@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LocationField, type NamedLocation} from '../../../components/LocationField';
+import {LocationField} from '../../../components/LocationField';
 import {LocationMap} from '../../../components/LocationMap';
 import {Sheet} from '../../../components/Sheet';
+import type {NamedLocation} from '../../../utils/fieldSchemas';
 
 interface DeliveryPointSheetProps {
   initialPoint: NamedLocation;

@@ -2,8 +2,9 @@ import type {OrderSummary} from '@gallihaat/models/order';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../../components/AppButton';
 import {OrderCard} from '../../../components/orders/OrderCard';
-import {usePageItems, type PaginatedQuery} from '../../../components/PaginatedList';
+import type {PaginatedQuery} from '../../../components/PaginatedList';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {usePageItems} from '../../../hooks/usePageItems';
 
 interface OrderPreviewSectionProps {
   title: string;

@@ -1,4 +1,3 @@
-import {coordinatesSchema} from '@gallihaat/models/geo';
 import {
   createGroupSchema,
   GROUP_DISCOVERY_RADIUS_KM,
@@ -7,25 +6,25 @@ import {
 import {useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 import {AppButton} from '../../../components/AppButton';
 import {Card} from '../../../components/Card';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {FieldFrame} from '../../../components/FieldFrame';
 import {FooterBar} from '../../../components/FooterBar';
 import {FormTextField} from '../../../components/FormTextField';
-import {LocationField, type NamedLocation} from '../../../components/LocationField';
+import {LocationField} from '../../../components/LocationField';
 import {LocationMap} from '../../../components/LocationMap';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {useDeviceLocation} from '../../../hooks/useDeviceLocation';
 import {useDraftForm} from '../../../hooks/useDraftForm';
+import {namedLocationSchema, type NamedLocation} from '../../../utils/fieldSchemas';
 
 export const GROUP_DRAFT_KEY = 'group';
 
 const groupFormSchema = createGroupSchema.pick({name: true, description: true}).extend({
   /** Null until the user chooses a location other than the default. */
-  location: coordinatesSchema.extend({locality: z.string()}).nullable(),
+  location: namedLocationSchema.nullable(),
 });
 
 /** The device's position, or the profile's location until then and without the permission. */

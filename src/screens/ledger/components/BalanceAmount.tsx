@@ -3,7 +3,7 @@ import {formatMoney} from '@gallihaat/models/money';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {BALANCE_TONES} from '../../../hooks/useLedgerLabels';
+import {BALANCE_TONES} from '../balanceDisplay';
 
 /** The right side of a row: the amount over a word for its sign. */
 export function BalanceAmount({balanceMinor}: {balanceMinor: number}): React.JSX.Element {

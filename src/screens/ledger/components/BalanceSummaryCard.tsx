@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
-import {BALANCE_TONES} from '../../../hooks/useLedgerLabels';
+import {BALANCE_TONES} from '../balanceDisplay';
 
 interface BalanceSummaryCardProps {
   summary: BalanceSummary;

@@ -7,12 +7,8 @@ import {IconTile} from '../../../components/IconTile';
 import {RowCard} from '../../../components/RowCard';
 import {StatusBadge} from '../../../components/StatusBadge';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {
-  DIRECTION_ICONS,
-  DIRECTION_TONES,
-  formatBalanceChange,
-  useLedgerLabels,
-} from '../../../hooks/useLedgerLabels';
+import {useLedgerLabels} from '../../../hooks/useLedgerLabels';
+import {DIRECTION_ICONS, DIRECTION_TONES, formatBalanceChange} from '../balanceDisplay';
 
 interface EntryRowProps {
   entry: LedgerEntry;

@@ -2,8 +2,8 @@ import type {Customer} from '@gallihaat/models/customer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlertBanner} from '../../../components/AlertBanner';
-import {getDisplayableData} from '../../../components/QueryFallback';
 import {useGetCustomerQuery} from '../../../services/ledgerApi';
+import {getDisplayableData} from '../../../services/queryResult';
 import {MergeConfirmSheet} from './MergeConfirmSheet';
 
 interface MergeSuggestionProps {

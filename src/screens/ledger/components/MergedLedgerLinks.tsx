@@ -3,9 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {IconTile} from '../../../components/IconTile';
-import {usePageItems} from '../../../components/PaginatedList';
 import {RowCard} from '../../../components/RowCard';
 import {useIsOnline} from '../../../context/networkStatusContext';
+import {usePageItems} from '../../../hooks/usePageItems';
 import {useListCustomersInfiniteQuery} from '../../../services/ledgerApi';
 
 interface MergedLedgerLinksProps {

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppButton} from '../../../components/AppButton';
 import {FooterBar} from '../../../components/FooterBar';
-import {DIRECTION_ICONS} from '../../../hooks/useLedgerLabels';
 import {useHasPendingLedgerWrite} from '../../../hooks/useLedgerWrite';
+import {DIRECTION_ICONS} from '../balanceDisplay';
 import {NewEntrySheet, type NewEntryType} from './NewEntrySheet';
 
 export function NewEntryBar({customer}: {customer: Customer}): React.JSX.Element {

@@ -2,9 +2,9 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {ChoiceOption} from '../../../components/choice';
-import {usePageItems} from '../../../components/PaginatedList';
 import {SelectField} from '../../../components/SelectField';
 import {useCurrentUser} from '../../../context/currentUserContext';
+import {usePageItems} from '../../../hooks/usePageItems';
 import {useGetGroupQuery, useListOwnGroupsInfiniteQuery} from '../../../services/groupsApi';
 import type {PostFormControl} from '../postFormSchema';
 

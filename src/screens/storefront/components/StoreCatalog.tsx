@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
-import {PaginatedList, usePageItems} from '../../../components/PaginatedList';
+import {PaginatedList} from '../../../components/PaginatedList';
 import {useAppDispatch} from '../../../hooks/reduxHooks';
+import {usePageItems} from '../../../hooks/usePageItems';
 import {api} from '../../../services/api';
 import {useListItemsInfiniteQuery, type ItemListArguments} from '../../../services/itemsApi';
 import {StoreItemRow} from './StoreItemRow';

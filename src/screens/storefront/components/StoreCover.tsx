@@ -7,12 +7,12 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ErrorBanner} from '../../../components/ErrorBanner';
 import {IconButton} from '../../../components/IconButton';
-import type {QueryResult} from '../../../components/QueryFallback';
 import {StatusBadge} from '../../../components/StatusBadge';
 import {StoreStatusBadge} from '../../../components/StoreStatusBadge';
 import {Thumbnail} from '../../../components/Thumbnail';
 import {useCurrentUser} from '../../../context/currentUserContext';
 import {useFormatters} from '../../../hooks/useFormatters';
+import type {QueryResult} from '../../../services/queryResult';
 import {STORE_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 import {StoreDetailsSheet} from './StoreDetailsSheet';
 

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
-import {getDisplayableData} from '../../../components/QueryFallback';
 import {Thumbnail} from '../../../components/Thumbnail';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useGetLatestStorePostQuery} from '../../../services/postsApi';
+import {getDisplayableData} from '../../../services/queryResult';
 
 /** The store's latest post as one line that opens its feed. A store without posts shows nothing. */
 export function StoreFeedPreview({storeId}: {storeId: string}): React.JSX.Element | null {
