@@ -3,12 +3,10 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppDispatch} from '../hooks/reduxHooks';
-import {abortSearchRequests} from '../services/searchRequests';
+import {abortSearchRequests, SEARCH_DEBOUNCE_MS} from '../services/searchRequests';
 import {AppTextInput} from './AppTextInput';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
-
-const DEBOUNCE_MS = 250;
 
 interface SearchFieldProps {
   label: string;
@@ -43,7 +41,7 @@ export function SearchField({
   function changeText(newText: string): void {
     setText(newText);
     clearTimeout(debounceTimer.current);
-    debounceTimer.current = setTimeout(() => submitQuery(newText.trim()), DEBOUNCE_MS);
+    debounceTimer.current = setTimeout(() => submitQuery(newText.trim()), SEARCH_DEBOUNCE_MS);
   }
 
   return (

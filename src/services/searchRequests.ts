@@ -1,6 +1,8 @@
 import type {AppThunk} from '../features/reduxStore';
 import {api} from './api';
 
+export const SEARCH_DEBOUNCE_MS = 250;
+
 /** Aborts the running requests whose `query` argument is the non-empty `staleQuery`. */
 export function abortSearchRequests(staleQuery: string): AppThunk {
   return dispatch => {

@@ -206,6 +206,19 @@ describe('add sheet', () => {
     });
   });
 
+  test('typing on aborts the request for earlier suggestions', async () => {
+    const {api, input} = await fillNewItem({'GET /products': () => new Promise(() => {})});
+    await flushTimers();
+
+    await input.paste(screen.getByLabelText('Item name'), 'Chivda mix');
+    await flushTimers();
+
+    expect(api.getRequests('GET /products').map(({signal}) => signal.aborted)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   test('an image that stays oversized shows an error and keeps the draft', async () => {
     const {device, input} = await fillNewItem();
     device.resizedByteCount = 600_000;

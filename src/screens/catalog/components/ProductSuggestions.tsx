@@ -1,13 +1,12 @@
 import type {GlobalProduct} from '@gallihaat/models/product';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipGroup} from '../../../components/ChipGroup';
+import {useDebouncedQuery} from '../../../hooks/useDebouncedQuery';
 import {useListProductsInfiniteQuery} from '../../../services/productsApi';
 import {ITEM_CATEGORY_ICONS} from '../../../utils/categoryIcons';
 
-const DEBOUNCE_MS = 400;
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -22,12 +21,7 @@ export function ProductSuggestions({
   onSelect,
 }: ProductSuggestionsProps): React.JSX.Element | null {
   const {t} = useTranslation('catalog');
-  const [query, setQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(name.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [name]);
-
+  const query = useDebouncedQuery(name.trim());
   const isSearching = query.length >= MIN_QUERY_LENGTH;
   // `data` keeps the previous result during a request, so the fields below do not jump.
   const {data} = useListProductsInfiniteQuery(isSearching ? {query} : skipToken);
