@@ -12,7 +12,11 @@ export function EditProfileScreen({
 
   return (
     <Screen title={t('drawer.editProfile')}>
-      <ProfileForm user={user} submitLabel={t('save')} onSaved={navigation.goBack} />
+      <ProfileForm
+        user={user}
+        submitLabel={t('save')}
+        onSaved={() => navigation.isFocused() && navigation.goBack()}
+      />
     </Screen>
   );
 }

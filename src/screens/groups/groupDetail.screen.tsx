@@ -38,7 +38,7 @@ export function GroupDetailScreen({
             {isShowingOptions && (
               <GroupOptionsSheet
                 group={group}
-                onLeft={navigation.popToTop}
+                onLeft={() => navigation.isFocused() && navigation.popToTop()}
                 onClose={() => setIsShowingOptions(false)}
               />
             )}

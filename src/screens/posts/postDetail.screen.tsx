@@ -48,7 +48,11 @@ export function PostDetailScreen({
               onContentSizeChange={scrollToSentComment}
               ListHeaderComponent={
                 <View className="gap-3">
-                  <PostCard post={post} isExpanded onRemoved={navigation.goBack} />
+                  <PostCard
+                    post={post}
+                    isExpanded
+                    onRemoved={() => navigation.isFocused() && navigation.goBack()}
+                  />
                   <SectionTitle title={t('comments.title')} />
                 </View>
               }

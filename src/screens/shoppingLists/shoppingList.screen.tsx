@@ -1,4 +1,5 @@
 import {shoppingListInputSchema} from '@gallihaat/models/shoppingList/matches';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../components/AppButton';
 import {AppText} from '../../components/AppText';
@@ -24,6 +25,7 @@ export function ShoppingListScreen({
   const {storeId} = route.params;
   const {t} = useTranslation('shoppingLists');
   const {clipboard} = usePlatformServices();
+  const isFocused = useIsFocused();
   const showToast = useShowToast();
   const {addLines} = useCartEditor(storeId);
   const {form, discardDraft} = useDraftForm(`shoppingList:${storeId}`, shoppingListInputSchema, {
@@ -31,7 +33,7 @@ export function ShoppingListScreen({
   });
   const [matchList, {data: matches, error, isLoading, reset: closeReview}] =
     useMatchShoppingListMutation();
-  useBackButton(closeReview, matches !== undefined);
+  useBackButton(closeReview, matches !== undefined && isFocused);
 
   const submitList = form.handleSubmit(input => matchList({storeId, ...input}));
 

@@ -1,7 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {buildErrorResponse, buildPage} from '../../../dev/testing/fakeApi';
 import {SELLER, STORE_ID} from '../../../dev/testing/renderApp';
 import {buildQuote, ITEMS, renderStorefront} from '../../../dev/testing/storefrontFixtures';
+import {navigationRef, openScreen} from '../../navigations/navigationRef';
 
 const mockOnRowRender = jest.fn();
 
@@ -193,6 +195,21 @@ describe('shopping list', () => {
     await waitFor(() =>
       expect(getQuotedLines(api)).toMatchObject([{storeItemId: ITEMS[0].id, qty: 0.5}]),
     );
+  });
+
+  test('the back button closes a screen that opened over the review', async () => {
+    const handlers = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+      handlers.add(handler);
+      return {remove: () => handlers.delete(handler)};
+    });
+    await submitCopiedList({entries: [REQUEST_MATCH]});
+    await screen.findByText(/You wrote: lal kanda/);
+    await act(async () => openScreen('Settings'));
+
+    await act(async () => [...handlers].reverse().some(handler => handler()));
+
+    expect(navigationRef.getCurrentRoute().name).toBe('ShoppingList');
   });
 
   test('a refused list stays in the field', async () => {

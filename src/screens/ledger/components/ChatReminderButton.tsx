@@ -27,7 +27,9 @@ export function ChatReminderButton({
 
   async function postReminder({id}: {id: string}): Promise<void> {
     const {buyerId} = await sendReminder({id, storeId, customerId}).unwrap();
-    navigation.navigate('Thread', {storeId, buyerId});
+    if (navigation.isFocused()) {
+      navigation.navigate('Thread', {storeId, buyerId});
+    }
   }
 
   return (

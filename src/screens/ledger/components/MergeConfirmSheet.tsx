@@ -49,7 +49,9 @@ export function MergeConfirmSheet({
     if (!result.error) {
       onClose();
       showToast({tone: 'success', message: t('merge.done')});
-      navigation.dispatch(StackActions.popTo('CustomerLedger', {customerId: target.id}));
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.popTo('CustomerLedger', {customerId: target.id}));
+      }
     }
   }
 
