@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppButton, type AppButtonProps} from './AppButton';
 import {AppText, MAX_CONTROL_FONT_SCALE} from './AppText';
@@ -8,6 +8,7 @@ import {ErrorBanner} from './ErrorBanner';
 import {IconButton} from './IconButton';
 import {OfflineBanner} from './OfflineBanner';
 import {SheetLayer} from './SheetLayer';
+import {SheetScrollView} from './SheetScrollView';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -60,11 +61,7 @@ export function Sheet({
           {hasList ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pb-4 pt-1">
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
           )}
           {action && (
             <View className="gap-3 border-t border-border px-4 py-3">
