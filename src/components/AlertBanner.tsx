@@ -1,5 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {useErrorAnnouncement} from '../hooks/useErrorAnnouncement';
 import {TINT_CLASSES, type StatusTone} from '../utils/theme';
 import {AppButton} from './AppButton';
 import {AppText} from './AppText';
@@ -25,6 +26,7 @@ export function AlertBanner({
   children,
 }: AlertBannerProps): React.JSX.Element {
   const isActionInline = useWindowDimensions().fontScale <= MAX_INLINE_ACTION_FONT_SCALE;
+  useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role="alert"

@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {AppText} from './AppText';
+import {FieldError} from './FieldError';
 
 export interface FieldFrameProps {
   label: string;
@@ -26,11 +27,7 @@ export function FieldFrame({
         {label}
       </AppText>
       {children}
-      {errorMessage ? (
-        <AppText role="alert" accessibilityLiveRegion="polite" variant="secondary" tone="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} />
       {hint && !errorMessage ? (
         <AppText variant="secondary" tone="muted">
           {hint}

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {buildErrorResponse, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
 import {BUYER, renderApp} from '../../../dev/testing/renderApp';
 
@@ -35,6 +36,18 @@ test('shows an invalid phone at the field', async () => {
   await submitPhone('12345');
 
   expect(await screen.findByText('Enter a 10-digit Indian mobile number.')).toBeVisible();
+});
+
+test.each([
+  ['a field', '12345', 'Enter a 10-digit Indian mobile number.'],
+  ['a request', '98765 43210', "Couldn't reach GalliHaat. Check your internet and try again."],
+])('VoiceOver announces the error of %s', async (_source, phoneText, expectedMessage) => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+  await submitPhone(phoneText, {'POST /auth/otp/request': NETWORK_FAILURE});
+  await screen.findByText(expectedMessage);
+
+  expect(announce.mock.calls).toEqual([[expectedMessage, {queue: true}]]);
 });
 
 test('keeps the typed phone and offers a retry when the server is unreachable', async () => {

@@ -6,6 +6,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {AppTextInput} from '../../../components/AppTextInput';
 import {Card} from '../../../components/Card';
+import {FieldError} from '../../../components/FieldError';
 import type {FocusOrder} from '../useFocusOrder';
 import type {PriceEntry} from '../usePriceEntries';
 
@@ -86,11 +87,7 @@ export function PriceEntryCard<Entry extends PriceEntry>({
           {trailing}
         </View>
       </View>
-      {issue && (
-        <AppText role="alert" variant="secondary" tone="danger">
-          {t(`validation:${describeIssue(issue).key}`)}
-        </AppText>
-      )}
+      {issue && <FieldError message={t(`validation:${describeIssue(issue).key}`)} />}
     </Card>
   );
 }

@@ -7,8 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
 import {AppButton} from '../../../components/AppButton';
-import {AppText} from '../../../components/AppText';
 import {ComposerInput} from '../../../components/ComposerInput';
+import {FieldError} from '../../../components/FieldError';
 import {IconButton} from '../../../components/IconButton';
 import {ItemPickerSheet} from '../../../components/ItemPickerSheet';
 import {PhotoSourceSheet} from '../../../components/PhotoSourceSheet';
@@ -74,11 +74,7 @@ export function MessageComposer({initialItemId}: {initialItemId?: string}): Reac
           />
         </View>
       )}
-      {fieldState.error && (
-        <AppText role="alert" variant="secondary" tone="danger" className="px-4">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} className="px-4" />
       <View className="flex-row items-end gap-2">
         <ComposerInput
           label={t('composer.label')}

@@ -8,6 +8,7 @@ import {Keyboard, View} from 'react-native';
 import {z} from 'zod';
 import {AppText} from '../../../components/AppText';
 import {FormTextField} from '../../../components/FormTextField';
+import {useErrorAnnouncement} from '../../../hooks/useErrorAnnouncement';
 import {useLedgerLabels} from '../../../hooks/useLedgerLabels';
 import {useLedgerWriteForm} from '../../../hooks/useLedgerWrite';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
@@ -39,6 +40,8 @@ export function NewEntrySheet({customer, type, onClose}: NewEntrySheetProps): Re
   const amountError = form.formState.errors.amountMinor?.message;
   const newBalanceMinor =
     customer.balanceMinor + getSignedAmount({direction, amountMinor: parseAmount(amountText) ?? 0});
+
+  useErrorAnnouncement(amountError);
 
   const pressKey = useCallback(
     (key: KeypadKey) => {

@@ -6,6 +6,7 @@ import {AppButton} from '../../../components/AppButton';
 import {AppText} from '../../../components/AppText';
 import {ComposerInput} from '../../../components/ComposerInput';
 import {ErrorBanner} from '../../../components/ErrorBanner';
+import {FieldError} from '../../../components/FieldError';
 import {IconButton} from '../../../components/IconButton';
 import {useIsOnline} from '../../../context/networkStatusContext';
 import {useDraftForm} from '../../../hooks/useDraftForm';
@@ -27,11 +28,7 @@ function CommentForm({draftKey, onSubmit}: CommentFormProps): React.JSX.Element 
 
   return (
     <>
-      {fieldState.error && (
-        <AppText role="alert" variant="secondary" tone="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <ComposerInput label={t('comments.write')} value={field.value} onChangeText={field.onChange}>
         <IconButton
           icon="send"
