@@ -10,7 +10,7 @@ import {deleteExpiredRows} from './expiredRows';
 
 interface ScheduledJob {
   name: string;
-  /** In Asia/Kolkata time. */
+  /** In UTC. With another time zone, each evaluation by pg-boss blocks the event loop for 30 ms. */
   cron: string;
   run: (context: ServiceContext) => Promise<void>;
 }
@@ -23,9 +23,9 @@ export interface JobScheduler {
 
 const SCHEDULED_JOBS: ScheduledJob[] = [
   {name: 'alert-stalled-orders', cron: '* * * * *', run: alertStalledOrders},
-  {name: 'delete-expired-rows', cron: '10 * * * *', run: deleteExpiredRows},
+  {name: 'delete-expired-rows', cron: '40 * * * *', run: deleteExpiredRows},
   {name: 'delete-ownerless-media', cron: '* * * * *', run: deleteOwnerlessMedia},
-  {name: 'delete-unused-media', cron: '30 3 * * *', run: deleteUnusedMedia},
+  {name: 'delete-unused-media', cron: '0 22 * * *', run: deleteUnusedMedia},
 ];
 
 const JOB_POOL_SIZE = 2;
@@ -40,7 +40,7 @@ async function installQueues(boss: PgBoss, databaseUrl: string): Promise<void> {
     for (const {name, cron} of SCHEDULED_JOBS) {
       // "short" keeps at most one run waiting. The next scheduled run is a failed run's retry.
       await boss.createQueue(name, {name, policy: 'short', retryLimit: 0});
-      await boss.schedule(name, cron, {}, {tz: 'Asia/Kolkata'});
+      await boss.schedule(name, cron);
     }
   } finally {
     // Closing the connection releases the lock.

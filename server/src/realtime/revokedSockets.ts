@@ -1,3 +1,4 @@
+import {mapBatches} from '../batches';
 import type {ServiceContext} from '../context';
 import type {SocketServer} from './socketServer';
 
@@ -7,13 +8,15 @@ export async function disconnectRevokedSockets(
   socketServer: SocketServer,
   {isSessionActive}: ServiceContext,
 ): Promise<void> {
-  // The lookups share one query.
-  await Promise.all(
-    [...socketServer.sockets.sockets.values()].map(async socket => {
-      if (!(await isSessionActive(socket.data.sessionId))) {
-        socket.disconnect(true);
-      }
-    }),
+  // The lookups of a batch share one query. A single batch would delay every other event.
+  await mapBatches([...socketServer.sockets.sockets.values()], sockets =>
+    Promise.all(
+      sockets.map(async socket => {
+        if (!(await isSessionActive(socket.data.sessionId))) {
+          socket.disconnect(true);
+        }
+      }),
+    ),
   );
 }
 

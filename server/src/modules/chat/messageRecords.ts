@@ -2,9 +2,11 @@ import {PROPOSAL_VALIDITY_HOURS, type Message, type MessageItem} from '@gallihaa
 import type {Timestamp} from '@gallihaat/models/primitives';
 import type {Unit} from '@gallihaat/models/units';
 import {addHours} from 'date-fns/addHours';
-import type {SelectQueryBuilder} from 'kysely';
+import {sql, type Insertable, type SelectQueryBuilder} from 'kysely';
+import assert from 'node:assert';
 import type {ServiceContext} from '../../context';
 import type {Database, Row, Tables} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
 import type {ErrorCode} from '../../http/errorCodes';
 import {getMediaUrl} from '../media/media.service';
@@ -19,24 +21,50 @@ export interface MessageRecord extends Omit<Row<'messages'>, 'itemSnapshot'> {
   priceExpiresAt: Timestamp | null;
 }
 
+export type MessageColumns = Insertable<Tables['messages']>;
+
+const RECORD_SELECTION = [
+  'id',
+  'requestHash',
+  'threadId',
+  'sequenceNumber',
+  'senderId',
+  'type',
+  'body',
+  'photoId',
+  'storeItemId',
+  'proposedPriceMinor',
+  'proposalState',
+  'sentAt',
+  sql<ItemSnapshot | null>`item_snapshot`.as('itemSnapshot'),
+  sql<Unit | null>`(SELECT unit FROM store_items WHERE id = messages.store_item_id)`.as(
+    'currentItemUnit',
+  ),
+  sql<string | null>`(SELECT photo_id FROM store_items WHERE id = messages.store_item_id)`.as(
+    'itemPhotoId',
+  ),
+  sql<Timestamp | null>`(SELECT expires_at FROM proposal_prices WHERE message_id = messages.id)`.as(
+    'priceExpiresAt',
+  ),
+] as const;
+
 export function selectMessageRecords(
   database: Database,
 ): SelectQueryBuilder<Tables, 'messages', MessageRecord> {
-  return database
-    .selectFrom('messages')
-    .selectAll()
-    .select(({selectFrom}) => {
-      const item = selectFrom('storeItems').whereRef('storeItems.id', '=', 'messages.storeItemId');
-      return [
-        item.select('storeItems.unit').as('currentItemUnit'),
-        item.select('storeItems.photoId').as('itemPhotoId'),
-        selectFrom('proposalPrices')
-          .select('expiresAt')
-          .whereRef('messageId', '=', 'messages.id')
-          .as('priceExpiresAt'),
-      ];
-    })
-    .$narrowType<{itemSnapshot: ItemSnapshot | null}>();
+  return database.selectFrom('messages').select(RECORD_SELECTION);
+}
+
+const insertRecord = prepareQuery((transaction, columns: Operands<MessageColumns>) =>
+  transaction.insertInto('messages').values(columns).returning(RECORD_SELECTION),
+);
+
+export async function insertMessageRecord(
+  transaction: Database,
+  columns: MessageColumns,
+): Promise<MessageRecord> {
+  const [record] = await insertRecord(transaction, columns);
+  assert(record, `Inserting message ${columns.id} returned no row`);
+  return record;
 }
 
 export function getProposalExpiry(startTime: Timestamp): Timestamp {
@@ -79,11 +107,16 @@ export function mapMessage({clock, settings}: ServiceContext, record: MessageRec
   };
 }
 
-export function findMessageRecord(
+const findRecordsById = prepareQuery((database, {messageId}: Operands<{messageId: string}>) =>
+  selectMessageRecords(database).where('id', '=', messageId),
+);
+
+export async function findMessageRecord(
   database: Database,
   messageId: string,
 ): Promise<MessageRecord | undefined> {
-  return selectMessageRecords(database).where('id', '=', messageId).executeTakeFirst();
+  const [record] = await findRecordsById(database, {messageId});
+  return record;
 }
 
 export async function requireMessageRecord(

@@ -1,8 +1,8 @@
 import type {Message, SendMessageInput} from '@gallihaat/models/chat';
 import type {Timestamp} from '@gallihaat/models/primitives';
-import type {Insertable} from 'kysely';
 import type {ServiceContext} from '../../context';
-import {isUniqueViolation, type Database, type Tables} from '../../database/database';
+import {isUniqueViolation, type Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
 import {assertSameRequest, hashRequest} from '../../http/idempotency';
 import {getLocalizedName} from '../../locales/localizedName';
@@ -12,10 +12,11 @@ import {requireOwnedMediaId} from '../media/media.service';
 import {publishChatEvent} from './chatEvents';
 import {
   findMessageRecord,
+  insertMessageRecord,
   loadMessages,
   mapMessage,
-  requireMessageRecord,
   type ItemSnapshot,
+  type MessageColumns,
 } from './messageRecords';
 import {lockParticipants, requireParticipant, type Participant} from './participants.service';
 import {rejectPendingProposals} from './proposals.service';
@@ -48,7 +49,7 @@ async function buildContentColumns(
   settings: Settings,
   sender: Participant,
   input: SendMessageInput,
-): Promise<Partial<Insertable<Tables['messages']>>> {
+): Promise<Partial<MessageColumns>> {
   const {body} = input;
   if (input.type === 'text') {
     return {body};
@@ -74,21 +75,41 @@ async function buildContentColumns(
   return {...itemColumns, proposedPriceMinor: input.proposedPriceMinor, proposalState: 'pending'};
 }
 
+interface ThreadUpdate {
+  threadId: string;
+  sentAt: Timestamp;
+  buyerIncrement: number;
+  sellerIncrement: number;
+}
+
+const updateThread = prepareQuery((transaction, update: Operands<ThreadUpdate>) =>
+  transaction
+    .updateTable('threads')
+    .set(eb => ({
+      lastSequenceNumber: eb('lastSequenceNumber', '+', 1),
+      lastMessageAt: update.sentAt,
+      buyerUnreadCount: eb('buyerUnreadCount', '+', update.buyerIncrement),
+      sellerUnreadCount: eb('sellerUnreadCount', '+', update.sellerIncrement),
+    }))
+    .where('id', '=', update.threadId)
+    .returning('lastSequenceNumber'),
+);
+
 /** The row lock lasts until commit, so a thread's messages commit in sequence order. */
 async function allocateSequenceNumber(
   transaction: Database,
   {threadId, peerRole}: Participant,
   sentAt: Timestamp,
 ): Promise<number> {
-  const unreadColumn = `${peerRole}UnreadCount` as const;
-  const thread = await transaction
-    .updateTable('threads')
-    .set('lastSequenceNumber', eb => eb('lastSequenceNumber', '+', 1))
-    .set(unreadColumn, eb => eb(unreadColumn, '+', 1))
-    .set('lastMessageAt', sentAt)
-    .where('id', '=', threadId)
-    .returning('lastSequenceNumber')
-    .executeTakeFirstOrThrow();
+  const [thread] = await updateThread(transaction, {
+    threadId,
+    sentAt,
+    buyerIncrement: peerRole === 'buyer' ? 1 : 0,
+    sellerIncrement: peerRole === 'seller' ? 1 : 0,
+  });
+  if (!thread) {
+    throw new ApiError('NOT_FOUND', `Thread ${threadId} does not exist`);
+  }
   return thread.lastSequenceNumber;
 }
 
@@ -103,20 +124,20 @@ async function createMessage(
   const {userId: senderId, peerId} = sender;
   await assertNotBlocked(database, senderId, peerId);
 
-  const rejectedProposalIds = await database.transaction().execute(async transaction => {
+  const {record, rejectedProposalIds} = await database.transaction().execute(async transaction => {
     await lockParticipants(transaction, sender);
     const content = await buildContentColumns(transaction, settings, sender, input);
     const sentAt = clock.getTimestamp();
     const sequenceNumber = await allocateSequenceNumber(transaction, sender, sentAt);
     const rejectedIds = type === 'proposal' ? await rejectPendingProposals(transaction, input) : [];
-    await transaction
-      .insertInto('messages')
-      .values({...content, id, requestHash, threadId, sequenceNumber, senderId, type, sentAt})
-      .execute();
-    return rejectedIds;
+    const header = {id, requestHash, threadId, sequenceNumber, senderId, type, sentAt};
+    return {
+      record: await insertMessageRecord(transaction, {...header, ...content}),
+      rejectedProposalIds: rejectedIds,
+    };
   });
 
-  const message = mapMessage(context, await requireMessageRecord(database, id));
+  const message = mapMessage(context, record);
   for (const proposal of await loadMessages(context, rejectedProposalIds)) {
     publishChatEvent(events, 'proposal:update', proposal, sender);
   }
@@ -132,18 +153,16 @@ export async function sendMessage(
   requestHash: string = hashRequest(userId, input),
 ): Promise<Message> {
   const sender = await requireParticipant(context.database, input.threadId, userId);
-  let existing = await findMessageRecord(context.database, input.id);
-  if (!existing) {
-    try {
-      return await createMessage(context, sender, input, requestHash);
-    } catch (error) {
-      if (!isUniqueViolation(error, 'messages_pkey')) {
-        throw error;
-      }
-      // A concurrent send of the same id committed first.
-      existing = await requireMessageRecord(context.database, input.id);
+  try {
+    return await createMessage(context, sender, input, requestHash);
+  } catch (error) {
+    // A retry can also be refused for a reason that arose after the first send, such as a block.
+    const mayBeRetry = error instanceof ApiError || isUniqueViolation(error, 'messages_pkey');
+    const existing = mayBeRetry && (await findMessageRecord(context.database, input.id));
+    if (!existing) {
+      throw error;
     }
+    assertSameRequest(existing, requestHash);
+    return mapMessage(context, existing);
   }
-  assertSameRequest(existing, requestHash);
-  return mapMessage(context, existing);
 }

@@ -224,6 +224,13 @@ describe('a third user', () => {
     const {thirdUser, buyer, seller, item, thread} = await createThreadWithThirdUser();
     const eventNames = [];
     thirdUser.socket.onAny(eventName => eventNames.push(eventName));
+    const deliveries = [
+      waitForSocketEvent(buyer.socket, 'thread:read'),
+      ...[buyer, seller].flatMap(({socket}) => [
+        waitForSocketEvent(socket, 'message:new'),
+        waitForSocketEvent(socket, 'proposal:update'),
+      ]),
+    ];
 
     const {message} = await buyer.send({
       type: 'proposal',
@@ -232,7 +239,8 @@ describe('a third user', () => {
     });
     await seller.post(`/proposals/${message.id}`, {action: 'accept'});
     await seller.post(`/threads/${thread.id}/read`, {sequenceNumber: 1});
-    // A connection delivers in order, so every earlier event precedes this acknowledgement.
+    await Promise.all(deliveries);
+    // Every event has been written to its sockets, so a leaked one precedes this acknowledgement.
     await thirdUser.send();
 
     expect(eventNames).toEqual([]);
