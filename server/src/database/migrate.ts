@@ -12,6 +12,7 @@ import {ORDERS_SQL} from './migrations/009_orders';
 import {LEDGER_SQL} from './migrations/010_ledger';
 import {CHAT_SQL} from './migrations/011_chat';
 import {DELETED_IDS_SQL} from './migrations/012_deleted_ids';
+import {ITEM_AREAS_SQL} from './migrations/013_item_areas';
 
 function createMigration(statements: string): Migration {
   return {
@@ -35,6 +36,7 @@ export const MIGRATION_STATEMENTS: Record<string, string> = {
   '010_ledger': LEDGER_SQL,
   '011_chat': CHAT_SQL,
   '012_deleted_ids': DELETED_IDS_SQL,
+  '013_item_areas': ITEM_AREAS_SQL,
 };
 
 /** Kysely's migrator holds an advisory lock, so several processes can start at once. */

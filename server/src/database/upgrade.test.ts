@@ -71,6 +71,21 @@ describe.each(listReleasedVersions())('a database written by version %s', versio
     });
   });
 
+  test('its item is found by a search from another area', async () => {
+    const buyer = await resumeSession('buyer');
+    const {storeId, lines} = samples.orderInput;
+    const {lat, lng} = (await buyer.get(`/stores/${storeId}`)).body;
+
+    const response = await buyer.get('/items', {
+      lat: lat + 0.03,
+      lng,
+      radiusKm: 5,
+      query: 'masala',
+    });
+
+    expect(response.body.items).toMatchObject([{id: lines[0].storeItemId}]);
+  });
+
   test('its report is listed for the operator', async () => {
     expect(await runModerationSubcommand(server.context, ['list'])).toContain('Festival offer');
   });

@@ -1,9 +1,16 @@
 import {beforeEach, expect, test} from 'vitest';
-import {createTestCatalog, insertCustomPrice, listAllPages} from '../../../test/itemFixtures';
+import {
+  createTestCatalog,
+  insertCustomPrice,
+  insertNumberedItems,
+  listAllPages,
+} from '../../../test/itemFixtures';
+import {interleaveRequests} from '../../../test/lockFixtures';
 import {createTestItem} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
 import {KM_PER_DEGREE} from '../../geo/distance';
+import {MAX_AREA_MATCH_COUNT} from './candidateStores';
 
 const server = setUpTestServer();
 const origin = {lat: 10, lng: 78};
@@ -15,12 +22,12 @@ beforeEach(async () => {
   buyer = await createTestUser(server);
 });
 
+function getLocationAt(distanceKm) {
+  return {...origin, lat: origin.lat + distanceKm / KM_PER_DEGREE};
+}
+
 function createCatalogAt(distanceKm, storeColumns = {}) {
-  return createTestCatalog(server, {
-    ...origin,
-    lat: origin.lat + distanceKm / KM_PER_DEGREE,
-    ...storeColumns,
-  });
+  return createTestCatalog(server, {...getLocationAt(distanceKm), ...storeColumns});
 }
 
 function searchItems(query, parameters = {}, client = buyer) {
@@ -92,6 +99,38 @@ test('pages through stores at the same distance', async () => {
   const items = await searchItems('onion', {limit: 1});
 
   expect(items.map(item => item.storeId)).toEqual(catalogs.map(({store}) => store.id).sort());
+});
+
+test('finds the nearest store when the area has more matches than one lookup reads', async () => {
+  const largeStore = await createCatalogAt(1.1);
+  await insertNumberedItems(server, largeStore.store.id, MAX_AREA_MATCH_COUNT + 1);
+  await (await createCatalogAt(1)).addItem('Item box');
+
+  const {body} = await buyer.get('/items', {...origin, radiusKm: 5, query: 'item', limit: 1});
+
+  expect(body.items).toMatchObject([{name: 'Item box'}]);
+});
+
+test('finds the items of a store that has moved from another area', async () => {
+  const {seller, store, addItem} = await createCatalogAt(30);
+  await addItem('Onion');
+
+  await seller.patch(`/stores/${store.id}`, getLocationAt(1));
+
+  expect(await searchItems('onion')).toMatchObject([{distanceKm: 1}]);
+});
+
+test('finds an item that was added while its store moved', async () => {
+  const {seller, store, addItem} = await createCatalogAt(30);
+
+  // The item is inserted before its product's use_count is updated.
+  await interleaveRequests(
+    server.database,
+    "SELECT FROM global_products WHERE name = 'Onion' FOR NO KEY UPDATE",
+    [() => addItem('Onion'), () => seller.patch(`/stores/${store.id}`, getLocationAt(1))],
+  );
+
+  expect(await searchItems('onion')).toMatchObject([{distanceKm: 1}]);
 });
 
 test('omits an out-of-stock item', async () => {

@@ -1,11 +1,12 @@
 import type {Timestamp} from '@gallihaat/models/primitives';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {Database, Row} from '../../database/database';
-import {buildDistanceKm, buildRadiusFilter} from '../../geo/distance';
 import type {Ring} from '../../geo/ringSegments';
 import type {CursorKey} from '../../http/pagination';
 import {buildTextRank} from '../../search/textMatch';
 import {selectPricedItems, type PricedItem} from '../items/itemPrices.service';
+import {buildRingStores} from '../stores/ringStores';
+import type {ResultTier} from './resultTiers';
 
 interface Match {
   id: string;
@@ -22,8 +23,9 @@ interface RingSearch {
   buyerId: string;
   timestamp: Timestamp;
   query: string;
-  /** Selects rows of `store_items` in the store `nearby.id`. */
-  itemFilter: RawBuilder<SqlBool>;
+  tier: ResultTier;
+  /** When it is undefined, every store of `ring` is a candidate. */
+  candidateStoreIds: string[] | undefined;
   /** Distance, store id, text rank, search key and item id of the last row of the previous page. */
   cursorKey: CursorKey | undefined;
   rowCount: number;
@@ -37,27 +39,26 @@ function buildMatchQuery({
   ring,
   buyerId,
   query,
-  itemFilter,
+  tier,
+  candidateStoreIds,
   cursorKey,
   rowCount,
 }: RingSearch): RawBuilder<Match> {
-  const distanceKm = buildDistanceKm('stores', ring.origin);
+  const isCandidate = candidateStoreIds
+    ? sql<SqlBool>`stores.id = ANY (${candidateStoreIds})`
+    : sql<SqlBool>`true`;
   const textRank = buildTextRank('storeItems.searchTerms', query);
   const sortKey = sql`nearby.distance_km, nearby.id, ${textRank}, search_key, store_items.id`;
   const cursorFilter = cursorKey ? sql`(${sortKey}) > (${sql.join(cursorKey)})` : sql`true`;
   return sql`(
     SELECT items.id, nearby.distance_km, items.text_rank
     FROM (
-      SELECT id, ${distanceKm} AS distance_km FROM stores
-      WHERE hidden_at IS NULL
-        AND ${buildRadiusFilter('stores', ring.origin, ring.outerKm)}
-        AND ${distanceKm} > ${ring.innerKm}
-        AND owner_id NOT IN (SELECT blocked_id FROM user_blocks WHERE blocker_id = ${buyerId})
+      SELECT id, distance_km FROM ${buildRingStores(ring, buyerId, isCandidate)} AS stores
       ORDER BY distance_km, id
     ) AS nearby
     CROSS JOIN LATERAL (
       SELECT id, search_key, ${textRank} AS text_rank FROM store_items
-      WHERE ${itemFilter} AND in_stock AND ${cursorFilter}
+      WHERE ${tier.storeFilter} AND in_stock AND ${cursorFilter}
       ORDER BY text_rank, search_key, id
       LIMIT ${rowCount}
     ) AS items

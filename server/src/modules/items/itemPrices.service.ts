@@ -2,14 +2,15 @@ import type {Language} from '@gallihaat/models/language';
 import type {Timestamp} from '@gallihaat/models/primitives';
 import type {PriceSource, StoreItem} from '@gallihaat/models/storeItem';
 import {sql, type SelectQueryBuilder} from 'kysely';
-import type {Database, Row, Tables} from '../../database/database';
+import type {Database, Tables} from '../../database/database';
 import {prepareQuery, type Operand, type Operands} from '../../database/preparedQuery';
 import {getLocalizedName} from '../../locales/localizedName';
 import type {Settings} from '../../settings';
 import {getMediaUrl} from '../media/media.service';
+import type {ItemRow} from './itemWrites';
 
 /** An item with the price that one buyer pays. */
-export type PricedItem = Row<'storeItems'> &
+export type PricedItem = ItemRow &
   Pick<StoreItem, 'resolvedPriceMinor' | 'priceSource' | 'priceExpiresAt'>;
 
 type PricedItemQuery = SelectQueryBuilder<Tables, 'storeItems', PricedItem>;
@@ -93,7 +94,7 @@ export async function loadPricedItems(
 
 export function buildItemResponse(
   settings: Settings,
-  item: Omit<PricedItem, 'searchTerms'>,
+  item: PricedItem,
   language: Language,
 ): StoreItem {
   return {

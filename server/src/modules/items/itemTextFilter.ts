@@ -7,12 +7,12 @@ import {listWordPrefixes} from '../../search/textMatch';
 export const searchKeySchema = z.string().regex(/^[ -~]*$/);
 
 // No search key contains this character, or a quote.
-const STORE_ID_PLACEHOLDER = '#';
+const PREFIX_PLACEHOLDER = '#';
 
-/** The text of a tsquery for `query`, with a placeholder for the store's id before each word. */
+/** The text of a tsquery for `query`, with a placeholder for the store or area before each word. */
 export function buildWordTemplate(query: string): string {
   return listWordPrefixes(query)
-    .map(prefixes => prefixes.map(prefix => `'${STORE_ID_PLACEHOLDER}${prefix}':*`))
+    .map(prefixes => prefixes.map(prefix => `'${PREFIX_PLACEHOLDER}${prefix}':*`))
     .map(alternatives => `(${alternatives.join(' | ')})`)
     .join(' & ');
 }
@@ -24,11 +24,19 @@ export function buildItemWordFilter(
 ): RawBuilder<SqlBool> {
   return sql`
     build_item_words(store_items.store_id, store_items.search_terms)
-    @@ replace(${wordTemplate}, ${STORE_ID_PLACEHOLDER}, ${storeId}::text)::tsquery
+    @@ replace(${wordTemplate}, ${PREFIX_PLACEHOLDER}, ${storeId}::text)::tsquery
   `;
 }
 
 /** Matches what `buildTextFilter` matches, among the items of `storeId`. */
 export function buildItemTextFilter(storeId: Operand<string>, query: string): RawBuilder<SqlBool> {
   return buildItemWordFilter(storeId, buildWordTemplate(query));
+}
+
+/** The same among the items of `area`, through the index `store_items_by_area_word`. */
+export function buildAreaTextFilter(area: Operand<number>, query: string): RawBuilder<SqlBool> {
+  return sql`
+    build_area_words(store_items.area, store_items.search_terms)
+    @@ replace(${buildWordTemplate(query)}, ${PREFIX_PLACEHOLDER}, ${area} || ':')::tsquery
+  `;
 }

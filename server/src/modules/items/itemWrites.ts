@@ -10,14 +10,16 @@ import type {VisibleStore} from '../stores/storeAccess.service';
 import {lockStoreAgainstDeletion} from '../stores/storeLock';
 import {buildItemIdentity, getDuplicateKey} from './itemIdentity';
 
-export type ItemRow = Row<'storeItems'>;
+/** Only triggers write `area`. */
+export type ItemRow = Omit<Row<'storeItems'>, 'area'>;
 export type NewItem = Omit<ItemRow, 'id'>;
 export type CatalogStore = Pick<VisibleStore, 'id' | 'ownerId'>;
 export type ItemDraft = Omit<CreateItemInput, 'photoUrl'> & {photoId?: string | null};
 
 /**
  * Serializes writes to the items of `storeId` until `transaction` ends, which makes the duplicate
- * and limit checks safe. An exclusive lock on the store's row would make checkouts wait.
+ * and limit checks safe. An exclusive lock on the store's row would make checkouts wait. The
+ * trigger `update_item_areas` takes the same lock.
  */
 export async function lockCatalog(transaction: Database, storeId: string): Promise<void> {
   await lockStoreAgainstDeletion(transaction, storeId);

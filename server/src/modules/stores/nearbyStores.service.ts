@@ -6,21 +6,16 @@ import {
   type NearbyStore,
   type NearbyStoreQuery,
 } from '@gallihaat/models/store';
-import {sql, type AliasedRawBuilder, type SqlBool} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
-import {buildDistanceKm} from '../../geo/distance';
-import {
-  BANDS_PER_DEGREE,
-  listRingSegments,
-  type BandSegment,
-  type Ring,
-} from '../../geo/ringSegments';
+import type {Ring} from '../../geo/ringSegments';
 import {listSearchRings} from '../../geo/searchRings';
 import {buildPage, decodeCursor} from '../../http/pagination';
 import {buildTextFilter} from '../../search/textMatch';
 import {listValidOffers} from '../offers/offers.service';
+import {buildRingStores} from './ringStores';
 import type {VisibleStore} from './storeAccess.service';
 import {buildPublicStore} from './storeResponse';
 
@@ -33,15 +28,6 @@ interface StoreFilter extends Pick<NearbyStoreQuery, 'category' | 'query'> {
   cursorKey: z.infer<typeof sortKeySchema> | undefined;
 }
 
-function buildSegmentTable(ring: Ring): AliasedRawBuilder<BandSegment, 'segments'> {
-  const segments = listRingSegments(ring);
-  return sql<BandSegment>`unnest(
-    ${segments.map(segment => segment.band)}::float8[],
-    ${segments.map(segment => segment.minLng)}::float8[],
-    ${segments.map(segment => segment.maxLng)}::float8[]
-  )`.as<'segments'>(sql`segments (band, min_lng, max_lng)`);
-}
-
 /** The inner query reads only the index; the table is read for the selected stores alone. */
 function selectStoresInRing(
   database: Database,
@@ -49,37 +35,17 @@ function selectStoresInRing(
   {category, query, viewerId, cursorKey}: StoreFilter,
   rowCount: number,
 ): Promise<NearbyStoreRow[]> {
-  const distanceKm = buildDistanceKm('stores', ring.origin);
-  const blockedUserIds = database
-    .selectFrom('userBlocks')
-    .select('blockedId')
-    .where('blockerId', '=', viewerId);
+  const categoryFilter = category ? sql`stores.category = ${category}` : sql`true`;
+  const nameFilter = query ? buildTextFilter('stores.searchKey', query) : sql`true`;
+  const ringStores = buildRingStores(ring, viewerId, sql`${categoryFilter} AND ${nameFilter}`);
   let nearestStores = database
-    .selectFrom(buildSegmentTable(ring))
-    .innerJoin('stores', join =>
-      join
-        .onRef(sql`floor(stores.lat * ${sql.lit(BANDS_PER_DEGREE)})`, '=', 'segments.band')
-        .onRef('stores.lng', '>=', 'segments.minLng')
-        .onRef('stores.lng', '<=', 'segments.maxLng'),
-    )
-    .select(['stores.id', distanceKm.as('distanceKm')])
-    .where('stores.hiddenAt', 'is', null)
-    .where('stores.ownerId', 'not in', blockedUserIds)
-    .where(distanceKm, '>', ring.innerKm)
-    .where(distanceKm, '<=', ring.outerKm)
+    .selectFrom(ringStores.as('ringStores'))
+    .select(['id', 'distanceKm'])
     .orderBy('distanceKm')
-    .orderBy('stores.id')
+    .orderBy('id')
     .limit(rowCount);
-  if (category) {
-    nearestStores = nearestStores.where('stores.category', '=', category);
-  }
-  if (query) {
-    nearestStores = nearestStores.where(buildTextFilter('stores.searchKey', query));
-  }
   if (cursorKey) {
-    nearestStores = nearestStores.where(
-      sql<SqlBool>`(${distanceKm}, stores.id) > (${sql.join(cursorKey)})`,
-    );
+    nearestStores = nearestStores.where(sql<SqlBool>`(distance_km, id) > (${sql.join(cursorKey)})`);
   }
   return database
     .selectFrom(nearestStores.as('nearest'))
