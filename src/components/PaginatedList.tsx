@@ -58,7 +58,7 @@ export function PaginatedList<Item>({
     <>
       {/* Outside the list, because the rows are outdated wherever it is scrolled to. */}
       {hasFailed && !query.isFetchNextPageError && (
-        <View className="px-4 pt-3">
+        <View className="px-4 py-2">
           <ErrorBanner error={query.error} onRetry={query.refetch} />
         </View>
       )}
