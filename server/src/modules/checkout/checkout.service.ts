@@ -3,6 +3,7 @@ import type {OrderDetail} from '@gallihaat/models/order';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import {isUniqueViolation, type Database} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {assertSameRequest, hashRequest} from '../../http/idempotency';
@@ -11,10 +12,25 @@ import {ensureCustomer} from '../ledger/customerLifecycle.service';
 import {assertCreditAvailable} from '../ledger/orderCredit.service';
 import {getOrderDetail} from '../orders/orderDetail.service';
 import {publishOrderEvent} from '../orders/orderEvents.service';
-import type {VisibleStore} from '../stores/storeAccess.service';
+import {STORE_COLUMNS, type VisibleStore} from '../stores/storeAccess.service';
 import {resolveDestination} from './destination';
 import {insertOrder} from './orderInsertion';
 import {assertNotOwnStore, buildQuote, priceCart} from './quote.service';
+
+const lockCheckoutRows = prepareQuery(
+  (transaction, ids: Operands<{orderId: string; storeId: string; buyerId: string}>) =>
+    transaction
+      .selectFrom(['users', 'stores'])
+      .select([...STORE_COLUMNS, 'users.lat as buyerLat', 'users.lng as buyerLng'])
+      .select(
+        sql`pg_advisory_xact_lock(hashtext('orders'), hashtext(${ids.orderId}))`.as('orderLock'),
+      )
+      .where('users.id', '=', ids.buyerId)
+      .where('stores.id', '=', ids.storeId)
+      .where('stores.hiddenAt', 'is', null)
+      .forKeyShare()
+      .$narrowType<{ownerId: string}>(),
+);
 
 /**
  * The key-share locks make account and store deletion wait for this order. The advisory lock makes
@@ -25,17 +41,7 @@ async function lockBuyerAndStore(
   buyerId: string,
   {id, storeId}: CreateOrderInput,
 ): Promise<VisibleStore & {buyerLat: number | null; buyerLng: number | null}> {
-  const row = await transaction
-    .selectFrom(['users', 'stores'])
-    .selectAll('stores')
-    .select(['users.lat as buyerLat', 'users.lng as buyerLng'])
-    .select(sql`pg_advisory_xact_lock(hashtext('orders'), hashtext(${id}))`.as('orderLock'))
-    .where('users.id', '=', buyerId)
-    .where('stores.id', '=', storeId)
-    .where('stores.hiddenAt', 'is', null)
-    .forKeyShare()
-    .$narrowType<{ownerId: string}>()
-    .executeTakeFirst();
+  const [row] = await lockCheckoutRows(transaction, {orderId: id, storeId, buyerId});
   if (!row) {
     throw new ApiError('NOT_FOUND', `Store ${storeId} or user ${buyerId} does not exist`);
   }

@@ -1,17 +1,41 @@
 import type {Database, Row} from '../../database/database';
+import {prepareQuery, type Operands} from '../../database/preparedQuery';
 import {ApiError} from '../../http/apiError';
 
 /** A store that is not hidden, which therefore has an owner. */
 export type VisibleStore = Row<'stores'> & {ownerId: string};
 
-export async function requireStore(database: Database, storeId: string): Promise<VisibleStore> {
-  const store = await database
+/** For prepared queries, which cannot select `*`. */
+export const STORE_COLUMNS = [
+  'stores.id',
+  'stores.ownerId',
+  'stores.name',
+  'stores.searchKey',
+  'stores.category',
+  'stores.photoId',
+  'stores.lat',
+  'stores.lng',
+  'stores.deliveryRadiusKm',
+  'stores.upiId',
+  'stores.hours',
+  'stores.creditAllowed',
+  'stores.shipsByCourier',
+  'stores.isOpen',
+  'stores.createdAt',
+  'stores.hiddenAt',
+] as const;
+
+const findVisibleStores = prepareQuery((database, {storeId}: Operands<{storeId: string}>) =>
+  database
     .selectFrom('stores')
-    .selectAll()
+    .select(STORE_COLUMNS)
     .where('id', '=', storeId)
     .where('hiddenAt', 'is', null)
-    .$narrowType<{ownerId: string}>()
-    .executeTakeFirst();
+    .$narrowType<{ownerId: string}>(),
+);
+
+export async function requireStore(database: Database, storeId: string): Promise<VisibleStore> {
+  const [store] = await findVisibleStores(database, {storeId});
   if (!store) {
     throw new ApiError('NOT_FOUND', `Store ${storeId} does not exist`);
   }
