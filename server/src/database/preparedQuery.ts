@@ -54,6 +54,17 @@ export function prepareQuery<Values extends object, Row>(
   };
 }
 
+/**
+ * PostgreSQL plans a named statement again on every call while its values make it look cheaper than
+ * the reusable plan. It does not look into this subquery, so both plans get the same estimate.
+ */
+export function hideFromPlanner<Value>(
+  operand: Operand<Value>,
+  type: 'integer' | 'uuid',
+): RawBuilder<Value> {
+  return sql`(SELECT ${operand}::${sql.raw(type)})`;
+}
+
 /** Kysely passes only a query's text to pg, so this adds the name of each prepared query. */
 export function addStatementNames(pool: pg.Pool): PostgresPool {
   return {

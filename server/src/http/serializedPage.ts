@@ -1,9 +1,9 @@
 import type {Page} from '@gallihaat/models/pagination';
 import type {FastifyReply} from 'fastify';
-import {sql, type Expression, type SelectQueryBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Database, Tables} from '../database/database';
 import {buildFieldList, type ObjectSchema} from '../database/jsonRows';
-import type {Operand} from '../database/preparedQuery';
+import {hideFromPlanner, type Operand} from '../database/preparedQuery';
 import {encodeCursor, type CursorKey} from './pagination';
 
 /**
@@ -24,7 +24,7 @@ export type SerializedPageQuery = SelectQueryBuilder<Tables, never, PageRow>;
 
 interface PageSource<Item, Row, Computed extends keyof Item> {
   itemSchema: ObjectSchema<Item>;
-  /** Sorted by `sortColumns`, with `LIMIT limit + 1`. */
+  /** Sorted by `sortColumns`, and limited by `buildRowLimit`. */
   rows: Expression<Row>;
   /** The fields of `itemSchema` that are not columns of `rows`, as expressions of those columns. */
   computedFields: {[Name in Computed]: Expression<NoInfer<Item>[Name]>};
@@ -33,6 +33,11 @@ interface PageSource<Item, Row, Computed extends keyof Item> {
 }
 
 const EMPTY_LIST_JSON = '[]';
+
+/** The extra row shows that there is a next page. */
+export function buildRowLimit(limit: Operand<number>): RawBuilder<number> {
+  return sql`${hideFromPlanner(limit, 'integer')} + 1`;
+}
 
 /** The SQL form of `buildPage`. Pass its result to `readSerializedPage`. */
 export function selectSerializedPage<

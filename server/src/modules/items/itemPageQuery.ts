@@ -4,7 +4,7 @@ import {storeItemSchema, type ItemFilters} from '@gallihaat/models/storeItem';
 import {sql, type Expression} from 'kysely';
 import type {Database} from '../../database/database';
 import {prepareQuery, type Operands} from '../../database/preparedQuery';
-import {selectSerializedPage} from '../../http/serializedPage';
+import {buildRowLimit, selectSerializedPage} from '../../http/serializedPage';
 import {buildLocalizedName} from '../../locales/localizedName';
 import {buildKeyRank} from '../../search/textMatch';
 import {buildMediaUrl} from '../media/media.service';
@@ -54,7 +54,7 @@ function selectPageRows(
       ),
     )
     .orderBy(sql`sort_group, ${tiebreaker}`)
-    .limit(sql<number>`${request.limit} + 1`);
+    .limit(buildRowLimit(request.limit));
 }
 
 export const loadItemPage = prepareQuery((database, request: Operands<ItemPageRequest>) =>

@@ -13,10 +13,11 @@ import {sql} from 'kysely';
 import {z} from 'zod';
 import type {ServiceContext} from '../../context';
 import type {Database} from '../../database/database';
-import {prepareQuery, type Operands} from '../../database/preparedQuery';
+import {hideFromPlanner, prepareQuery, type Operands} from '../../database/preparedQuery';
 import type {Caller} from '../../http/httpApp';
 import {decodeCursor} from '../../http/pagination';
 import {
+  buildRowLimit,
   readSerializedPage,
   selectSerializedPage,
   type SerializedPage,
@@ -55,9 +56,12 @@ function selectPageRows(
   const {sellerId, states, cursorNumber, limit, language} = request;
   let query = database
     .selectFrom('orders')
-    .where(builder => builder.and({buyerId, storeId, state, paymentStatus, isRefundDue}))
+    .where(builder => builder.and({storeId, state, paymentStatus, isRefundDue}))
     .orderBy('number', 'desc')
-    .limit(sql<number>`${limit} + 1`);
+    .limit(buildRowLimit(limit));
+  if (buyerId !== undefined) {
+    query = query.where('buyerId', '=', hideFromPlanner<string>(buyerId, 'uuid'));
+  }
   if (sellerId !== undefined) {
     const ownStoreId = database.selectFrom('stores').select('id').where('ownerId', '=', sellerId);
     query = query.where('storeId', '=', ownStoreId);
