@@ -1,4 +1,4 @@
-import {KM_PER_DEGREE} from '../server/src/geo/distance';
+import {KM_PER_DEGREE} from '@gallihaat/models/geo';
 import {
   fillField,
   getSheet,

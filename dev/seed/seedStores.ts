@@ -1,7 +1,6 @@
-import {convertToRadians, type Coordinates} from '@gallihaat/models/geo';
+import {convertToRadians, KM_PER_DEGREE, type Coordinates} from '@gallihaat/models/geo';
 import type {Store} from '@gallihaat/models/store';
 import type {StoreItem} from '@gallihaat/models/storeItem';
-import {KM_PER_DEGREE} from '../../server/src/geo/distance';
 import {saveImage} from '../../server/src/modules/media/media.service';
 import {findProductsByNames} from '../../server/src/modules/products/products.service';
 import {getCyclicElement} from '../cyclicElement';

@@ -12,7 +12,8 @@ import {
   startTestProcess,
   WAIT_OPTIONS,
 } from '../test/productionServer';
-import {connectSocket, generatePhone, waitForSocketEvent} from '../test/userFixtures';
+import {connectSocket, waitForSocketEvent} from '../test/socketFixtures';
+import {generatePhone} from '../test/userFixtures';
 import {createDatabase} from './database/database';
 import {systemClock} from './gateways/clock';
 import {createAccessTokenCodec} from './modules/auth/accessToken';

@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {beforeAll, describe, expect, test, vi} from 'vitest';
 import {createHttpClient, SAMPLE_STORE} from '../../dev/production/httpRequests';
 import {setUpProductionServer, signInTestUser, WAIT_OPTIONS} from '../test/productionServer';
-import {connectSocket, TEST_LOCATION} from '../test/userFixtures';
+import {connectSocket} from '../test/socketFixtures';
+import {TEST_LOCATION} from '../test/userFixtures';
 
 const server = setUpProductionServer({LOG_LEVEL: 'debug', METRICS_PORT: '0'});
 

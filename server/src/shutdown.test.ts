@@ -1,13 +1,13 @@
 import {expect, test, vi} from 'vitest';
-import {createHttpClient} from '../../dev/production/httpRequests';
 import {holdLocks} from '../../dev/production/databaseLocks';
+import {createHttpClient} from '../../dev/production/httpRequests';
 import {
   setUpProductionServer,
   signInTestUser,
   startTestProcess,
   WAIT_OPTIONS,
 } from '../test/productionServer';
-import {connectSocket, waitForSocketEvent} from '../test/userFixtures';
+import {connectSocket, waitForSocketEvent} from '../test/socketFixtures';
 
 const server = setUpProductionServer();
 

@@ -45,3 +45,11 @@ export async function createResource(user, url, input) {
   expect(response.status, JSON.stringify(response.body)).toBe(201);
   return response.body;
 }
+
+/** Follows `nextCursor` to the end of a list. */
+export async function listAllPages(client, url, query) {
+  const {items, nextCursor} = (await client.get(url, query)).body;
+  return nextCursor
+    ? [...items, ...(await listAllPages(client, url, {...query, cursor: nextCursor}))]
+    : items;
+}

@@ -1,18 +1,19 @@
 import {randomUUID} from 'node:crypto';
+import {connectSocket} from './socketFixtures';
 import {createTestItem, createTestStore} from './storeFixtures';
-import {connectSocket, createTestUser} from './userFixtures';
+import {createTestUser} from './userFixtures';
 
-/** `user` with a connected `socket`, and `send`, which resolves to the acknowledgement. */
+/** `user` with a connected `socket`, and `sendMessage`, which resolves to the acknowledgement. */
 export async function connectChatUser(server, user, threadId, auth = {}) {
   const socket = await connectSocket(server.url, {token: user.getAccessToken(), ...auth});
-  const send = (fields = {}) =>
+  const sendMessage = (fields = {}) =>
     socket.emitWithAck('message:send', {
       id: randomUUID(),
       threadId,
       ...(fields.type ? {} : {type: 'text', body: 'Namaste'}),
       ...fields,
     });
-  return {...user, socket, send};
+  return {...user, socket, sendMessage};
 }
 
 /** A thread whose buyer and seller are connected, at a store with an item at ₹100 a kg. */

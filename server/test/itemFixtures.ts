@@ -58,14 +58,6 @@ export function insertProposalPrice(server, buyer, item, priceMinor) {
     .execute();
 }
 
-/** Follows `nextCursor` to the end of a list. */
-export async function listAllPages(client, url, query) {
-  const {items, nextCursor} = (await client.get(url, query)).body;
-  return nextCursor
-    ? [...items, ...(await listAllPages(client, url, {...query, cursor: nextCursor}))]
-    : items;
-}
-
 export function priceRequestLines(server, store, lines) {
   const defaults = {globalProductId: null, unit: 'kg', priceMinor: 14_000, createdItemId: null};
   const completeLines = lines.map(line => ({...defaults, ...line}));

@@ -44,13 +44,6 @@ export async function createTestLedger(server, storeColumns = {}) {
 }
 
 /** Follows `nextCursor` to the last page. */
-export async function readAllPages(client, url, query) {
-  const {items, nextCursor} = (await client.get(url, query)).body;
-  return nextCursor
-    ? [...items, ...(await readAllPages(client, url, {...query, cursor: nextCursor}))]
-    : items;
-}
-
 /** Fills an empty ledger with `entryCount` credits of ₹1, in one statement. */
 export function insertCredits(server, customerId, entryCount) {
   return sql`

@@ -1,6 +1,3 @@
-import sharp from 'sharp';
-import {io} from 'socket.io-client';
-import {onTestFinished} from 'vitest';
 import {createSession} from '../src/modules/auth/sessions.service';
 import {createApiClient} from './apiClient';
 
@@ -32,40 +29,4 @@ export async function createTestUser(server, columns = {}) {
   const getAccessToken = () => server.context.accessTokens.signToken(identity);
   const client = createApiClient(server.app, () => ({authorization: `Bearer ${getAccessToken()}`}));
   return {...user, ...client, refreshToken, getAccessToken};
-}
-
-/** Resolves to a connected socket, which the caller closes. Rejects with `connect_error`. */
-export function openSocket(serverUrl, auth) {
-  const socket = io(serverUrl, {
-    auth,
-    transports: ['websocket'],
-    reconnection: false,
-    forceNew: true,
-  });
-  return new Promise((resolve, reject) => {
-    socket.once('connect', () => resolve(socket)).once('connect_error', reject);
-  });
-}
-
-/** Like `openSocket`, but the socket closes when the test ends. */
-export async function connectSocket(serverUrl, auth) {
-  const socket = await openSocket(serverUrl, auth);
-  onTestFinished(() => {
-    socket.close();
-  });
-  return socket;
-}
-
-export function waitForSocketEvent(socket, eventName) {
-  return new Promise(resolve => socket.once(eventName, resolve));
-}
-
-export function createTestImage(width = 40, height = 30) {
-  return sharp({create: {width, height, channels: 3, background: 'orange'}});
-}
-
-/** Uploads an image as `user` and returns its URL. */
-export async function uploadTestPhoto(user) {
-  const response = await user.uploadFile('/media', await createTestImage().jpeg().toBuffer());
-  return response.body.url;
 }

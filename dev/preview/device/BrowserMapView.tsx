@@ -1,9 +1,8 @@
-import {convertToRadians, EARTH_RADIUS_KM} from '@gallihaat/models/geo';
+import {convertToRadians, KM_PER_DEGREE} from '@gallihaat/models/geo';
 import {useEffect, useId, useSyncExternalStore, type MouseEvent} from 'react';
 import type {MapViewProps} from '../../../src/platform/platformServices';
 import {previewDevice, switchListeners} from './previewDevice';
 
-const KM_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 /** In SVG units. The view box is 200 units high, with the pin at its origin. */
 const MAX_CIRCLE_RADIUS = 85;
 

@@ -3,8 +3,9 @@ import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
 import {expect, test} from 'vitest';
 import {startApiProcess} from '../../test/apiProcess';
+import {connectSocket, waitForSocketEvent} from '../../test/socketFixtures';
 import {setUpTestServer} from '../../test/testServer';
-import {connectSocket, createTestUser, waitForSocketEvent} from '../../test/userFixtures';
+import {createTestUser} from '../../test/userFixtures';
 
 const COMMAND_PATH = fileURLToPath(new URL('moderation.command.ts', import.meta.url));
 

@@ -1,7 +1,10 @@
-import {convertToRadians, EARTH_RADIUS_KM, type Coordinates} from '@gallihaat/models/geo';
+import {
+  convertToRadians,
+  EARTH_RADIUS_KM,
+  KM_PER_DEGREE,
+  type Coordinates,
+} from '@gallihaat/models/geo';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
-
-export const KM_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 
 // Covers a point that is outside a radius until its distance is rounded to the metre.
 export const ROUNDING_MARGIN_KM = 0.001;

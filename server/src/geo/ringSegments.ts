@@ -1,5 +1,10 @@
-import {convertToRadians, EARTH_RADIUS_KM, type Coordinates} from '@gallihaat/models/geo';
-import {KM_PER_DEGREE, ROUNDING_MARGIN_KM} from './distance';
+import {
+  convertToRadians,
+  EARTH_RADIUS_KM,
+  KM_PER_DEGREE,
+  type Coordinates,
+} from '@gallihaat/models/geo';
+import {ROUNDING_MARGIN_KM} from './distance';
 
 /** A latitude band is 222 m high. The index `stores_by_latitude_band` uses the same number. */
 export const BANDS_PER_DEGREE = 500;

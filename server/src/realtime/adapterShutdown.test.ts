@@ -1,6 +1,7 @@
 import {expect, test, vi} from 'vitest';
+import {connectSocket} from '../../test/socketFixtures';
 import {setUpTestServer} from '../../test/testServer';
-import {connectSocket, createTestUser} from '../../test/userFixtures';
+import {createTestUser} from '../../test/userFixtures';
 import {buildApp} from '../app';
 
 const server = setUpTestServer();

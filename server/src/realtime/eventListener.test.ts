@@ -1,7 +1,8 @@
 import {expect, test} from 'vitest';
 import {connectChatUser, createTestThread} from '../../test/chatFixtures';
+import {connectSocket, waitForSocketEvent} from '../../test/socketFixtures';
 import {setUpTestServer} from '../../test/testServer';
-import {connectSocket, createTestUser, waitForSocketEvent} from '../../test/userFixtures';
+import {createTestUser} from '../../test/userFixtures';
 
 const RATE_LIMIT = 50;
 
@@ -20,12 +21,12 @@ test('refuses an event past the rate limit', async () => {
   const {buyer} = await createTestThread(server);
   await Promise.all(Array.from({length: RATE_LIMIT}, () => buyer.get('/me')));
 
-  expect((await buyer.send()).error.code).toBe('RATE_LIMITED');
+  expect((await buyer.sendMessage()).error.code).toBe('RATE_LIMITED');
 });
 
 test('counts events towards the rate limit of REST requests', async () => {
   const {buyer} = await createTestThread(server);
-  await Promise.all(Array.from({length: RATE_LIMIT}, () => buyer.send()));
+  await Promise.all(Array.from({length: RATE_LIMIT}, () => buyer.sendMessage()));
 
   expect((await buyer.get('/me')).status).toBe(429);
 });
@@ -34,13 +35,13 @@ test('refuses an event from a revoked session whose socket is still open', async
   const {buyer} = await createTestThread(server);
   await server.database.deleteFrom('sessions').where('userId', '=', buyer.id).execute();
 
-  expect((await buyer.send()).error.code).toBe('UNAUTHENTICATED');
+  expect((await buyer.sendMessage()).error.code).toBe('UNAUTHENTICATED');
 });
 
 test('stores pipelined events in the order sent', async () => {
   const {buyer} = await createTestThread(server);
 
-  const acknowledgements = await Promise.all(Array.from({length: 8}, () => buyer.send()));
+  const acknowledgements = await Promise.all(Array.from({length: 8}, () => buyer.sendMessage()));
 
   expect(acknowledgements.map(({message}) => message.sequenceNumber)).toEqual([
     1, 2, 3, 4, 5, 6, 7, 8,
@@ -51,7 +52,7 @@ test("translates an error into the handshake's language", async () => {
   const {buyer} = await createTestThread(server);
   const sender = await connectChatUser(server, buyer, crypto.randomUUID(), {language: 'mr'});
 
-  expect((await sender.send()).error.message).toMatch(/^\p{Script=Devanagari}/u);
+  expect((await sender.sendMessage()).error.message).toMatch(/^\p{Script=Devanagari}/u);
 });
 
 test.each([null, 'text', 7, [], {}])('acknowledges the payload %j as invalid', async payload => {

@@ -8,8 +8,8 @@ import {startRealtimeSession} from '../../../src/sync/realtimeSession';
 import {startApiProcess} from '../../test/apiProcess';
 import {createTestThread} from '../../test/chatFixtures';
 import {startFaultInjectingProxy} from '../../test/faultInjectingProxy';
+import {waitForSocketEvent} from '../../test/socketFixtures';
 import {setUpTestServer} from '../../test/testServer';
-import {waitForSocketEvent} from '../../test/userFixtures';
 
 const server = setUpTestServer({RATE_LIMIT_PER_MINUTE: '100000'});
 

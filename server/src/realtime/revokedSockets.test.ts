@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {createTestThread} from '../../test/chatFixtures';
+import {waitForSocketEvent} from '../../test/socketFixtures';
 import {setUpTestServer} from '../../test/testServer';
-import {waitForSocketEvent} from '../../test/userFixtures';
 import {deleteUserSessions} from '../modules/auth/sessions.service';
 import {disconnectRevokedSockets} from './revokedSockets';
 
@@ -22,5 +22,5 @@ test('a socket with an active session stays usable', async () => {
 
   await disconnectRevokedSockets(server.socketServer, server.context);
 
-  expect(await buyer.send()).toHaveProperty('message');
+  expect(await buyer.sendMessage()).toHaveProperty('message');
 });

@@ -14,7 +14,7 @@ export const namedRowSchema = z.object({
   aliases: z.string().transform(text => text.split('|').filter(alias => alias !== '')),
 });
 
-export function listNames(names: LocalizedNames & {aliases?: string[]}): string[] {
+export function listNamesAndAliases(names: LocalizedNames & {aliases?: string[]}): string[] {
   return [names.name, names.nameHi, names.nameMr, ...(names.aliases ?? [])].filter(
     name => name !== null,
   );

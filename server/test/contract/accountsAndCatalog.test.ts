@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {createTestCart} from '../checkoutFixtures';
+import {uploadTestPhoto} from '../imageFixtures';
 import {createTestCatalog, findProduct} from '../itemFixtures';
 import {createTestStore} from '../storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../testServer';
-import {createTestUser, generatePhone, TEST_LOCATION, uploadTestPhoto} from '../userFixtures';
+import {createTestUser, generatePhone, TEST_LOCATION} from '../userFixtures';
 import {ANY_ID, ANY_TEXT, buildLastPage, matchResource} from './responseFields';
 
 const server = setUpTestServer();

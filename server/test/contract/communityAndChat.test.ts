@@ -3,8 +3,10 @@ import {describe, expect, test} from 'vitest';
 import {createTestThread} from '../chatFixtures';
 import {createTestCart} from '../checkoutFixtures';
 import {createTestGroup, createTestMember, createTestPost, TEST_OFFER} from '../communityFixtures';
+import {uploadTestPhoto} from '../imageFixtures';
+import {waitForSocketEvent} from '../socketFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../testServer';
-import {createTestUser, TEST_LOCATION, uploadTestPhoto, waitForSocketEvent} from '../userFixtures';
+import {createTestUser, TEST_LOCATION} from '../userFixtures';
 import {ANY_ID, ANY_TEXT, buildLastPage, matchResource} from './responseFields';
 
 const server = setUpTestServer();
@@ -113,7 +115,7 @@ describe('chat', () => {
 
   test('GET /threads has lastMessageAt', async () => {
     const {buyer, seller} = await createTestThread(server);
-    await buyer.send();
+    await buyer.sendMessage();
 
     expect((await seller.get('/threads')).body).toMatchObject(
       buildLastPage(matchResource('thread', {lastMessageAt: TEST_START_TIME})),
@@ -122,8 +124,8 @@ describe('chat', () => {
 
   test('GET /threads/:threadId/messages lists newest first', async () => {
     const {buyer, thread} = await createTestThread(server);
-    await buyer.send();
-    await buyer.send();
+    await buyer.sendMessage();
+    await buyer.sendMessage();
 
     const {body} = await buyer.get(`/threads/${thread.id}/messages`);
 
@@ -141,13 +143,13 @@ describe('chat', () => {
       body: await uploadTestPhoto(buyer),
     };
 
-    expect(await buyer.send(input)).toEqual({message: matchResource('message', input)});
+    expect(await buyer.sendMessage(input)).toEqual({message: matchResource('message', input)});
   });
 
   test('a refused message:send is acknowledged with an error', async () => {
     const {buyer} = await createTestThread(server);
 
-    expect(await buyer.send({threadId: randomUUID()})).toEqual({
+    expect(await buyer.sendMessage({threadId: randomUUID()})).toEqual({
       error: {code: 'NOT_FOUND', message: ANY_TEXT},
     });
   });
@@ -156,7 +158,7 @@ describe('chat', () => {
     const {buyer, seller, item} = await createTestThread(server);
     const event = waitForSocketEvent(seller.socket, 'message:new');
 
-    const {message} = await buyer.send({type: 'product', storeItemId: item.id});
+    const {message} = await buyer.sendMessage({type: 'product', storeItemId: item.id});
 
     expect(await event).toEqual(message);
   });
@@ -169,7 +171,7 @@ describe('chat', () => {
 
     async function answerProposal() {
       const {buyer, seller, item} = await createTestThread(server);
-      const {message} = await buyer.send({
+      const {message} = await buyer.sendMessage({
         type: 'proposal',
         storeItemId: item.id,
         proposedPriceMinor: 8500,

@@ -4,9 +4,10 @@ import {buildOrderInput} from '../checkoutFixtures';
 import {findProduct} from '../itemFixtures';
 import {addUnregisteredCustomer, createTestLedger} from '../ledgerFixtures';
 import {COURIER_FIELDS, createOrderParties, createTestOrder, REQUEST_LINE} from '../orderFixtures';
+import {connectSocket} from '../socketFixtures';
 import {createTestItem, createTestOffer} from '../storeFixtures';
 import {setUpTestServer} from '../testServer';
-import {connectSocket, TEST_LOCATION} from '../userFixtures';
+import {TEST_LOCATION} from '../userFixtures';
 import {ANY_ID, buildLastPage, matchResource} from './responseFields';
 
 const server = setUpTestServer();

@@ -1,7 +1,7 @@
 import {PostgresAdapter} from '@socket.io/postgres-adapter';
 import {readFile} from 'node:fs/promises';
 import {afterEach, describe, expect, test, vi} from 'vitest';
-import {connectSocket, waitForSocketEvent} from '../userFixtures';
+import {connectSocket, waitForSocketEvent} from '../socketFixtures';
 import {REQUEST_NAMES} from './accessMatrix';
 import {findLeaks} from './privateValues';
 import {buildRequest, sendRequest} from './requests';

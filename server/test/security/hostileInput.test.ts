@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {connectSocket, waitForSocketEvent} from '../socketFixtures';
 import {TEST_START_TIME} from '../testServer';
-import {connectSocket, waitForSocketEvent} from '../userFixtures';
 import {getRouteName, REQUEST_NAMES} from './accessMatrix';
 import {getFuzzParameters} from './fuzzParameters';
 import {

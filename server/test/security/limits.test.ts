@@ -1,7 +1,7 @@
 import {afterEach, describe, expect, test} from 'vitest';
+import {createTestImage} from '../imageFixtures';
 import {insertNumberedItems} from '../itemFixtures';
 import {buildNumberedCsv} from '../priceListFixtures';
-import {createTestImage} from '../userFixtures';
 import {buildRequest, sendRequest} from './requests';
 import {setUpScenario} from './scenario';
 import {

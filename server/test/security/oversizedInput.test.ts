@@ -2,9 +2,10 @@ import {once} from 'node:events';
 import {request as createHttpRequest} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {describe, expect, onTestFinished, test} from 'vitest';
+import {createTestImage} from '../imageFixtures';
+import {connectSocket, waitForSocketEvent} from '../socketFixtures';
 import {createTestStore} from '../storeFixtures';
 import {setUpTestServer} from '../testServer';
-import {connectSocket, createTestImage, waitForSocketEvent} from '../userFixtures';
 import {setUpProductionProcess} from './productionProcess';
 import {buildSizedMessage, buildSizedWorkbook, KB, MB} from './sizedInputs';
 

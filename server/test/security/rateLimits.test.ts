@@ -1,8 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {createTestGroup} from '../communityFixtures';
+import {createTestImage} from '../imageFixtures';
 import {createTestStore} from '../storeFixtures';
 import {setUpTestServer} from '../testServer';
-import {createTestImage, createTestUser, generatePhone} from '../userFixtures';
+import {createTestUser, generatePhone} from '../userFixtures';
 import {createWriteTracker} from './writeTracker';
 
 const server = setUpTestServer();

@@ -1,5 +1,6 @@
 import {buildGroupInput, TEST_OFFER} from '../communityFixtures';
-import {createTestImage, TEST_LOCATION} from '../userFixtures';
+import {createTestImage} from '../imageFixtures';
+import {TEST_LOCATION} from '../userFixtures';
 import {STORE_INPUT} from './storeScenario';
 
 const STORE = '/stores/:storeId';

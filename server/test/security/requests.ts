@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {ERROR_STATUSES} from '../../src/http/errorCodes';
-import {openSocket} from '../userFixtures';
+import {openSocket} from '../socketFixtures';
 import {getPermittedCallerName} from './accessMatrix';
 import {findLeaks} from './privateValues';
 import {REQUEST_INPUTS} from './requestInputs';

@@ -1,8 +1,9 @@
 import {describe, expect, test, vi} from 'vitest';
 import {suspendUser} from '../../src/modules/moderation/operatorActions.service';
 import {disconnectUserRemotely} from '../../src/realtime/remoteDisconnect';
+import {connectSocket, waitForSocketEvent} from '../socketFixtures';
 import {setUpTestServer} from '../testServer';
-import {connectSocket, createTestUser, waitForSocketEvent} from '../userFixtures';
+import {createTestUser} from '../userFixtures';
 import {setUpProductionProcess} from './productionProcess';
 
 const server = setUpTestServer();

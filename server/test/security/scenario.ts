@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {beforeAll} from 'vitest';
 import {suspendUser} from '../../src/modules/moderation/operatorActions.service';
+import {uploadTestPhoto} from '../imageFixtures';
 import {findProduct} from '../itemFixtures';
 import {setUpTestServer} from '../testServer';
-import {createTestUser, generatePhone, uploadTestPhoto} from '../userFixtures';
+import {createTestUser, generatePhone} from '../userFixtures';
 import {createDatabaseSnapshot} from './databaseSnapshot';
 import {createStoreScenario, requireSuccess} from './storeScenario';
 import {createWriteTracker} from './writeTracker';

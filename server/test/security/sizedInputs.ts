@@ -1,8 +1,8 @@
 import {unzipSync, Zip} from 'fflate';
 import {randomUUID} from 'node:crypto';
 import {crc32, deflateRawSync} from 'node:zlib';
+import {createTestImage} from '../imageFixtures';
 import {buildWorkbook} from '../priceListFixtures';
-import {createTestImage} from '../userFixtures';
 
 export const KB = 1024;
 export const MB = 1024 * KB;

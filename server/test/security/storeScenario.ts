@@ -2,9 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
 import {sendMessage} from '../../src/modules/chat/messageSending.service';
 import {buildGroupInput, createTestComment, createTestPost, TEST_OFFER} from '../communityFixtures';
+import {uploadTestPhoto} from '../imageFixtures';
 import {addTestOrder, REQUEST_LINE} from '../orderFixtures';
 import {ALWAYS_OPEN_HOURS} from '../storeFixtures';
-import {generatePhone, TEST_LOCATION, uploadTestPhoto} from '../userFixtures';
+import {generatePhone, TEST_LOCATION} from '../userFixtures';
 
 export const STORE_INPUT = {
   name: 'Test Kirana',

@@ -53,8 +53,8 @@ describe('badge counts', () => {
     ['seller', 'buyer'],
   ])("the %s's messages are one unread thread for the %s", async (senderRole, recipientRole) => {
     const chat = await createTestThread(server);
-    await chat[senderRole].send();
-    await chat[senderRole].send();
+    await chat[senderRole].sendMessage();
+    await chat[senderRole].sendMessage();
 
     expect(await getBadgeCounts(chat[recipientRole])).toMatchObject({
       [recipientRole]: {unreadThreadCount: 1},

@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
+import {connectSocket, waitForSocketEvent} from '../../../test/socketFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {connectSocket, createTestUser, waitForSocketEvent} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 import {getUser} from '../users/users.service';
 
 const server = setUpTestServer();

@@ -6,9 +6,11 @@ import {
   insertTestBlock,
   listTestMessages,
 } from '../../../test/chatFixtures';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
+import {waitForSocketEvent} from '../../../test/socketFixtures';
 import {createTestItem} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto, waitForSocketEvent} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 
@@ -16,7 +18,7 @@ test('emits a message to both participants', async () => {
   const {buyer, seller} = await createTestThread(server);
   const events = [buyer, seller].map(({socket}) => waitForSocketEvent(socket, 'message:new'));
 
-  const {message} = await buyer.send({body: ' तूर डाळ आहे का? '});
+  const {message} = await buyer.sendMessage({body: ' तूर डाळ आहे का? '});
 
   expect(message).toMatchObject({senderId: buyer.id, sequenceNumber: 1, body: 'तूर डाळ आहे का?'});
   expect(await Promise.all(events)).toEqual([message, message]);
@@ -25,7 +27,7 @@ test('emits a message to both participants', async () => {
 test('numbers concurrent messages without a gap', async () => {
   const {buyer, seller, thread} = await createTestThread(server);
 
-  await Promise.all([buyer, seller, buyer, seller, buyer, seller].map(user => user.send()));
+  await Promise.all([buyer, seller, buyer, seller, buyer, seller].map(user => user.sendMessage()));
 
   const messages = await listTestMessages(buyer, thread.id);
   expect(messages.map(message => message.sequenceNumber)).toEqual([6, 5, 4, 3, 2, 1]);
@@ -34,10 +36,10 @@ test('numbers concurrent messages without a gap', async () => {
 test('pages back without a repeat while messages arrive', async () => {
   const {buyer, thread} = await createTestThread(server);
   const url = `/threads/${thread.id}/messages`;
-  await Promise.all(['a', 'b', 'c'].map(body => buyer.send({body})));
+  await Promise.all(['a', 'b', 'c'].map(body => buyer.sendMessage({body})));
 
   const firstPage = (await buyer.get(url, {limit: 2})).body;
-  await buyer.send({body: 'd'});
+  await buyer.sendMessage({body: 'd'});
   const lastPage = (await buyer.get(url, {limit: 2, cursor: firstPage.nextCursor})).body;
 
   expect(lastPage).toMatchObject({items: [{body: 'a'}], nextCursor: null});
@@ -46,7 +48,7 @@ test('pages back without a repeat while messages arrive', async () => {
 test('accepts 2,000 Devanagari characters', async () => {
   const {buyer} = await createTestThread(server);
 
-  expect((await buyer.send({body: 'क'.repeat(2000)})).message.body).toHaveLength(2000);
+  expect((await buyer.sendMessage({body: 'क'.repeat(2000)})).message.body).toHaveLength(2000);
 });
 
 test.each([
@@ -56,14 +58,14 @@ test.each([
 ])('refuses %s', async (_title, body, expectedMessage) => {
   const {buyer} = await createTestThread(server);
 
-  expect((await buyer.send({body})).error.message).toBe(expectedMessage);
+  expect((await buyer.sendMessage({body})).error.message).toBe(expectedMessage);
 });
 
 test.each(['buyer', 'seller'])("refuses the %s's message after a block", async role => {
   const chat = await createTestThread(server);
   await insertTestBlock(server, chat.seller.id, chat.buyer.id);
 
-  expect((await chat[role].send()).error.code).toBe('USER_BLOCKED');
+  expect((await chat[role].sendMessage()).error.code).toBe('USER_BLOCKED');
 });
 
 test("never sends the buyer the seller's name for that customer", async () => {
@@ -75,7 +77,7 @@ test("never sends the buyer the seller's name for that customer", async () => {
       new Promise(resolve => socket.once('message:new', (_, origin) => resolve(origin))),
   );
 
-  await buyer.send();
+  await buyer.sendMessage();
 
   const peerNames = (await Promise.all(origins)).map(origin => origin.peerName);
   expect(peerNames).toEqual(['Test Kirana', 'Pays late']);
@@ -83,7 +85,9 @@ test("never sends the buyer the seller's name for that customer", async () => {
 
 test("messages that race the store's deletion are stored or get NOT_FOUND", async () => {
   const {buyer, seller, store, item} = await createTestThread(server);
-  const sends = Array.from({length: 5}, () => buyer.send({type: 'product', storeItemId: item.id}));
+  const sends = Array.from({length: 5}, () =>
+    buyer.sendMessage({type: 'product', storeItemId: item.id}),
+  );
 
   const deletion = await seller.delete(`/stores/${store.id}`);
 
@@ -95,17 +99,17 @@ test("messages that race the store's deletion are stored or get NOT_FOUND", asyn
 describe('a repeated id', () => {
   test('returns the stored message', async () => {
     const {buyer} = await createTestThread(server);
-    const {message} = await buyer.send();
+    const {message} = await buyer.sendMessage();
 
-    expect(await buyer.send({id: message.id})).toEqual({message});
+    expect(await buyer.sendMessage({id: message.id})).toEqual({message});
   });
 
   test('returns the stored message after a block', async () => {
     const {buyer, seller} = await createTestThread(server);
-    const {message} = await buyer.send();
+    const {message} = await buyer.sendMessage();
     await insertTestBlock(server, seller.id, buyer.id);
 
-    expect(await buyer.send({id: message.id})).toEqual({message});
+    expect(await buyer.sendMessage({id: message.id})).toEqual({message});
   });
 
   test('stores one message when it arrives on several connections at once', async () => {
@@ -115,24 +119,26 @@ describe('a repeated id', () => {
       Array.from({length: 4}, () => connectChatUser(server, buyer, thread.id)),
     );
 
-    const acknowledgements = await Promise.all(senders.map(sender => sender.send({id})));
+    const acknowledgements = await Promise.all(senders.map(sender => sender.sendMessage({id})));
 
     expect(acknowledgements.map(({message}) => message.sequenceNumber)).toEqual([1, 1, 1, 1]);
-    expect((await buyer.send()).message.sequenceNumber).toBe(2);
+    expect((await buyer.sendMessage()).message.sequenceNumber).toBe(2);
   });
 
   test('is refused with other content', async () => {
     const {buyer} = await createTestThread(server);
-    const {message} = await buyer.send();
+    const {message} = await buyer.sendMessage();
 
-    expect((await buyer.send({id: message.id, body: 'Other'})).error.code).toBe('ID_CONFLICT');
+    expect((await buyer.sendMessage({id: message.id, body: 'Other'})).error.code).toBe(
+      'ID_CONFLICT',
+    );
   });
 
   test('is refused from another user', async () => {
     const {buyer, seller} = await createTestThread(server);
-    const {message} = await buyer.send();
+    const {message} = await buyer.sendMessage();
 
-    expect((await seller.send({id: message.id})).error.code).toBe('ID_CONFLICT');
+    expect((await seller.sendMessage({id: message.id})).error.code).toBe('ID_CONFLICT');
   });
 });
 
@@ -141,13 +147,13 @@ describe('a photo', () => {
     const {buyer} = await createTestThread(server);
     const photoUrl = await uploadTestPhoto(buyer);
 
-    expect((await buyer.send({type: 'photo', body: photoUrl})).message.body).toBe(photoUrl);
+    expect((await buyer.sendMessage({type: 'photo', body: photoUrl})).message.body).toBe(photoUrl);
   });
 
   test('is refused when another user uploaded it', async () => {
     const {buyer, seller} = await createTestThread(server);
 
-    const {error} = await buyer.send({type: 'photo', body: await uploadTestPhoto(seller)});
+    const {error} = await buyer.sendMessage({type: 'photo', body: await uploadTestPhoto(seller)});
 
     expect(error.code).toBe('INVALID_PHOTO_URL');
   });
@@ -159,14 +165,14 @@ describe('a product card', () => {
     const names = {name: 'Onion', nameHi: 'प्याज़', nameMr: 'कांदा'};
     const item = await createTestItem(server, store.id, names);
 
-    const {message} = await buyer.send({type: 'product', storeItemId: item.id});
+    const {message} = await buyer.sendMessage({type: 'product', storeItemId: item.id});
 
     expect(message.item.names).toEqual({en: 'Onion', hi: 'प्याज़', mr: 'कांदा'});
   });
 
   test('stays readable after the item is deleted', async () => {
     const {buyer, seller, store, item, thread} = await createTestThread(server);
-    await buyer.send({type: 'product', storeItemId: item.id});
+    await buyer.sendMessage({type: 'product', storeItemId: item.id});
 
     await seller.delete(`/stores/${store.id}/items/${item.id}`);
 
@@ -179,7 +185,7 @@ describe('a product card', () => {
     const {buyer} = await createTestThread(server);
     const {item: otherItem} = await createTestThread(server);
 
-    const {error} = await buyer.send({type: 'product', storeItemId: otherItem.id});
+    const {error} = await buyer.sendMessage({type: 'product', storeItemId: otherItem.id});
 
     expect(error.code).toBe('MESSAGE_ITEM_NOT_FOUND');
   });
@@ -209,7 +215,7 @@ describe('a third user', () => {
   test('cannot send to the thread', async () => {
     const {thirdUser} = await createThreadWithThirdUser();
 
-    expect((await thirdUser.send()).error.code).toBe('NOT_FOUND');
+    expect((await thirdUser.sendMessage()).error.code).toBe('NOT_FOUND');
   });
 
   test('cannot mark the thread as read', async () => {
@@ -232,7 +238,7 @@ describe('a third user', () => {
       ]),
     ];
 
-    const {message} = await buyer.send({
+    const {message} = await buyer.sendMessage({
       type: 'proposal',
       storeItemId: item.id,
       proposedPriceMinor: 8500,
@@ -241,7 +247,7 @@ describe('a third user', () => {
     await seller.post(`/threads/${thread.id}/read`, {sequenceNumber: 1});
     await Promise.all(deliveries);
     // Every event has been written to its sockets, so a leaked one precedes this acknowledgement.
-    await thirdUser.send();
+    await thirdUser.sendMessage();
 
     expect(eventNames).toEqual([]);
   });

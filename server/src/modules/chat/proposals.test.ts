@@ -1,15 +1,17 @@
 import {expect, test} from 'vitest';
 import {createTestThread, insertTestBlock, listTestMessages} from '../../../test/chatFixtures';
+import {waitForSocketEvent} from '../../../test/socketFixtures';
 import {createTestItem} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, waitForSocketEvent} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 
 const DAY_MINUTES = 24 * 60;
 
 const server = setUpTestServer();
 
 async function proposePrice(user, item, proposedPriceMinor) {
-  return (await user.send({type: 'proposal', storeItemId: item.id, proposedPriceMinor})).message;
+  return (await user.sendMessage({type: 'proposal', storeItemId: item.id, proposedPriceMinor}))
+    .message;
 }
 
 function answerProposal(user, proposal, action) {
@@ -134,7 +136,7 @@ test('a third user cannot answer', async () => {
 
 test('a text message cannot be answered', async () => {
   const {buyer, seller} = await createTestThread(server);
-  const {message} = await buyer.send();
+  const {message} = await buyer.sendMessage();
 
   expect((await answerProposal(seller, message, 'accept')).status).toBe(404);
 });
@@ -174,7 +176,7 @@ test('a proposal that was queued before a unit change is refused', async () => {
   const {buyer, seller, item, itemUrl} = await createPendingProposal();
   await seller.patch(itemUrl, {unit: 'pack'});
 
-  const {error} = await buyer.send({
+  const {error} = await buyer.sendMessage({
     type: 'proposal',
     storeItemId: item.id,
     proposedPriceMinor: 8000,
@@ -187,7 +189,7 @@ test('a proposal that was queued before a unit change is refused', async () => {
 test.each([0, -100, 85.5, 1_00_00_000_01])('proposedPriceMinor %d is refused', async priceMinor => {
   const {buyer, item} = await createTestThread(server);
 
-  const {error} = await buyer.send({
+  const {error} = await buyer.sendMessage({
     type: 'proposal',
     storeItemId: item.id,
     proposedPriceMinor: priceMinor,

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {connectChatUser, createTestThread, insertTestBlock} from '../../../test/chatFixtures';
+import {waitForSocketEvent} from '../../../test/socketFixtures';
 import {createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, waitForSocketEvent} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 import {deleteMessage} from './messages.service';
 
 const server = setUpTestServer();
@@ -94,8 +95,8 @@ describe('the thread list', () => {
 
   test('has the last message and the unread count', async () => {
     const {seller, buyer} = await createTestThread(server);
-    await buyer.send({body: 'First'});
-    await buyer.send({body: 'Second'});
+    await buyer.sendMessage({body: 'First'});
+    await buyer.sendMessage({body: 'Second'});
 
     expect((await seller.get('/threads')).body.items).toMatchObject([
       {unreadCount: 2, lastMessage: {body: 'Second'}},
@@ -104,7 +105,7 @@ describe('the thread list', () => {
 
   test('filters by role', async () => {
     const {seller, buyer} = await createTestThread(server);
-    await buyer.send();
+    await buyer.sendMessage();
 
     expect((await seller.get('/threads', {role: 'seller'})).body.items).toHaveLength(1);
     expect((await seller.get('/threads', {role: 'buyer'})).body.items).toHaveLength(0);
@@ -115,7 +116,7 @@ describe('the thread list', () => {
     for (const name of ['Asha', 'Bina', 'Chetan']) {
       const buyer = await createTestUser(server, {name});
       const {body: thread} = await buyer.post('/threads', {storeId: store.id});
-      await (await connectChatUser(server, buyer, thread.id)).send();
+      await (await connectChatUser(server, buyer, thread.id)).sendMessage();
       server.clock.advanceMinutes(1);
     }
 
@@ -135,7 +136,7 @@ describe('the thread list', () => {
 
   test("omits a hidden store's thread", async () => {
     const {buyer, store} = await createTestThread(server);
-    await buyer.send();
+    await buyer.sendMessage();
     await server.database
       .updateTable('stores')
       .set({hiddenAt: server.clock.getTimestamp()})
@@ -149,9 +150,9 @@ describe('the thread list', () => {
 describe('a read mark', () => {
   async function createUnreadThread() {
     const chat = await createTestThread(server);
-    const {message} = await chat.buyer.send();
-    await chat.buyer.send();
-    await chat.seller.send();
+    const {message} = await chat.buyer.sendMessage();
+    await chat.buyer.sendMessage();
+    await chat.seller.sendMessage();
     return {...chat, message};
   }
 

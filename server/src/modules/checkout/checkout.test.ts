@@ -1,13 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {buildOrderInput, createTestCart, placeTestOrder} from '../../../test/checkoutFixtures';
+import {connectSocket, waitForSocketEvent} from '../../../test/socketFixtures';
 import {createTestOffer} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {
-  connectSocket,
-  createTestUser,
-  TEST_LOCATION,
-  waitForSocketEvent,
-} from '../../../test/userFixtures';
+import {createTestUser, TEST_LOCATION} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 

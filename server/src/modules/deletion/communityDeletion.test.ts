@@ -8,9 +8,10 @@ import {
   listTexts,
   TEST_OFFER,
 } from '../../../test/communityFixtures';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 import {listValidOffers} from '../offers/offers.service';
 
 const server = setUpTestServer();

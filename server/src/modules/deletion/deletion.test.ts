@@ -2,14 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {createTestThread} from '../../../test/chatFixtures';
 import {buildOrderInput, createTestCart, placeTestOrder} from '../../../test/checkoutFixtures';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
+import {connectSocket, waitForSocketEvent} from '../../../test/socketFixtures';
 import {ALWAYS_OPEN_HOURS} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {
-  connectSocket,
-  TEST_LOCATION,
-  uploadTestPhoto,
-  waitForSocketEvent,
-} from '../../../test/userFixtures';
+import {TEST_LOCATION} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 
@@ -155,7 +152,7 @@ describe('account deletion', () => {
 
   test.each(['buyer', 'seller'])("deletes the %s's messages", async role => {
     const chat = await createTestThread(server);
-    await chat[role].send();
+    await chat[role].sendMessage();
     const query = server.database
       .selectFrom('messages')
       .select('id')
@@ -169,7 +166,7 @@ describe('account deletion', () => {
 
   test("keeps no id of the user's messages", async () => {
     const {buyer} = await createTestThread(server);
-    const {message} = await buyer.send();
+    const {message} = await buyer.sendMessage();
 
     await buyer.delete('/me');
 

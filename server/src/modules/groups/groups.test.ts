@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {listAllPages} from '../../../test/apiClient';
 import {buildGroupInput, createTestGroup, createTestMember} from '../../../test/communityFixtures';
-import {readAllPages} from '../../../test/ledgerFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
 import {findGroupByInviteCode} from './invites.service';
@@ -100,7 +100,7 @@ describe('reading groups', () => {
     }
     const user = await createTestUser(server);
 
-    const groups = await readAllPages(user, '/groups', {lat: 22, lng: 75, limit: 1});
+    const groups = await listAllPages(user, '/groups', {lat: 22, lng: 75, limit: 1});
 
     expect(groups.map(group => group.distanceKm)).toEqual([0, 1.112, 1.112, 2.224]);
   });
@@ -110,7 +110,7 @@ describe('reading groups', () => {
     await admin.post('/groups', buildGroupInput({name: 'My lane'}));
     await createTestGroup(server, {name: 'Not joined'});
 
-    const groups = await readAllPages(admin, '/me/groups', {limit: 1});
+    const groups = await listAllPages(admin, '/me/groups', {limit: 1});
 
     expect(groups.map(group => group.name)).toEqual(['My lane', 'Home town']);
   });

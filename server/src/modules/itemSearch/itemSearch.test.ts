@@ -1,15 +1,15 @@
+import {KM_PER_DEGREE} from '@gallihaat/models/geo';
 import {beforeEach, expect, test} from 'vitest';
+import {listAllPages} from '../../../test/apiClient';
 import {
   createTestCatalog,
   insertCustomPrice,
   insertNumberedItems,
-  listAllPages,
 } from '../../../test/itemFixtures';
 import {interleaveRequests} from '../../../test/lockFixtures';
 import {createTestItem} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
-import {KM_PER_DEGREE} from '../../geo/distance';
 import {MAX_AREA_MATCH_COUNT} from './candidateStores';
 
 const server = setUpTestServer();

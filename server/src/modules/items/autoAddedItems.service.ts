@@ -1,7 +1,7 @@
 import {LANGUAGES} from '@gallihaat/models/language';
 import type {Unit} from '@gallihaat/models/units';
 import type {Database} from '../../database/database';
-import {syncProductUseCounts} from '../products/products.service';
+import {syncProductUseCounts} from '../products/useCounts.service';
 import {
   applyItemChanges,
   buildNewItems,

@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {createTestCatalog, findProduct} from '../../../test/itemFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 

@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {
   createTestCatalog,
   findProduct,
@@ -6,7 +7,7 @@ import {
   insertProposalPrice,
 } from '../../../test/itemFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 

@@ -1,7 +1,7 @@
 import type {Language} from '@gallihaat/models/language';
 import type {PriceUpdate} from '@gallihaat/models/storeItem';
 import type {Database} from '../../database/database';
-import {syncProductUseCounts} from '../products/products.service';
+import {syncProductUseCounts} from '../products/useCounts.service';
 import {getDuplicateKey} from './itemIdentity';
 import {
   applyPriceUpdates,

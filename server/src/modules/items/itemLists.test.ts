@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {listAllPages} from '../../../test/apiClient';
 import {
   createTestCatalog,
   insertCustomPrice,
   insertProposalPrice,
-  listAllPages,
   PROPOSAL_EXPIRY_TIME,
 } from '../../../test/itemFixtures';
 import {createTestItem} from '../../../test/storeFixtures';

@@ -13,7 +13,7 @@ import {ApiError} from '../../http/apiError';
 import type {Caller} from '../../http/httpApp';
 import {getLocalizedName} from '../../locales/localizedName';
 import {resolvePhotoId} from '../media/media.service';
-import {syncProductUseCounts} from '../products/products.service';
+import {syncProductUseCounts} from '../products/useCounts.service';
 import {getDuplicateKey} from './itemIdentity';
 import {findItems, getItem} from './itemLists.service';
 import {resolveEditedIdentity} from './itemRename';

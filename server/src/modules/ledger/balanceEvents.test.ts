@@ -4,8 +4,8 @@ import {
   createTestLedger,
   insertCredits,
 } from '../../../test/ledgerFixtures';
+import {connectSocket, waitForSocketEvent} from '../../../test/socketFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {connectSocket, waitForSocketEvent} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 

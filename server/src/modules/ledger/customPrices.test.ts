@@ -1,9 +1,6 @@
 import {expect, test} from 'vitest';
-import {
-  addUnregisteredCustomer,
-  createTestLedger,
-  readAllPages,
-} from '../../../test/ledgerFixtures';
+import {listAllPages} from '../../../test/apiClient';
+import {addUnregisteredCustomer, createTestLedger} from '../../../test/ledgerFixtures';
 import {createTestItem} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
@@ -52,7 +49,7 @@ test('prices are paged by item name, each with its list price', async () => {
   const item = await createTestItem(server, store.id, {name: 'Atta', priceMinor: 4500});
   await seller.put(`${ledger.url}/prices/${item.id}`, {priceMinor: 4000});
 
-  expect(await readAllPages(seller, `${ledger.url}/prices`, {limit: 1})).toMatchObject([
+  expect(await listAllPages(seller, `${ledger.url}/prices`, {limit: 1})).toMatchObject([
     {name: 'Atta', priceMinor: 4000, listPriceMinor: 4500},
     {name: 'Toor dal', priceMinor: 9000, listPriceMinor: 10_000},
   ]);

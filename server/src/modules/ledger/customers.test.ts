@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
+import {listAllPages} from '../../../test/apiClient';
 import {
   addRegisteredCustomer,
   addUnregisteredCustomer,
   createTestLedger,
-  readAllPages,
 } from '../../../test/ledgerFixtures';
 import {createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
@@ -110,7 +110,7 @@ describe('the customer list', () => {
       await addUnregisteredCustomer(seller, store.id, {openingBalanceMinor});
     }
 
-    const customers = await readAllPages(seller, `/stores/${store.id}/customers`, {
+    const customers = await listAllPages(seller, `/stores/${store.id}/customers`, {
       sort: 'balance',
       limit: 2,
     });
@@ -126,7 +126,7 @@ describe('the customer list', () => {
     server.clock.freezeAt('2027-03-12T06:30:00.000Z');
     await first.addEntry('credit', 100);
 
-    const customers = await readAllPages(seller, `/stores/${store.id}/customers`, {limit: 1});
+    const customers = await listAllPages(seller, `/stores/${store.id}/customers`, {limit: 1});
 
     expect(customers.map(customer => customer.name)).toEqual(['First', 'Second']);
   });

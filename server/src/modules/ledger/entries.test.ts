@@ -1,11 +1,8 @@
 import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {
-  addUnregisteredCustomer,
-  createTestLedger,
-  readAllPages,
-} from '../../../test/ledgerFixtures';
+import {listAllPages} from '../../../test/apiClient';
+import {addUnregisteredCustomer, createTestLedger} from '../../../test/ledgerFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {ensureCustomer} from './customerLifecycle.service';
 
@@ -19,7 +16,7 @@ describe('recording an entry', () => {
     await ledger.addEntry('adjustment', 15_000, {direction: 'decrease'});
     await ledger.addEntry('adjustment', 1000, {direction: 'increase'});
 
-    const entries = await readAllPages(seller, `${ledger.url}/ledger-entries`, {limit: 2});
+    const entries = await listAllPages(seller, `${ledger.url}/ledger-entries`, {limit: 2});
 
     expect(entries.map(entry => entry.runningBalanceMinor)).toEqual([-4000, -5000, 10_000, 30_000]);
   });
@@ -221,7 +218,7 @@ describe('a buyer', () => {
   }
 
   test('pages their stores by balance', async () => {
-    const balances = await readAllPages(await createBuyerWithTwoLedgers(), '/me/balances', {
+    const balances = await listAllPages(await createBuyerWithTwoLedgers(), '/me/balances', {
       limit: 1,
     });
 

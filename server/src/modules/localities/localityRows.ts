@@ -2,7 +2,7 @@ import type {Coordinates} from '@gallihaat/models/geo';
 import {sql} from 'kysely';
 import type {Database, Row} from '../../database/database';
 import type {LocalizedNames} from '../../locales/localizedName';
-import {listNames} from '../../search/dataFile';
+import {listNamesAndAliases} from '../../search/dataFile';
 import {
   buildKeyVariants,
   buildSearchKey,
@@ -53,12 +53,15 @@ export async function saveLocalities(
 
   const rows = drafts.map(draft => {
     const regionNames = [
-      ...(draft.city ? listNames(draft.city) : []),
-      ...listNames(getStateNames(draft.stateCode)),
+      ...(draft.city ? listNamesAndAliases(draft.city) : []),
+      ...listNamesAndAliases(getStateNames(draft.stateCode)),
     ];
     const regionTerms = termsByRegion.get(regionNames.join()) ?? buildSearchTerms(regionNames);
     termsByRegion.set(regionNames.join(), regionTerms);
-    const searchTerms = buildSearchTerms([...listNames(draft), ...listSuffixSpellings(draft.name)]);
+    const searchTerms = buildSearchTerms([
+      ...listNamesAndAliases(draft),
+      ...listSuffixSpellings(draft.name),
+    ]);
     const city = draft.city ?? draft;
     return {
       id: draft.id,

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import {beforeEach, expect, test, vi} from 'vitest';
+import {createTestImage, uploadTestPhoto} from '../../../test/imageFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestImage, createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 import {requireOwnedMediaId} from './media.service';
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});

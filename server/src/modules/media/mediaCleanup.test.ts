@@ -6,9 +6,10 @@ import {expect, test, vi} from 'vitest';
 import {holdLocks} from '../../../../dev/production/databaseLocks';
 import {createTestThread} from '../../../test/chatFixtures';
 import {createTestPost, createTestReport} from '../../../test/communityFixtures';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 import {deleteOwnerlessMedia, deleteUnusedMedia, MEDIA_REFERENCES} from './mediaCleanup.service';
 
 const server = setUpTestServer({LOG_LEVEL: 'silent'});
@@ -66,7 +67,7 @@ test.each([
     ({seller, store}, photoUrl) =>
       createTestPost(seller, {storeId: store.id, photoUrls: [photoUrl]}),
   ],
-  ['message', ({seller}, photoUrl) => seller.send({type: 'photo', body: photoUrl})],
+  ['message', ({seller}, photoUrl) => seller.sendMessage({type: 'photo', body: photoUrl})],
 ])('the photo of a %s is kept', async (_referrer, attachPhoto) => {
   const parties = await createTestThread(server);
   const photoUrl = await uploadTestPhoto(parties.seller);

@@ -9,13 +9,10 @@ import {
   createTestPost,
   createTestReport,
 } from '../../../test/communityFixtures';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
+import {connectSocket, waitForSocketEvent} from '../../../test/socketFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {
-  connectSocket,
-  createTestUser,
-  uploadTestPhoto,
-  waitForSocketEvent,
-} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 import {deleteOwnerlessMedia} from '../media/mediaCleanup.service';
 import {findOrCreateActiveUser} from '../users/users.service';
 import {quoteUserText} from './reportText';
@@ -40,7 +37,7 @@ async function createTarget(targetType) {
   }
   if (targetType === 'message') {
     const {seller, buyer, thread} = await createTestThread(server);
-    await seller.send({body: 'Bad text'});
+    await seller.sendMessage({body: 'Bad text'});
     const [message] = await listTestMessages(buyer, thread.id);
     return {author: seller, reader: buyer, targetId: message.id};
   }
@@ -80,10 +77,10 @@ describe.each(['post', 'comment', 'message', 'store', 'group'])('a reported %s',
 
 test('a retry does not send a removed message again', async () => {
   const {seller, buyer, thread} = await createTestThread(server);
-  const {message} = await seller.send();
+  const {message} = await seller.sendMessage();
   await runSubcommand('remove', 'message', message.id);
 
-  expect(await seller.send({id: message.id})).toMatchObject({error: {code: 'NOT_FOUND'}});
+  expect(await seller.sendMessage({id: message.id})).toMatchObject({error: {code: 'NOT_FOUND'}});
   expect(await listTestMessages(buyer, thread.id)).toEqual([]);
 });
 

@@ -6,8 +6,8 @@ import {
   REQUEST_LINE,
   updateRow,
 } from '../../../test/orderFixtures';
+import {connectSocket, waitForSocketEvent} from '../../../test/socketFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {connectSocket, waitForSocketEvent} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 

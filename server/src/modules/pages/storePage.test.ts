@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {
   createTestCatalog,
   insertCustomPrice,
@@ -6,7 +7,7 @@ import {
 } from '../../../test/itemFixtures';
 import {createTestItem, createTestOffer, createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 
 const server = setUpTestServer({PUBLIC_URL: 'https://gallihaat.example'});
 

@@ -8,9 +8,10 @@ import {
   listTexts,
   TEST_OFFER,
 } from '../../../test/communityFixtures';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
-import {createTestUser, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser} from '../../../test/userFixtures';
 
 const server = setUpTestServer();
 

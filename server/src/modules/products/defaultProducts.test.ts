@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {createTestItem, createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
-import {listNames, parseCsvRows, readDataFile} from '../../search/dataFile';
+import {listNamesAndAliases, parseCsvRows, readDataFile} from '../../search/dataFile';
 import {defaultProductSchema, replaceDefaultProducts} from './defaultProducts';
 import {findOrCreateProducts, findProductsByNames} from './products.service';
 
@@ -30,10 +30,10 @@ test('every name and alias in the data file resolves to its own row', async () =
   const rows = parseCsvRows(csvContent, defaultProductSchema);
   await replaceDefaultProducts(server.database, csvContent);
 
-  const products = await findProductsByNames(server.database, rows.flatMap(listNames));
+  const products = await findProductsByNames(server.database, rows.flatMap(listNamesAndAliases));
 
   const ambiguousNames = rows.flatMap(row =>
-    listNames(row).filter(name => products.get(name).name !== row.name),
+    listNamesAndAliases(row).filter(name => products.get(name).name !== row.name),
   );
   expect(ambiguousNames).toEqual([]);
 });

@@ -3,7 +3,12 @@ import {unitSchema} from '@gallihaat/models/units';
 import {sql} from 'kysely';
 import {loadBundledDataset} from '../../database/bundledDataset';
 import type {Database} from '../../database/database';
-import {listNames, namedRowSchema, parseCsvRows, readDataFile} from '../../search/dataFile';
+import {
+  listNamesAndAliases,
+  namedRowSchema,
+  parseCsvRows,
+  readDataFile,
+} from '../../search/dataFile';
 import {buildSearchKey, buildSearchTerms, TERM_SEPARATOR} from '../../search/searchKey';
 
 export const defaultProductSchema = namedRowSchema.extend({
@@ -31,7 +36,7 @@ export async function replaceDefaultProducts(
     nameHi: row.nameHi,
     nameMr: row.nameMr,
     searchKey: buildSearchKey(row.name),
-    searchTerms: buildSearchTerms(listNames(row)),
+    searchTerms: buildSearchTerms(listNamesAndAliases(row)),
     category: row.category,
     defaultUnit: row.unit,
     isDefault: true,

@@ -2,12 +2,8 @@ import {expect, test} from 'vitest';
 import {createTestItem, createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
-import {
-  findOrCreateProducts,
-  findProductsByIds,
-  findProductsByNames,
-  syncProductUseCounts,
-} from './products.service';
+import {findOrCreateProducts, findProductsByIds, findProductsByNames} from './products.service';
+import {syncProductUseCounts} from './useCounts.service';
 
 const server = setUpTestServer();
 

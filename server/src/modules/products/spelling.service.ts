@@ -7,7 +7,7 @@ import {buildVocabulary, correctSpelling, type Vocabulary} from '../../search/sp
 const vocabularies = new WeakMap<Database, Vocabulary>();
 
 /** The words of the default products' names and aliases, everyday products first. */
-export async function loadProductVocabulary(database: Database): Promise<Vocabulary> {
+async function loadProductVocabulary(database: Database): Promise<Vocabulary> {
   let vocabulary = vocabularies.get(database);
   if (!vocabulary) {
     const products = await database

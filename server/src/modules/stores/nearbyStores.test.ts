@@ -1,9 +1,8 @@
-import {calculateDistanceKm} from '@gallihaat/models/geo';
+import {calculateDistanceKm, KM_PER_DEGREE} from '@gallihaat/models/geo';
 import {beforeEach, expect, test} from 'vitest';
 import {createTestOffer, createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
 import {createTestUser} from '../../../test/userFixtures';
-import {KM_PER_DEGREE} from '../../geo/distance';
 
 const server = setUpTestServer();
 const origin = {lat: 10, lng: 78};

@@ -1,7 +1,8 @@
 import {describe, expect, test} from 'vitest';
+import {uploadTestPhoto} from '../../../test/imageFixtures';
 import {ALWAYS_OPEN_HOURS, createTestStore} from '../../../test/storeFixtures';
 import {setUpTestServer, TEST_START_TIME} from '../../../test/testServer';
-import {createTestUser, TEST_LOCATION, uploadTestPhoto} from '../../../test/userFixtures';
+import {createTestUser, TEST_LOCATION} from '../../../test/userFixtures';
 import {createStore} from './stores.service';
 
 const server = setUpTestServer();
