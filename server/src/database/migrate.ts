@@ -1,5 +1,5 @@
 import {Migrator, sql, type Migration} from 'kysely';
-import type {Database} from './database';
+import {isDeadlock, type Database} from './database';
 import {ACCOUNTS_SQL} from './migrations/001_accounts';
 import {INFRASTRUCTURE_SQL} from './migrations/002_infrastructure';
 import {LOCALITIES_SQL} from './migrations/003_localities';
@@ -13,6 +13,8 @@ import {LEDGER_SQL} from './migrations/010_ledger';
 import {CHAT_SQL} from './migrations/011_chat';
 import {DELETED_IDS_SQL} from './migrations/012_deleted_ids';
 import {ITEM_AREAS_SQL} from './migrations/013_item_areas';
+
+const MAX_ATTEMPT_COUNT = 5;
 
 function createMigration(statements: string): Migration {
   return {
@@ -48,8 +50,14 @@ export async function migrateDatabase(database: Database): Promise<void> {
     ]),
   );
   const migrator = new Migrator({db: database, provider: {getMigrations: async () => migrations}});
-  const {error} = await migrator.migrateToLatest();
-  if (error) {
-    throw error;
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const {error} = await migrator.migrateToLatest();
+    if (!error) {
+      return;
+    }
+    // During a rolling restart, a request can lock the migrated tables in another order.
+    if (!isDeadlock(error) || attemptCount === MAX_ATTEMPT_COUNT) {
+      throw error;
+    }
   }
 }

@@ -1,4 +1,7 @@
 export const ITEM_AREAS_SQL = `
+-- A store that moved before update_item_areas exists would leave its items in the previous area.
+LOCK TABLE stores IN SHARE ROW EXCLUSIVE MODE;
+
 -- Numbers the cells of a grid of 0.02 degrees, about 2 km.
 CREATE FUNCTION get_area(lat double precision, lng double precision) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -48,6 +51,4 @@ $$;
 CREATE INDEX store_items_by_area_word ON store_items
   USING gin (build_area_words(area, search_terms)) WITH (fastupdate = off);
 CREATE INDEX store_items_by_product_and_area ON store_items (global_product_id, area);
-
-DROP INDEX stores_by_location;
 `;
