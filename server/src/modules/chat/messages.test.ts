@@ -104,6 +104,14 @@ describe('a repeated id', () => {
     expect(await buyer.sendMessage({id: message.id})).toEqual({message});
   });
 
+  test('returns the stored photo', async () => {
+    const {buyer} = await createTestThread(server);
+    const input = {id: randomUUID(), type: 'photo', body: await uploadTestPhoto(buyer)};
+    const {message} = await buyer.sendMessage(input);
+
+    expect(await buyer.sendMessage(input)).toEqual({message});
+  });
+
   test('returns the stored message after a block', async () => {
     const {buyer, seller} = await createTestThread(server);
     const {message} = await buyer.sendMessage();

@@ -14,6 +14,10 @@ async function proposePrice(user, item, proposedPriceMinor) {
     .message;
 }
 
+function resendProposal(user, {id, type, storeItemId, proposedPriceMinor}) {
+  return user.sendMessage({id, type, storeItemId, proposedPriceMinor});
+}
+
 function answerProposal(user, proposal, action) {
   return user.post(`/proposals/${proposal.id}`, {action});
 }
@@ -102,6 +106,31 @@ test('a counter-proposal rejects the pending one', async () => {
   await proposePrice(seller, item, 9200);
 
   expect(await event).toMatchObject({id: proposal.id, proposalState: 'rejected'});
+});
+
+test('a retry of a pending proposal leaves it pending', async () => {
+  const {buyer, proposal} = await createPendingProposal();
+
+  expect(await resendProposal(buyer, proposal)).toEqual({message: proposal});
+});
+
+test('a retry of a proposal leaves the counter-proposal open', async () => {
+  const {buyer, seller, item, proposal} = await createPendingProposal();
+  const counterProposal = await proposePrice(seller, item, 9200);
+
+  const {message} = await resendProposal(buyer, proposal);
+
+  expect(message.proposalState).toBe('rejected');
+  expect((await answerProposal(buyer, counterProposal, 'accept')).status).toBe(200);
+});
+
+test('a retry of a proposal returns it after its item was deleted', async () => {
+  const {buyer, seller, itemUrl, proposal} = await createPendingProposal();
+  await seller.delete(itemUrl);
+
+  const {message} = await resendProposal(buyer, proposal);
+
+  expect(message).toMatchObject({id: proposal.id, storeItemId: null});
 });
 
 test('a proposal for another item leaves the pending one open', async () => {
