@@ -49,6 +49,7 @@ export function selectSerializedPage<
   const lastSortKey = sortColumns.map(
     name => sql`(array_agg(${sql.ref(`page.${name}`)}))[${limit}]`,
   );
+  // The lateral subquery reads no table, so the aggregates receive `rows` in their sorted order.
   return database
     .selectFrom(sql`${rows}`.as('page'))
     .crossJoinLateral(sql`(SELECT ${buildFieldList(itemSchema, computedFields)})`.as('item'))
