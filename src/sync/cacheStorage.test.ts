@@ -65,6 +65,19 @@ test('persists fewer pages of a list over MAX_ENTRY_LENGTH', async () => {
   expect(list.data.pages).toHaveLength(10);
 });
 
+test('persists the first items, and no cursor, of one page over MAX_ENTRY_LENGTH', async () => {
+  const items = Array.from({length: 500}, (_, id) => ({id, text: 'x'.repeat(1500)}));
+
+  const {list} = await saveAndRestore({
+    list: buildEntry({data: {pages: [{items, nextCursor: 'after-499'}], pageParams: [null]}}),
+  });
+
+  expect(list.data).toEqual({
+    pages: [{items: items.slice(0, 250), nextCursor: null}],
+    pageParams: [null],
+  });
+});
+
 test('past MAX_ENTRY_COUNT, drops the oldest entry other than the profile', async () => {
   const stores = Array.from({length: MAX_ENTRY_COUNT}, (_, index) => [
     `store${index}`,

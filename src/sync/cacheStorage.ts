@@ -1,3 +1,4 @@
+import type {Page} from '@gallihaat/models/pagination';
 import {userSchema} from '@gallihaat/models/user';
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Storage} from 'redux-persist';
@@ -9,6 +10,7 @@ import {createSerialQueue} from '../utils/serialQueue';
 
 type Queries = RootState['api']['queries'];
 type QueryEntry = NonNullable<Queries[string]>;
+type CachedList = InfiniteData<Page<unknown>, unknown>;
 
 interface EntryChange {
   storageKey: string;
@@ -49,18 +51,32 @@ export function selectPersistableEntries(queries: Queries): Map<string, QueryEnt
   return new Map(entries.slice(0, MAX_ENTRY_COUNT));
 }
 
-/** A list keeps as many of its first `pageCount` pages as fit in MAX_ENTRY_LENGTH, by halving. */
-function serializeEntry(entry: QueryEntry, pageCount = MAX_PAGE_COUNT): string {
-  const {pages, pageParams} = entry.data as Partial<InfiniteData<unknown, unknown>>;
-  const data =
-    pages && pageParams
-      ? {pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount)}
-      : entry.data;
+function isList(data: unknown): data is CachedList {
+  return Array.isArray((data as Partial<CachedList>).pages);
+}
+
+function takePages({pages, pageParams}: CachedList, pageCount: number): CachedList {
+  return {pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount)};
+}
+
+/** The first half of the pages, or of the only page's items. Undefined if neither can be halved. */
+function halveList(list: CachedList): CachedList | undefined {
+  if (list.pages.length > 1) {
+    return takePages(list, Math.floor(list.pages.length / 2));
+  }
+  const allItems = list.pages[0]?.items ?? [];
+  const items = allItems.slice(0, Math.floor(allItems.length / 2));
+  // The page's cursor would skip the removed items. The next refetch supplies a new one.
+  return items.length > 0 ? {...list, pages: [{items, nextCursor: null}]} : undefined;
+}
+
+/** A list is cut to MAX_PAGE_COUNT pages, then halved until it fits in MAX_ENTRY_LENGTH. */
+function serializeEntry(entry: QueryEntry): string {
+  const data = isList(entry.data) ? takePages(entry.data, MAX_PAGE_COUNT) : entry.data;
   // RTK Query does not restore a pending entry, and a restored error would be out of date.
   const json = JSON.stringify({...entry, data, status: 'fulfilled', error: undefined});
-  return pages && pageCount > 1 && json.length > MAX_ENTRY_LENGTH
-    ? serializeEntry(entry, Math.floor(pageCount / 2))
-    : json;
+  const halvedList = json.length > MAX_ENTRY_LENGTH && isList(data) && halveList(data);
+  return halvedList ? serializeEntry({...entry, data: halvedList} as QueryEntry) : json;
 }
 
 /** A redux-persist storage with one key per query, so that a change writes only that query. */
