@@ -11,6 +11,7 @@ import {
   type LedgerWrite,
 } from '../services/ledgerWritesApi';
 import type {WriteOutcome} from '../services/persistedWrite';
+import {STORAGE_FAILURE} from '../services/requestFailure';
 import {useAppDispatch, useAppSelector} from './reduxHooks';
 import {useAbortOnUnmount} from './useAbortOnUnmount';
 
@@ -60,6 +61,8 @@ interface UnconfirmedLedgerWrite {
   resendWrite: () => Promise<void>;
   dismissWrite: () => void;
   isResending: boolean;
+  /** The last resend was not sent, because the device could not persist the write. */
+  isStorageFull: boolean;
   refusal: unknown;
 }
 
@@ -93,6 +96,7 @@ export function useUnconfirmedLedgerWrite(): UnconfirmedLedgerWrite {
     resendWrite,
     dismissWrite,
     isResending: resendState.isLoading,
+    isStorageFull: resendState.data?.error === STORAGE_FAILURE,
     refusal: resendState.data?.status === 'refused' ? resendState.data.error : undefined,
   };
 }

@@ -48,8 +48,9 @@ const ledgerWritesApi = api.injectEndpoints({
           draftSaved({draftKey: LEDGER_WRITE_DRAFT_KEY, json: JSON.stringify(write)}),
         );
         const outcome = await postLedgerWrite(write, queryApi, {isResend: false});
-        // After a refusal the form is still open, with everything that was typed.
-        if (outcome.status !== 'unconfirmed') {
+        // An open form keeps what was typed after a refusal. Closing the form aborts `signal`.
+        const isFormOpen = !queryApi.signal.aborted;
+        if (outcome.status === 'saved' || (outcome.status === 'refused' && isFormOpen)) {
           queryApi.dispatch(discardLedgerWrite(write));
         }
         return {data: outcome};

@@ -11,9 +11,12 @@ import {renderStorefront} from '../../dev/testing/storefrontFixtures';
 const STORAGE_MESSAGE = /Your phone's storage is full/;
 
 /** Returns a function that makes `storage` writable again. */
-function failWrites(storage) {
+function failWrites(storage, {delayMs = 0} = {}) {
   const {setItem} = storage;
-  storage.setItem = () => Promise.reject(new Error('database or disk is full'));
+  storage.setItem = async () => {
+    await new Promise(resolve => setTimeout(resolve, delayMs));
+    throw new Error('database or disk is full');
+  };
   return () => Object.assign(storage, {setItem});
 }
 
@@ -28,8 +31,8 @@ async function prepareOrder() {
   };
 }
 
-async function prepareLedgerEntry() {
-  const app = await renderSellerScreen('CustomerLedger', {[POST_ENTRY]: {}});
+async function prepareLedgerEntry(response = {}) {
+  const app = await renderSellerScreen('CustomerLedger', {[POST_ENTRY]: response});
   await app.pressButtons('You received', '5');
   return {
     ...app,
@@ -121,6 +124,29 @@ test('an unconfirmed order keeps its id through a resend that cannot be persiste
   await pressButton('Check order');
 
   expect(getSentWrites()).toEqual([firstOrder, firstOrder]);
+});
+
+test('an unconfirmed ledger entry names full storage as the reason that it waits', async () => {
+  const {platformServices, restartApp, submitWrite} = await prepareLedgerEntry(NETWORK_FAILURE);
+  await submitWrite();
+  failWrites(platformServices.keyValueStorage);
+
+  await restartApp();
+
+  expect(await screen.findByText(STORAGE_MESSAGE)).toBeVisible();
+});
+
+test('a ledger entry whose sheet closed during the failed write is sent later', async () => {
+  const {platformServices, input, submitWrite, getSentWrites} = await prepareLedgerEntry();
+  const restoreWrites = failWrites(platformServices.keyValueStorage, {delayMs: 1000});
+  await submitWrite();
+  await input.press(screen.getByText('Close'));
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  restoreWrites();
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(getSentWrites()).toMatchObject([{amountMinor: 500}]);
 });
 
 test('sign-in succeeds when the keychain cannot be written', async () => {

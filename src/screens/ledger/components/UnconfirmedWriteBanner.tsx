@@ -8,7 +8,8 @@ export function UnconfirmedWriteBanner(): React.JSX.Element | null {
   const {t} = useTranslation(['ledger', 'common']);
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
-  const {write, resendWrite, dismissWrite, isResending, refusal} = useUnconfirmedLedgerWrite();
+  const {write, resendWrite, dismissWrite, isResending, isStorageFull, refusal} =
+    useUnconfirmedLedgerWrite();
   if (!write) {
     return null;
   }
@@ -29,7 +30,7 @@ export function UnconfirmedWriteBanner(): React.JSX.Element | null {
       tone="warning"
       icon="cloud-sync-outline"
       title={entry}
-      message={t('write.unconfirmed')}
+      message={t(isStorageFull ? 'write.storageFull' : 'write.unconfirmed')}
       action={canResend ? {label: t('common:retry'), onPress: resendWrite} : undefined}
     />
   );
