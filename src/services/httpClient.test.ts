@@ -20,7 +20,8 @@ async function createClientWithExpiredToken(routes = {}) {
     onSessionExpired,
   });
   await client.saveTokens({accessToken: 'access-1', refreshToken: 'refresh-1'});
-  return {api, client, onSessionExpired, getProfile: () => client.sendRequest({url: '/me'})};
+  const getProfile = () => client.sendRequest({url: '/me'});
+  return {api, client, secureStorage, onSessionExpired, getProfile};
 }
 
 test('retries a request with the refreshed token', async () => {
@@ -42,6 +43,20 @@ test.each([
   expect(api.getRequests('GET /me').map(({headers}) => headers.Authorization)).toEqual(
     expectedHeaders,
   );
+});
+
+test.each([
+  ['forward', 24],
+  ['back', -24],
+])('a clock that is set %s causes one refresh', async (_direction, hourCount) => {
+  jest.useFakeTimers();
+  const {api, getProfile} = await createClientWithExpiredToken();
+  jest.setSystemTime(Date.now() + hourCount * 3_600_000);
+
+  await Promise.all([getProfile(), getProfile()]);
+  await getProfile();
+
+  expect(api.getRequests('POST /auth/refresh')).toHaveLength(1);
 });
 
 test('five requests that fail together cause one refresh', async () => {
@@ -100,4 +115,13 @@ test('a session that ended offline is revoked on the next attempt', async () => 
   expect(api.routes['POST /auth/logout']).toHaveBeenCalledWith(
     expect.objectContaining({body: {refreshToken: 'refresh-1'}}),
   );
+});
+
+test('a session is revoked although the keychain cannot be written', async () => {
+  const {api, client, secureStorage} = await createClientWithExpiredToken();
+  secureStorage.setItem = () => Promise.reject(new Error('disk is full'));
+
+  await expect(client.endSession()).rejects.toThrow('disk is full');
+
+  expect(api.getRequests('POST /auth/logout')).toMatchObject([{body: {refreshToken: 'refresh-1'}}]);
 });

@@ -70,10 +70,17 @@ export class HttpClient {
     return this.tokenStorage.saveTokens(tokens);
   }
 
+  hasPersistedTokens(): Promise<boolean> {
+    return this.tokenStorage.hasPersistedTokens();
+  }
+
   async endSession(): Promise<void> {
     this.activeRequests.forEach(controller => controller.abort());
-    await this.tokenStorage.removeTokens();
-    await this.revokeEndedSession();
+    try {
+      await this.tokenStorage.removeTokens();
+    } finally {
+      await this.revokeEndedSession();
+    }
   }
 
   /** Revokes the last ended session. After a failure, the next call tries again. */

@@ -6,13 +6,14 @@ const TOKENS_KEY = 'sessionTokens';
 const UNREVOKED_TOKEN_KEY = 'unrevokedRefreshToken';
 
 export interface StoredTokens extends SessionTokens {
-  /** In milliseconds on the device's clock, which can differ from the server's. */
+  /** Milliseconds on the device's clock, not the server's. Absent in tokens stored by 1.0.0. */
   accessTokenExpiresAt?: number;
 }
 
 /** Keeps the session's tokens in the keychain, and in memory after the first read. */
 export class TokenStorage {
   private tokens: Promise<StoredTokens | null> | undefined;
+  private unrevokedToken: string | undefined;
   // A slow save must not finish after the removal that followed it.
   private readonly enqueueWrite = createSerialQueue();
 
@@ -37,6 +38,11 @@ export class TokenStorage {
     return this.enqueueWrite(() => this.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)));
   }
 
+  /** Whether a restart would read tokens. After a failed write, they are not those in memory. */
+  async hasPersistedTokens(): Promise<boolean> {
+    return (await this.secureStorage.getItem(TOKENS_KEY)) !== null;
+  }
+
   /** Removes the tokens, keeping the refresh token aside until the server has revoked it. */
   removeTokens(): Promise<void> {
     const previousTokens = this.readTokens();
@@ -45,6 +51,7 @@ export class TokenStorage {
       try {
         const refreshToken = (await previousTokens)?.refreshToken;
         if (refreshToken) {
+          this.unrevokedToken = refreshToken;
           await this.secureStorage.setItem(UNREVOKED_TOKEN_KEY, refreshToken);
         }
       } finally {
@@ -53,11 +60,12 @@ export class TokenStorage {
     });
   }
 
-  readUnrevokedToken(): Promise<string | null> {
-    return this.secureStorage.getItem(UNREVOKED_TOKEN_KEY);
+  async readUnrevokedToken(): Promise<string | null> {
+    return this.unrevokedToken ?? this.secureStorage.getItem(UNREVOKED_TOKEN_KEY);
   }
 
   removeUnrevokedToken(): Promise<void> {
+    this.unrevokedToken = undefined;
     return this.secureStorage.removeItem(UNREVOKED_TOKEN_KEY);
   }
 }

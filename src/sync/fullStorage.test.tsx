@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {createFakePlatformServices} from '../../dev/fakes/fakePlatformServices';
 import {buildPost} from '../../dev/testing/communityBuilders';
 import {NETWORK_FAILURE} from '../../dev/testing/fakeApi';
 import {POST_ENTRY, renderSellerScreen} from '../../dev/testing/ledgerFixtures';
@@ -7,6 +8,7 @@ import {renderOrder, UPI_FIELDS} from '../../dev/testing/renderOrder';
 import {renderPostScreen} from '../../dev/testing/renderPostScreen';
 import {renderThread} from '../../dev/testing/renderThread';
 import {renderStorefront} from '../../dev/testing/storefrontFixtures';
+import {TokenStorage} from '../services/tokenStorage';
 
 const STORAGE_MESSAGE = /Your phone's storage is full/;
 
@@ -149,21 +151,39 @@ test('a ledger entry whose sheet closed during the failed write is sent later', 
   expect(getSentWrites()).toMatchObject([{amountMinor: 500}]);
 });
 
-test('sign-in succeeds when the keychain cannot be written', async () => {
-  const {input, platformServices} = await renderApp({
-    user: null,
-    routes: {
-      'GET /me': BUYER,
-      'POST /auth/otp/request': undefined,
-      'POST /auth/otp/verify': {user: BUYER, accessToken: 'access-1', refreshToken: 'refresh-1'},
-    },
+describe('sign-in with a keychain that cannot be written', () => {
+  async function submitSignIn(platformServices) {
+    failWrites(platformServices.secureStorage);
+    const {input} = await renderApp({
+      user: null,
+      platformServices,
+      routes: {
+        'GET /me': BUYER,
+        'POST /auth/otp/request': undefined,
+        'POST /auth/otp/verify': {user: BUYER, accessToken: 'access-1', refreshToken: 'refresh-1'},
+      },
+    });
+    await input.paste(screen.getByLabelText('Mobile number'), BUYER.phone);
+    await input.press(screen.getByRole('button', {name: 'Send code'}));
+    await input.paste(await screen.findByLabelText('6-digit code'), '123456');
+    await input.press(screen.getByRole('button', {name: 'Sign in'}));
+  }
+
+  test('succeeds', async () => {
+    await submitSignIn(createFakePlatformServices());
+
+    expect(await screen.findByRole('tab', {name: 'Home'})).toBeVisible();
   });
-  failWrites(platformServices.secureStorage);
 
-  await input.paste(screen.getByLabelText('Mobile number'), BUYER.phone);
-  await input.press(screen.getByRole('button', {name: 'Send code'}));
-  await input.paste(await screen.findByLabelText('6-digit code'), '123456');
-  await input.press(screen.getByRole('button', {name: 'Sign in'}));
+  test("is refused while the previous user's tokens cannot be removed", async () => {
+    const platformServices = createFakePlatformServices();
+    const {secureStorage} = platformServices;
+    await new TokenStorage(secureStorage).saveTokens({accessToken: 'old', refreshToken: 'old'});
+    secureStorage.removeItem = () => Promise.reject(new Error('disk is full'));
 
-  expect(await screen.findByRole('tab', {name: 'Home'})).toBeVisible();
+    await submitSignIn(platformServices);
+
+    expect(await screen.findByText(STORAGE_MESSAGE)).toBeVisible();
+    expect(screen.queryByRole('tab', {name: 'Home'})).toBeNull();
+  });
 });

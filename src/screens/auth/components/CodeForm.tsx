@@ -10,6 +10,7 @@ import {FormTextField} from '../../../components/FormTextField';
 import {startSession} from '../../../features/sessionThunks';
 import {useAppDispatch} from '../../../hooks/reduxHooks';
 import {useBackButton} from '../../../hooks/useBackButton';
+import {useShowErrorToast} from '../../../hooks/useErrorMessage';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {useVerifyCodeMutation} from '../../../services/sessionApi';
 import {ResendButton} from './ResendButton';
@@ -22,6 +23,7 @@ interface CodeFormProps {
 export function CodeForm({phone, onChangePhone}: CodeFormProps): React.JSX.Element {
   const {t} = useTranslation('auth');
   const dispatch = useAppDispatch();
+  const showErrorToast = useShowErrorToast();
   const form = useSchemaForm(verifyCodeSchema, {phone, code: ''});
   const [verifyCode, {error}] = useVerifyCodeMutation();
   useBackButton(onChangePhone);
@@ -29,7 +31,7 @@ export function CodeForm({phone, onChangePhone}: CodeFormProps): React.JSX.Eleme
   const submitCode = form.handleSubmit(async input => {
     const {data} = await verifyCode(input);
     if (data) {
-      await dispatch(startSession(data));
+      await dispatch(startSession(data)).catch(showErrorToast);
     }
   });
 
