@@ -1,4 +1,5 @@
 import {amountFieldSchema} from '@gallihaat/models/money';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,6 +27,7 @@ export function AddFromGlobalScreen({
 }: StackScreenProps<'AddFromGlobal'>): React.JSX.Element {
   const {t} = useTranslation('catalog');
   const showToast = useShowToast();
+  const isFocused = useIsFocused();
   const storeId = useOwnStoreId();
   const [query, setQuery] = useState('');
   const [isAddingOwnItem, setIsAddingOwnItem] = useState(false);
@@ -38,10 +40,10 @@ export function AddFromGlobalScreen({
 
   // Leaves after the render that switches UnsavedChangesGuard off.
   useEffect(() => {
-    if (isSuccess) {
+    if (isSuccess && isFocused) {
       navigation.goBack();
     }
-  }, [isSuccess, navigation]);
+  }, [isFocused, isSuccess, navigation]);
 
   async function addItems(): Promise<void> {
     if (!entries.validateEntries()) {

@@ -1,5 +1,6 @@
 import {optionalAmountFieldSchema} from '@gallihaat/models/money';
 import {deletedItemsSchema} from '@gallihaat/models/storeItem';
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {Screen} from '../../components/Screen';
@@ -20,6 +21,7 @@ import {usePriceEntries} from './usePriceEntries';
 
 export function BulkPriceUpdateScreen(): React.JSX.Element {
   const {t} = useTranslation(['catalog', 'common']);
+  const isFocused = useIsFocused();
   const storeId = useOwnStoreId();
   const search = useCatalogSearch(storeId);
   const focusOrder = useFocusOrder(usePageItems(search.itemsQuery));
@@ -67,7 +69,7 @@ export function BulkPriceUpdateScreen(): React.JSX.Element {
         )}
         emptyState={<CatalogEmptyState search={search} />}
       />
-      {update.data && <PricesSavedSheet storeId={storeId} items={update.data.items} />}
+      {update.data && isFocused && <PricesSavedSheet storeId={storeId} items={update.data.items} />}
       <UnsavedChangesGuard isDirty={count > 0} />
       <PriceEntryFooter
         entries={entries}

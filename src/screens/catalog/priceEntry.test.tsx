@@ -1,7 +1,19 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {ITEMS_PATH, ONION, renderCatalog, TOMATO} from '../../../dev/testing/catalogFixtures';
 import {buildErrorResponse, buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
 import {STORE_ID} from '../../../dev/testing/renderApp';
+import {navigationRef, openScreen} from '../../navigations/navigationRef';
+
+const RESPONSE_DELAY_MS = 5000;
+
+function delayResponse(body) {
+  return () => new Promise(resolve => setTimeout(resolve, RESPONSE_DELAY_MS, body));
+}
+
+async function coverScreenUntilResponse() {
+  await act(async () => openScreen('Settings'));
+  await act(() => jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS));
+}
 
 describe('bulk price update', () => {
   const SAVE_ROUTE = `PATCH ${ITEMS_PATH}`;
@@ -56,6 +68,29 @@ describe('bulk price update', () => {
     expect(api.getRequests(SAVE_ROUTE)[1].body.items).toEqual([{id: ONION.id, priceMinor: 4500}]);
   });
 
+  test('a typed price is saved after a refetch has dropped its row', async () => {
+    const {api, device, pressSave} = await enterChanges('45');
+    api.routes[`GET ${ITEMS_PATH}`] = buildPage([TOMATO]);
+    await act(async () => device.setOnline(false));
+    await act(async () => device.setOnline(true));
+    await waitFor(() => expect(screen.queryByLabelText('Price of Onion')).toBeNull());
+
+    await pressSave();
+
+    expect(api.getRequests(SAVE_ROUTE)[0].body.items[0]).toEqual({id: ONION.id, priceMinor: 4500});
+  });
+
+  test('a late response opens no sheet over another screen', async () => {
+    const {pressSave} = await enterChanges('45', {[SAVE_ROUTE]: delayResponse({items: [ONION]})});
+    await pressSave();
+
+    await coverScreenUntilResponse();
+
+    expect(screen.queryByText('Done', {includeHiddenElements: true})).toBeNull();
+    await act(async () => navigationRef.goBack());
+    expect(screen.getByText('Done')).toBeVisible();
+  });
+
   test('typed prices survive a restart', async () => {
     const {restartApp} = await enterChanges('45');
 
@@ -91,6 +126,19 @@ describe('add from global', () => {
     expect(api.getRequests(`POST ${ITEMS_PATH}/batch`)[0].body.items).toEqual([
       {globalProductId: EGGS.id, name: 'Eggs', unit: 'piece', priceMinor: 700},
     ]);
+  });
+
+  test('after a late response, the screen closes once the user returns to it', async () => {
+    const routes = {...ROUTES, [`POST ${ITEMS_PATH}/batch`]: delayResponse({items: []})};
+    const {input, pressButton} = await renderCatalog(routes, 'AddFromGlobal');
+    await input.paste(await screen.findByLabelText('Price of Eggs'), '7');
+    await pressButton('Add 1 item');
+
+    await coverScreenUntilResponse();
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Settings');
+    await act(async () => navigationRef.goBack());
+    expect(navigationRef.getCurrentRoute().name).toBe('Dashboard');
   });
 
   test('a product that the store carries has no price field', async () => {
