@@ -14,6 +14,7 @@ import {inspectScreen, inspectSheet} from '../support/inspectScreen';
 import {
   addEntryByApi,
   openLedger,
+  recordPayment,
   registerCustomerByApi,
   typeOnKeypad,
 } from '../support/ledgerActions';
@@ -128,4 +129,28 @@ test('ledger, custom prices and the buyer’s balances', async ({
   await openTab(buyerPage, t('tabs.Balances'));
   await expect(getVisibleText(buyerPage, t('ledger:summary.buyer.due'))).toBeVisible();
   await inspectScreen(buyerPage, 'ledger-balances');
+});
+
+test('a failed refetch and full storage', async ({createSeller, openApp, t}) => {
+  const seller = await createSeller();
+  const customer = {name: 'पाटील काका', openingBalanceMinor: 84_000};
+  await seller.post(`/stores/${seller.storeId}/customers`, customer);
+  const page = await openApp(seller);
+  await openLedger(page, t, customer.name);
+  await expect(getVisibleText(page, '+₹840')).toBeVisible();
+  await pressButton(page, t('back'));
+
+  await page.route('**/ledger-entries?*', route => route.abort());
+  await pressRow(page, customer.name);
+  await expect(getVisibleText(page, t('errors.unreachable'))).toBeVisible();
+  await inspectScreen(page, 'ledger-refetch-failed');
+
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage quota is exceeded');
+    };
+  });
+  await recordPayment(page, t, '200');
+  await expect(getVisibleText(page, t('errors.storageFull'))).toBeVisible();
+  await inspectScreen(page, 'ledger-storage-full');
 });
