@@ -1,4 +1,4 @@
-import {convertToRadians, EARTH_RADIUS_KM} from '@gallihaat/models/geo';
+import {KM_PER_DEGREE} from '@gallihaat/models/geo';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {
@@ -19,7 +19,7 @@ const CIRCLE_FILL_COLOR = 'rgba(79, 70, 229, 0.13)';
 
 function getRegion(center: LatLng, radiusKm: number): Region {
   const diameterKm = 2 * Math.max(radiusKm, MIN_VISIBLE_RADIUS_KM) * REGION_PADDING_FACTOR;
-  const spanDegrees = diameterKm / (EARTH_RADIUS_KM * convertToRadians(1));
+  const spanDegrees = diameterKm / KM_PER_DEGREE;
   return {...center, latitudeDelta: spanDegrees, longitudeDelta: spanDegrees};
 }
 
