@@ -101,6 +101,20 @@ test('pages through stores at the same distance', async () => {
   expect(items.map(item => item.storeId)).toEqual(catalogs.map(({store}) => store.id).sort());
 });
 
+test.each([
+  ['butter 500 g', ['Amul butter 500 g']],
+  ['500 g', ['Amul butter 500 g']],
+  ['butter kg', ['Amul butter 1 kg']],
+  ['butter 500 kg', []],
+  ['zenith butter 500 g', []],
+])('%j finds %j', async (query, expectedNames) => {
+  const {addItem} = await createCatalogAt(1);
+  await addItem('Amul butter 500 g');
+  await addItem('Amul butter 1 kg');
+
+  expect((await searchItems(query)).map(item => item.name)).toEqual(expectedNames);
+});
+
 test('finds the nearest store when the area has more matches than one lookup reads', async () => {
   const largeStore = await createCatalogAt(1.1);
   await insertNumberedItems(server, largeStore.store.id, MAX_AREA_MATCH_COUNT + 1);

@@ -1,7 +1,8 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
 import type {Database} from '../../database/database';
-import {buildAreaTextFilter, buildItemTextFilter} from '../items/itemTextFilter';
+import {buildItemTextFilter} from '../items/itemTextFilter';
 import {findProductsByNames} from '../products/products.service';
+import {buildAreaTextFilter} from './areaTextFilter';
 
 /** The same rows of `store_items`, selected through two different indexes. */
 export interface ResultTier {

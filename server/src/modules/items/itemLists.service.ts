@@ -9,7 +9,7 @@ import type {Caller} from '../../http/httpApp';
 import {decodeCursor} from '../../http/pagination';
 import {isEmptyPage, readSerializedPage, type SerializedPage} from '../../http/serializedPage';
 import {buildKeyVariants} from '../../search/searchKey';
-import {textRankSchema} from '../../search/textMatch';
+import {listWordPrefixes, textRankSchema} from '../../search/textMatch';
 import {getMediaUrlTemplate} from '../media/media.service';
 import {requireStore} from '../stores/storeAccess.service';
 import {loadItemPage} from './itemPageQuery';
@@ -41,7 +41,10 @@ export async function listItems(
     language: caller.language,
     mediaUrlTemplate: getMediaUrlTemplate(settings),
     ...columnFilters,
-    ...(query && {wordTemplate: buildWordTemplate(query), queryKeys: buildKeyVariants(query)}),
+    ...(query && {
+      wordTemplate: buildWordTemplate(listWordPrefixes(query)),
+      queryKeys: buildKeyVariants(query),
+    }),
   });
 
   const page = readSerializedPage(rows);

@@ -9,12 +9,22 @@ export const searchKeySchema = z.string().regex(/^[ -~]*$/);
 // No search key contains this character, or a quote.
 const PREFIX_PLACEHOLDER = '#';
 
-/** The text of a tsquery for `query`, with a placeholder for the store or area before each word. */
-export function buildWordTemplate(query: string): string {
-  return listWordPrefixes(query)
+/**
+ * The text of a tsquery for a result of `listWordPrefixes`, with a placeholder for the store or area
+ * before each word.
+ */
+export function buildWordTemplate(wordPrefixes: string[][]): string {
+  return wordPrefixes
     .map(prefixes => prefixes.map(prefix => `'${PREFIX_PLACEHOLDER}${prefix}':*`))
     .map(alternatives => `(${alternatives.join(' | ')})`)
     .join(' & ');
+}
+
+export function buildWordQuery(
+  wordTemplate: Operand<string>,
+  prefix: Operand<string>,
+): RawBuilder<unknown> {
+  return sql`replace(${wordTemplate}, ${PREFIX_PLACEHOLDER}, ${prefix}::text)::tsquery`;
 }
 
 /** The index `store_items_by_word` serves this without reading another store's entries. */
@@ -24,19 +34,11 @@ export function buildItemWordFilter(
 ): RawBuilder<SqlBool> {
   return sql`
     build_item_words(store_items.store_id, store_items.search_terms)
-    @@ replace(${wordTemplate}, ${PREFIX_PLACEHOLDER}, ${storeId}::text)::tsquery
+    @@ ${buildWordQuery(wordTemplate, storeId)}
   `;
 }
 
 /** Matches what `buildTextFilter` matches, among the items of `storeId`. */
 export function buildItemTextFilter(storeId: Operand<string>, query: string): RawBuilder<SqlBool> {
-  return buildItemWordFilter(storeId, buildWordTemplate(query));
-}
-
-/** The same among the items of `area`, through the index `store_items_by_area_word`. */
-export function buildAreaTextFilter(area: Operand<number>, query: string): RawBuilder<SqlBool> {
-  return sql`
-    build_area_words(store_items.area, store_items.search_terms)
-    @@ replace(${buildWordTemplate(query)}, ${PREFIX_PLACEHOLDER}, ${area} || ':')::tsquery
-  `;
+  return buildItemWordFilter(storeId, buildWordTemplate(listWordPrefixes(query)));
 }

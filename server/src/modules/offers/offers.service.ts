@@ -23,6 +23,6 @@ export async function listValidOffers(
   storeIds: string[],
   timestamp: Timestamp,
 ): Promise<Offer[]> {
-  const rows = await findValidOffers(database, {storeIds, timestamp});
+  const rows = storeIds.length > 0 ? await findValidOffers(database, {storeIds, timestamp}) : [];
   return rows.map(row => ({...row, active: true}));
 }

@@ -2,7 +2,7 @@ import {listProductBrands} from '@gallihaat/models/shoppingList/packagedGoods';
 import {sql} from 'kysely';
 import type {ServiceContext} from '../../context';
 import {buildKeyVariants} from '../../search/searchKey';
-import {buildKeyRank} from '../../search/textMatch';
+import {buildKeyRank, listWordPrefixes} from '../../search/textMatch';
 import {loadPricedItems, type PricedItem} from '../items/itemPrices.service';
 import {buildItemWordFilter, buildWordTemplate} from '../items/itemTextFilter';
 import {findProductsByNames, type ProductRow} from '../products/products.service';
@@ -29,7 +29,7 @@ async function findCandidates(
 ): Promise<Map<string, PricedItem[]>> {
   const searches = [...new Set(queries)].map(query => ({
     query,
-    template: buildWordTemplate(query),
+    template: buildWordTemplate(listWordPrefixes(query)),
     keys: buildKeyVariants(query),
   }));
   // The searches are rows, so PostgreSQL plans one subquery however long the list is.

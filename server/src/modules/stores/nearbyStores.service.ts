@@ -21,6 +21,9 @@ import {buildPublicStore} from './storeResponse';
 
 const sortKeySchema = z.tuple([z.number().min(0).max(MAX_RADIUS_KM), idSchema]);
 
+// Few stores match a name, so smaller rings would only add queries.
+const NAME_SEARCH_RADII_KM = [2.5];
+
 type NearbyStoreRow = VisibleStore & {distanceKm: number};
 
 interface StoreFilter extends Pick<NearbyStoreQuery, 'category' | 'query'> {
@@ -67,7 +70,8 @@ export async function listNearbyStores(
   const cursorKey = decodeCursor(cursor, sortKeySchema);
   const filter = {category, query, viewerId, cursorKey};
   const rows: NearbyStoreRow[] = [];
-  for (const ring of listSearchRings({lat, lng}, cursorKey?.[0] ?? 0, radiusKm)) {
+  const radiiKm = query ? NAME_SEARCH_RADII_KM : undefined;
+  for (const ring of listSearchRings({lat, lng}, cursorKey?.[0] ?? 0, radiusKm, radiiKm)) {
     rows.push(...(await selectStoresInRing(database, ring, filter, limit + 1 - rows.length)));
     if (rows.length > limit) {
       break;
