@@ -19,6 +19,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker's heap grows with each file. At 2 GB its exit outlasts Jest's 500 ms timeout.
+  workerIdleMemoryLimit: '600MB',
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
