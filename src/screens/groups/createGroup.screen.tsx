@@ -1,4 +1,6 @@
 import type {CreateGroupInput} from '@gallihaat/models/group';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeaderCard} from '../../components/HeaderCard';
 import {IconTile} from '../../components/IconTile';
@@ -15,15 +17,21 @@ export function CreateGroupScreen({
 }: StackScreenProps<'CreateGroup'>): React.JSX.Element {
   const {t} = useTranslation('groups');
   const showToast = useShowToast();
-  const [createGroup, {isSuccess}] = useCreateGroupMutation();
+  const [createGroup, {data: createdGroup}] = useCreateGroupMutation();
 
   const request = useReplayableRequest<CreateGroupInput>(GROUP_DRAFT_KEY, async input => {
-    const group = await createGroup(input).unwrap();
-    if (navigation.isFocused()) {
-      showToast({tone: 'success', message: t('create.done')});
-      navigation.popTo('GroupDetail', {groupId: group.id});
-    }
+    await createGroup(input).unwrap();
+    showToast({tone: 'success', message: t('create.done')});
   });
+
+  // The response can arrive while another screen covers this one.
+  useFocusEffect(
+    useCallback(() => {
+      if (createdGroup) {
+        navigation.popTo('GroupDetail', {groupId: createdGroup.id});
+      }
+    }, [createdGroup, navigation]),
+  );
 
   return (
     <Screen title={t('create.title')}>
@@ -40,7 +48,7 @@ export function CreateGroupScreen({
         </PendingRequestView>
       ) : (
         // A form that mounted while the screen closes would ask for the location permission again.
-        !isSuccess && <GroupForm refusal={request.error} onSubmit={request.submitRequest} />
+        !createdGroup && <GroupForm refusal={request.error} onSubmit={request.submitRequest} />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createFakePlatformServices} from '../../../dev/fakes/fakePlatformServices';
 import {
   buildJoinedGroup,
@@ -8,6 +8,7 @@ import {
 } from '../../../dev/testing/communityBuilders';
 import {buildErrorResponse, buildPage, NETWORK_FAILURE} from '../../../dev/testing/fakeApi';
 import {BUYER, renderApp, SELLER, TEST_START_TIME} from '../../../dev/testing/renderApp';
+import {navigationRef, openScreen} from '../../navigations/navigationRef';
 
 const GROUP_PATH = `/groups/${GROUP_ID}`;
 const NEIGHBOUR = {userId: SELLER.id, name: 'Imran', createdAt: TEST_START_TIME};
@@ -66,6 +67,24 @@ describe('creating a group', () => {
 
     await screen.findByText('No water today');
     expect(api.getRequests('POST /groups')[0].body).toMatchObject(expectedCoordinates);
+  });
+
+  test('a group that was created while the screen was covered opens on return', async () => {
+    let resolveResponse;
+    const {input, pressButton} = await renderScreen('CreateGroup', {
+      'POST /groups': () => new Promise(resolve => (resolveResponse = resolve)),
+    });
+    await input.paste(screen.getByLabelText('Group name'), 'Test Society');
+    await pressButton('Create group');
+    await act(async () => openScreen('BlockedUsers'));
+    await act(async () => {
+      resolveResponse(buildJoinedGroup());
+      await jest.advanceTimersByTimeAsync(1000);
+    });
+
+    await act(async () => navigationRef.goBack());
+
+    expect(await screen.findByText('No water today')).toBeVisible();
   });
 
   test('after a timeout and a restart, the same request is sent again', async () => {
