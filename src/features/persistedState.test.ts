@@ -41,6 +41,8 @@ describe.each(listReleasedVersions())('storage written by version %s', version =
   });
 
   test('authorizes requests with the stored token', async () => {
+    // The token expired 15 minutes after the fixture was recorded.
+    jest.setSystemTime(0);
     const api = installFakeApi({});
     const reduxStore = await startReduxStore(await restoreStorage());
 
