@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import {buildPage} from './fakeApi';
 import {renderApp, SELLER, STORE_ID} from './renderApp';
 
@@ -24,6 +25,10 @@ export function buildCatalogItem(index, fields = {}) {
 
 export const ONION = buildCatalogItem(1, {name: 'Onion'});
 export const TOMATO = buildCatalogItem(2, {name: 'Tomato', autoAdded: true});
+
+export const UPDATE_ROUTE = `PATCH ${ITEMS_PATH}/${ONION.id}`;
+export const updateOnion = ({body}) => ({...ONION, ...body});
+export const flushTimers = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 /** Starts the app for a seller of ONION and TOMATO, on the Catalog tab unless `screenName` is given. */
 export function renderCatalog(routes = {}, screenName = 'Tabs') {
